@@ -1,0 +1,3 @@
+const InsightTile = () => null;
+
+export default InsightTile;

@@ -1,0 +1,3 @@
+const UpNextTile = () => null;
+
+export default UpNextTile;

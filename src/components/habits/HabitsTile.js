@@ -1,0 +1,3 @@
+const HabitsTile = () => null;
+
+export default HabitsTile;

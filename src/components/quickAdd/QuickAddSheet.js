@@ -1,0 +1,3 @@
+const QuickAddSheet = () => null;
+
+export default QuickAddSheet;

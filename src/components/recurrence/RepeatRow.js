@@ -1,0 +1,3 @@
+const RepeatRow = () => null;
+
+export default RepeatRow;

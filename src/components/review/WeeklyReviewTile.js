@@ -1,0 +1,3 @@
+const WeeklyReviewTile = () => null;
+
+export default WeeklyReviewTile;

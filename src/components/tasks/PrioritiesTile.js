@@ -1,0 +1,3 @@
+const PrioritiesTile = () => null;
+
+export default PrioritiesTile;

@@ -1,0 +1,3 @@
+const TaskTeamRows = () => null;
+
+export default TaskTeamRows;

@@ -1,0 +1,3 @@
+const TeamFilterSections = () => null;
+
+export default TeamFilterSections;

@@ -1,0 +1,3 @@
+const TeamsButton = () => null;
+
+export default TeamsButton;

@@ -1,0 +1,3 @@
+const AssistantScreen = () => null;
+
+export default AssistantScreen;

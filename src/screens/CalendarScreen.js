@@ -1,0 +1,3 @@
+const CalendarScreen = () => null;
+
+export default CalendarScreen;

@@ -1,0 +1,3 @@
+const CategoriesScreen = () => null;
+
+export default CategoriesScreen;

@@ -1,0 +1,3 @@
+const EventEditorScreen = () => null;
+
+export default EventEditorScreen;

@@ -1,0 +1,3 @@
+const ForgotPasswordScreen = () => null;
+
+export default ForgotPasswordScreen;

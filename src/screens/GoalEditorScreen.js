@@ -1,0 +1,3 @@
+const GoalEditorScreen = () => null;
+
+export default GoalEditorScreen;

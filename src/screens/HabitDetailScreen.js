@@ -1,0 +1,3 @@
+const HabitDetailScreen = () => null;
+
+export default HabitDetailScreen;

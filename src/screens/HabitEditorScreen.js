@@ -1,0 +1,3 @@
+const HabitEditorScreen = () => null;
+
+export default HabitEditorScreen;

@@ -1,0 +1,3 @@
+const NotificationsScreen = () => null;
+
+export default NotificationsScreen;

@@ -1,0 +1,3 @@
+const PrivacyScreen = () => null;
+
+export default PrivacyScreen;

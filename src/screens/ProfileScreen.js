@@ -1,0 +1,3 @@
+const ProfileScreen = () => null;
+
+export default ProfileScreen;

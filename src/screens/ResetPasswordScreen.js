@@ -1,0 +1,3 @@
+const ResetPasswordScreen = () => null;
+
+export default ResetPasswordScreen;

@@ -1,0 +1,3 @@
+const SignUpScreen = () => null;
+
+export default SignUpScreen;

@@ -1,0 +1,3 @@
+const SubscriptionScreen = () => null;
+
+export default SubscriptionScreen;

@@ -1,0 +1,3 @@
+const TaskDetailScreen = () => null;
+
+export default TaskDetailScreen;

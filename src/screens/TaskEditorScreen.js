@@ -1,0 +1,3 @@
+const TaskEditorScreen = () => null;
+
+export default TaskEditorScreen;

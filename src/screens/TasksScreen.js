@@ -1,0 +1,3 @@
+const TasksScreen = () => null;
+
+export default TasksScreen;

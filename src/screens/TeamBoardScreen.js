@@ -1,0 +1,3 @@
+const TeamBoardScreen = () => null;
+
+export default TeamBoardScreen;

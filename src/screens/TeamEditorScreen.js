@@ -1,0 +1,3 @@
+const TeamEditorScreen = () => null;
+
+export default TeamEditorScreen;

@@ -1,0 +1,3 @@
+const TeamMembersScreen = () => null;
+
+export default TeamMembersScreen;

@@ -1,0 +1,3 @@
+const TeamsScreen = () => null;
+
+export default TeamsScreen;

@@ -1,0 +1,3 @@
+const TodayScreen = () => null;
+
+export default TodayScreen;

@@ -1,0 +1,3 @@
+const WeeklyReviewScreen = () => null;
+
+export default WeeklyReviewScreen;
