@@ -1,0 +1,143 @@
+import { RRule } from 'rrule';
+
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  countDaysInMonth,
+  getMonthStart,
+  getWeekday,
+  toInstant,
+  toLocalDate,
+  toMinuteOfDay,
+} from './dates';
+import {
+  LAST_POSITION,
+  buildRule,
+  buildUntilPart,
+  createPattern,
+  getWeekdayOrdinal,
+  parseRule,
+  sortWeekdays,
+} from './recurrencePattern';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+/** With a TZID, rrule's results depend on the device's zone, so wall time is passed as UTC. */
+const toFloatingTime = (date, offsetMs = 0) => new Date(Date.parse(date) + offsetMs);
+
+const toFloatingDate = (floatingTime) => floatingTime.toISOString().slice(0, 10);
+
+const getMonthIndex = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7));
+
+/**
+ * Returns a date on or before `fromDate` that is in phase with the series. rrule visits every
+ * period after its start, so starting there makes the cost independent of the series' age.
+ */
+const skipElapsedPeriods = ({ freq, interval = 1 }, anchorDate, fromDate) => {
+  if (freq === RRule.DAILY || freq === RRule.WEEKLY) {
+    const periodDayCount = interval * (freq === RRule.WEEKLY ? 7 : 1);
+    const periodCount = Math.floor(countDaysBetween(anchorDate, fromDate) / periodDayCount);
+    return periodCount > 0 ? addDays(anchorDate, periodCount * periodDayCount) : anchorDate;
+  }
+
+  const periodMonthCount = interval * (freq === RRule.YEARLY ? 12 : 1);
+  const elapsedMonthCount = getMonthIndex(fromDate) - getMonthIndex(anchorDate);
+  const periodCount = Math.floor(elapsedMonthCount / periodMonthCount);
+  if (periodCount <= 0) return anchorDate;
+  return addMonths(getMonthStart(anchorDate), periodCount * periodMonthCount);
+};
+
+/** rrule takes an omitted day of the month from its start, which skipElapsedPeriods moves. */
+const getImpliedOptions = ({ freq, byweekday, bymonthday }, anchorDate) => {
+  if (byweekday || bymonthday) return {};
+
+  const { month, monthDay } = createPattern('yearly', anchorDate);
+  if (freq === RRule.YEARLY) return { bymonth: month, bymonthday: monthDay };
+  return freq === RRule.MONTHLY ? { bymonthday: monthDay } : {};
+};
+
+/** Returns an RRule in floating time whose occurrences are complete from `fromDate` on. */
+const createSeries = ({ rule, anchorDate, fromDate, timeOfDayMs = 0 }) => {
+  const options = RRule.parseString(rule);
+  const dtstart = toFloatingTime(skipElapsedPeriods(options, anchorDate, fromDate), timeOfDayMs);
+
+  return new RRule({ ...getImpliedOptions(options, anchorDate), ...options, dtstart }, true);
+};
+
+/**
+ * Returns the ascending start instants in [rangeStart, rangeEnd) of the series that begins at
+ * `start` and keeps its wall time in `timezone`. `start` is included only if it matches `rule`.
+ */
+export const listOccurrenceStarts = ({ rule, timezone, start, rangeStart, rangeEnd }) => {
+  const minuteOfDay = toMinuteOfDay(start, timezone);
+  const subMinuteMs = Date.parse(start) % MINUTE_MS;
+  const fromDate = toLocalDate(rangeStart, timezone);
+  const toDate = toLocalDate(rangeEnd, timezone);
+  const anchorDate = toLocalDate(start, timezone);
+
+  return createSeries({ rule, anchorDate, fromDate, timeOfDayMs: minuteOfDay * MINUTE_MS })
+    .between(toFloatingTime(fromDate), toFloatingTime(toDate, DAY_MS - 1), true)
+    .map((floatingTime) => toInstant(toFloatingDate(floatingTime), minuteOfDay, timezone))
+    .map((instant) => new Date(Date.parse(instant) + subMinuteMs).toISOString())
+    .filter((instant) => instant >= rangeStart && instant < rangeEnd);
+};
+
+/** Returns the first date of the series after both `anchorDate` and `afterDate`, or null. */
+export const getNextOccurrenceDate = ({ rule, anchorDate, afterDate }) => {
+  const fromDate = afterDate > anchorDate ? afterDate : anchorDate;
+  const nextTime = createSeries({ rule, anchorDate, fromDate }).after(toFloatingTime(fromDate));
+
+  return nextTime ? toFloatingDate(nextTime) : null;
+};
+
+/** Returns `rule` without occurrences on or after `date`. An earlier end is kept. */
+export const endRuleBefore = (rule, date) => {
+  const { untilDate } = parseRule(rule, date);
+  if (untilDate && untilDate < date) return rule;
+
+  const parts = rule.split(';').filter((part) => !part.startsWith('UNTIL='));
+  return [...parts, buildUntilPart(addDays(date, -1))].join(';');
+};
+
+export const isLastDayOfMonth = (date) => Number(date.slice(8)) === countDaysInMonth(date);
+
+const moveWeekdays = (weekdays, fromDate, toDate) => {
+  if (weekdays.includes(getWeekday(toDate))) return weekdays;
+
+  const dayOffset = getWeekday(toDate) - getWeekday(fromDate) + 7;
+  return sortWeekdays(weekdays.map((weekday) => (weekday + dayOffset) % 7));
+};
+
+const moveMonthPosition = (pattern, toDate) => {
+  const { weekdays, month, monthDay } = createPattern(pattern.frequency, toDate);
+
+  if (pattern.weekdayOrdinal) {
+    const isInLastWeek = monthDay + 7 > countDaysInMonth(toDate);
+    const staysLast = pattern.weekdayOrdinal === LAST_POSITION && isInLastWeek;
+    const weekdayOrdinal = staysLast ? LAST_POSITION : getWeekdayOrdinal(toDate);
+    return { weekdays, month, weekdayOrdinal };
+  }
+
+  const isDayPastMonthEnd = pattern.monthDay === LAST_POSITION || pattern.monthDay > monthDay;
+  const keepsDay = isDayPastMonthEnd && isLastDayOfMonth(toDate);
+  return { month, monthDay: keepsDay ? pattern.monthDay : monthDay };
+};
+
+/**
+ * Returns `rule` for a series whose occurrence on `fromDate` moves to `toDate`. Weekdays stay
+ * if they include `toDate` and otherwise all shift. An end before `toDate` moves to `toDate`.
+ */
+export const reanchorRule = (rule, fromDate, toDate) => {
+  if (fromDate === toDate) return rule;
+
+  const pattern = parseRule(rule, fromDate);
+  const untilDate = pattern.untilDate && pattern.untilDate < toDate ? toDate : pattern.untilDate;
+  const days =
+    pattern.frequency === 'weekly'
+      ? { weekdays: moveWeekdays(pattern.weekdays, fromDate, toDate) }
+      : moveMonthPosition(pattern, toDate);
+
+  return buildRule({ ...pattern, ...days, untilDate });
+};

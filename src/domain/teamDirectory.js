@@ -1,0 +1,52 @@
+import { getTaskRights, getTeamRights, isTeamReadOnly } from './teamRights';
+
+const ROLE_ORDER = ['owner', 'editor', 'member'];
+
+/** An invitee, and a user who has set no name, is shown by email address. */
+export const getMemberName = (member) => member.displayName || member.inviteEmail;
+
+export const getFirstName = (member) => getMemberName(member).split(/[\s@]/)[0];
+
+const compareMembers = (first, second) =>
+  Number(first.status === 'invited') - Number(second.status === 'invited') ||
+  ROLE_ORDER.indexOf(first.role) - ROLE_ORDER.indexOf(second.role) ||
+  getMemberName(first).localeCompare(getMemberName(second));
+
+const indexById = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+
+const describeTeam = ({ team, members, userId, now }) => {
+  const currentMembers = members
+    .filter((member) => member.teamId === team.id && member.status !== 'removed')
+    .sort(compareMembers);
+  const membership = currentMembers.find(
+    (member) => member.userId === userId && member.status === 'active',
+  );
+  const isReadOnly = isTeamReadOnly(team, now);
+
+  return {
+    ...team,
+    members: currentMembers,
+    membership,
+    isReadOnly,
+    rights: getTeamRights({ membership, isReadOnly }),
+  };
+};
+
+/**
+ * Joins team and teamMember records. Each of `teams` is one that the user belongs to, with its
+ * `members` (active, then invited), the user's `membership`, `isReadOnly` and `rights`.
+ * `membersById` also holds removed members, who remain the authors of their comments.
+ */
+export const buildTeamDirectory = ({ teams, members, userId, now }) => {
+  const joinedTeams = teams
+    .map((team) => describeTeam({ team, members, userId, now }))
+    .filter((team) => team.membership);
+  const teamsById = indexById(joinedTeams);
+
+  const getRights = (task) => {
+    const { membership, isReadOnly } = teamsById[task.teamId] ?? {};
+    return getTaskRights({ task, userId, membership, isReadOnly });
+  };
+
+  return { teams: joinedTeams, teamsById, membersById: indexById(members), getRights };
+};
