@@ -1,0 +1,35 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** uuid and react-error-boundary ship only ES modules, which Jest must transform. */
+const [nodeModulesPattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+const transformIgnorePatterns = [
+  nodeModulesPattern.replace('(?!(', '(?!(uuid|react-error-boundary|@shopify/flash-list|'),
+  ...otherPatterns,
+];
+
+/** These layers import no React Native code, so one run in Node covers both platforms. */
+const LOGIC_DIRECTORIES = ['domain', 'repositories', 'sync'].map(
+  (name) => `<rootDir>/src/${name}/`,
+);
+
+const createPlatformProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testPathIgnorePatterns: LOGIC_DIRECTORIES,
+  transformIgnorePatterns,
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setupPlatform.js'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      roots: LOGIC_DIRECTORIES,
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,18 @@
+import { buildRecordTableSql } from './recordTable';
+
+export default `
+  ${buildRecordTableSql('team', { created_at: 'createdAt' })}
+
+  ${buildRecordTableSql('team_member', { team_id: 'teamId', user_id: 'userId', status: 'status' })}
+  CREATE INDEX team_member_by_user ON team_member (user_id);
+
+  ${buildRecordTableSql('task_comment', {
+    task_id: 'taskId',
+    author_id: 'authorId',
+    created_at: 'createdAt',
+  })}
+  CREATE INDEX task_comment_by_task ON task_comment (task_id, created_at);
+
+  CREATE INDEX task_by_team ON task (team_id, status)
+    WHERE deleted_at IS NULL AND team_id IS NOT NULL;
+`;
