@@ -1,0 +1,74 @@
+"""The SQLite engine and its two kinds of transaction."""
+
+import sqlite3
+from collections.abc import Callable, Iterable, Iterator
+from contextlib import contextmanager
+from threading import Lock
+from uuid import UUID
+
+from sqlalchemy import Engine, create_engine, event
+from sqlalchemy.orm import Session, sessionmaker
+
+FeedListener = Callable[[set[UUID]], None]
+
+CHANGED_FEEDS_KEY = "changed_feed_user_ids"
+BUSY_TIMEOUT_SECONDS = 30
+
+
+def create_sqlite_engine(database_url: str, *, enforce_foreign_keys: bool = True) -> Engine:
+    # With unlimited overflow a checkout never waits, so the event loop may run short reads.
+    engine = create_engine(
+        database_url,
+        pool_size=10,
+        max_overflow=-1,
+        hide_parameters=True,
+        connect_args={"timeout": BUSY_TIMEOUT_SECONDS},
+    )
+
+    @event.listens_for(engine, "connect")
+    def configure_connection(connection: sqlite3.Connection, _record: object) -> None:
+        # Callers issue BEGIN themselves; the driver's implicit BEGIN omits reads and DDL.
+        connection.isolation_level = None
+        connection.execute("PRAGMA journal_mode=WAL")
+        connection.execute("PRAGMA synchronous=FULL")
+        connection.execute("PRAGMA secure_delete=ON")
+        connection.execute(f"PRAGMA foreign_keys={int(enforce_foreign_keys)}")
+
+    return engine
+
+
+def mark_feeds_changed(session: Session, user_ids: Iterable[UUID]) -> None:
+    """Adds `user_ids` to those that the feed listener receives once `session` has committed."""
+    session.info.setdefault(CHANGED_FEEDS_KEY, set()).update(user_ids)
+
+
+class Database:
+    def __init__(self, database_url: str) -> None:
+        self.engine = create_sqlite_engine(database_url)
+        self.feed_listener: FeedListener | None = None
+        self._create_session = sessionmaker(self.engine, expire_on_commit=False)
+        self._write_lock = Lock()
+
+    @contextmanager
+    def begin_read(self) -> Iterator[Session]:
+        """Yields a session that reads one snapshot and never commits."""
+        with self._create_session() as session:
+            session.connection().exec_driver_sql("BEGIN")
+            yield session
+
+    @contextmanager
+    def begin_write(self) -> Iterator[Session]:
+        """Yields the process's only writing session, and commits it unless the block raises.
+
+        It blocks and is not reentrant: do not nest it or call it on the event loop.
+        """
+        with self._write_lock, self._create_session.begin() as session:
+            session.connection().exec_driver_sql("BEGIN IMMEDIATE")
+            yield session
+
+        changed_user_ids = session.info.get(CHANGED_FEEDS_KEY)
+        if changed_user_ids and self.feed_listener:
+            self.feed_listener(changed_user_ids)
+
+    def close(self) -> None:
+        self.engine.dispose()

@@ -1,0 +1,64 @@
+"""What endpoints receive from FastAPI. All are `async`, which saves a thread switch each."""
+
+from typing import Annotated, cast
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from app.database import Database
+from app.errors import InvalidTokenError
+from app.realtime import Realtime
+from app.services.accounts.apple import AppleKeyProvider
+from app.services.accounts.tokens import authenticate_token
+from app.services.mailer import Mailer
+from app.services.rate_limiter import RateLimiter
+from app.settings import Settings
+
+
+async def get_settings(request: Request) -> Settings:
+    return cast(Settings, request.app.state.settings)
+
+
+async def get_database(request: Request) -> Database:
+    return cast(Database, request.app.state.database)
+
+
+async def get_mailer(request: Request) -> Mailer:
+    return cast(Mailer, request.app.state.mailer)
+
+
+async def get_rate_limiter(request: Request) -> RateLimiter:
+    return cast(RateLimiter, request.app.state.rate_limiter)
+
+
+async def get_realtime(request: Request) -> Realtime:
+    return cast(Realtime, request.app.state.realtime)
+
+
+async def get_apple_key_provider(request: Request) -> AppleKeyProvider:
+    return cast(AppleKeyProvider, request.app.state.apple_key_provider)
+
+
+SettingsDependency = Annotated[Settings, Depends(get_settings)]
+DatabaseDependency = Annotated[Database, Depends(get_database)]
+MailerDependency = Annotated[Mailer, Depends(get_mailer)]
+RateLimiterDependency = Annotated[RateLimiter, Depends(get_rate_limiter)]
+RealtimeDependency = Annotated[Realtime, Depends(get_realtime)]
+AppleKeyProviderDependency = Annotated[AppleKeyProvider, Depends(get_apple_key_provider)]
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def get_current_user_id(
+    credentials: BearerCredentials, database: DatabaseDependency, settings: SettingsDependency
+) -> UUID:
+    if credentials is None:
+        raise InvalidTokenError
+
+    identity = authenticate_token(database, settings=settings, access_token=credentials.credentials)
+    return identity.user_id
+
+
+CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]

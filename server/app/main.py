@@ -1,0 +1,74 @@
+"""Builds the application from the services that an entry point supplies."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from app.database import Database
+from app.error_handlers import ERROR_RESPONSES, JsonBodyLimitMiddleware, register_error_handlers
+from app.realtime import Realtime
+from app.routers import ai, health, sync, teams
+from app.services.accounts.apple import AppleKeyProvider
+from app.services.mailer import Mailer
+from app.services.rate_limiter import RateLimiter
+from app.settings import Settings
+
+ROUTERS = [health.router, sync.router, teams.router, ai.router]
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    app.state.realtime.start()
+    yield
+    app.state.database.close()
+
+
+def create_api() -> FastAPI:
+    """Returns the routes and error handlers without services, which is all that OpenAPI needs."""
+    # The documentation pages are off because they load scripts from a third party.
+    app = FastAPI(
+        title="Daytile",
+        version="1.0.0",
+        docs=None,
+        lifespan=run_lifespan,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+    )
+    register_error_handlers(app)
+    app.add_middleware(JsonBodyLimitMiddleware)
+
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(
+    settings: Settings,
+    mailer: Mailer,
+    apple_key_provider: AppleKeyProvider,
+    assistant_model: object,
+) -> FastAPI:
+    database = Database(settings.database_url)
+    realtime = Realtime(settings=settings, database=database)
+    database.feed_listener = realtime.notify_users
+
+    app = create_api()
+    app.state.settings = settings
+    app.state.database = database
+    app.state.realtime = realtime
+    app.state.rate_limiter = RateLimiter()
+    app.state.mailer = mailer
+    app.state.apple_key_provider = apple_key_provider
+    app.state.assistant_model = assistant_model
+    app.mount("/socket.io", realtime.asgi_app)
+
+    if settings.allowed_origin_pattern:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origin_regex=settings.allowed_origin_pattern,
+            allow_methods=["*"],
+            allow_headers=["*"],
+        )
+    return app

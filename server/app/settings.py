@@ -1,0 +1,79 @@
+"""Configuration, read from environment variables of the same name in upper case."""
+
+from ipaddress import ip_address
+from pathlib import Path
+from typing import Annotated, Literal
+
+from limits import parse_many
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+
+
+def is_loopback_host(host: str) -> bool:
+    try:
+        return ip_address(host.strip("[]")).is_loopback
+    except ValueError:
+        return host == "localhost"
+
+
+def check_rate_limit(notation: str) -> str:
+    parse_many(notation)
+    return notation
+
+
+RateLimit = Annotated[str, AfterValidator(check_rate_limit)]
+
+
+class StorageSettings(BaseSettings):
+    """The settings that migrations and operator commands need; they include no secret."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = "sqlite:///data/daytile.db"
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, database_url: str) -> str:
+        if not database_url.startswith("sqlite:///") or database_url.endswith((":memory:", "/")):
+            raise ValueError("DATABASE_URL must have the form sqlite:///<path of a file>")
+        return database_url
+
+    @property
+    def database_path(self) -> Path:
+        return Path(str(make_url(self.database_url).database))
+
+    @property
+    def avatar_directory(self) -> Path:
+        return self.database_path.with_suffix(".avatars")
+
+
+class Settings(StorageSettings):
+    jwt_secret: SecretStr = Field(min_length=32)
+    require_email_confirmation: bool = True
+    apple_bundle_id: str = "app.daytile"
+    allowed_origin_pattern: str | None = None
+
+    smtp_host: str = "localhost"
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str = "Daytile <no-reply@localhost>"
+
+    client_rate_limit: RateLimit = "30/minute;300/hour"
+    sign_in_rate_limit: RateLimit = "10/15 minutes"
+    mail_rate_limit: RateLimit = "5/hour;15/day"
+    invitation_rate_limit: RateLimit = "60/hour;200/day"
+
+    assistant_model_url: HttpUrl | None = None
+    assistant_model_name: str = "default"
+    assistant_model_api_key: SecretStr | None = None
+    assistant_model_timeout_seconds: float = Field(default=20, gt=0)
+
+    @field_validator("assistant_model_url")
+    @classmethod
+    def check_model_transport(cls, url: HttpUrl | None) -> HttpUrl | None:
+        if url and url.scheme != "https" and not is_loopback_host(url.host or ""):
+            raise ValueError("ASSISTANT_MODEL_URL must use https unless its host is loopback")
+        return url
