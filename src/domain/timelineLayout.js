@@ -1,0 +1,53 @@
+import { MINUTES_PER_DAY } from './dates';
+
+/** Blocks shorter than this are drawn at this length, so that their title stays readable. */
+export const MIN_DRAWN_MINUTES = 26;
+
+const addDrawnRange = (segment) => {
+  const topMinute = Math.min(Math.max(segment.startMinute, 0), MINUTES_PER_DAY - MIN_DRAWN_MINUTES);
+  const endMinute = Math.min(segment.endMinute, MINUTES_PER_DAY);
+  const bottomMinute = Math.max(endMinute, topMinute + MIN_DRAWN_MINUTES);
+
+  return { ...segment, topMinute, bottomMinute };
+};
+
+const compareDrawnRanges = (first, second) =>
+  first.topMinute - second.topMinute || second.bottomMinute - first.bottomMinute;
+
+/** Splits sorted `blocks` into groups that are connected by overlap. */
+const groupOverlappingBlocks = (blocks) => {
+  const groups = [];
+  let groupBottomMinute = -Infinity;
+
+  for (const block of blocks) {
+    if (block.topMinute >= groupBottomMinute) groups.push([]);
+    groups.at(-1).push(block);
+    groupBottomMinute = Math.max(groupBottomMinute, block.bottomMinute);
+  }
+
+  return groups;
+};
+
+const assignColumns = (group) => {
+  const columnBottomMinutes = [];
+
+  const blocks = group.map((block) => {
+    const freeIndex = columnBottomMinutes.findIndex((minute) => minute <= block.topMinute);
+    const columnIndex = freeIndex === -1 ? columnBottomMinutes.length : freeIndex;
+    columnBottomMinutes[columnIndex] = block.bottomMinute;
+
+    return { ...block, columnIndex };
+  });
+
+  return blocks.map((block) => ({ ...block, columnCount: columnBottomMinutes.length }));
+};
+
+/**
+ * Positions `segments` ({ startMinute, endMinute }) on a 24-hour timeline. Each result gains
+ * `topMinute`, `bottomMinute`, `columnIndex` and `columnCount`; no two results intersect.
+ */
+export const layOutBlocks = (segments) => {
+  const blocks = segments.map(addDrawnRange).sort(compareDrawnRanges);
+
+  return groupOverlappingBlocks(blocks).flatMap(assignColumns);
+};

@@ -1,0 +1,98 @@
+import { v5 as createUuidV5 } from 'uuid';
+
+import { addDays, addMinutes, countMinutesBetween, MINUTES_PER_DAY } from '../domain/dates';
+import { buildOccurrence, expandEvents, getOccurrenceRanges } from '../domain/eventOccurrences';
+import { selectUpNext } from '../domain/upNext';
+import { getRecord, selectRecords } from './records';
+
+/** Spans up to this length are found by their start; longer ones have partial indexes. */
+const SHORT_SPAN_DAYS = 7;
+
+/** Up next widens its range in these steps until it has found enough occurrences. */
+const UP_NEXT_DAY_COUNTS = [1, 7, 45, 366];
+
+const EVENTS_IN_RANGE_SQL = `
+  SELECT data FROM event INDEXED BY event_by_start
+  WHERE deleted_at IS NULL AND recurrence_rule IS NULL
+    AND start_at >= ?1 AND start_at < ?3 AND end_at >= ?2
+  UNION ALL
+  SELECT data FROM event INDEXED BY event_long
+  WHERE deleted_at IS NULL AND julianday(end_at) - julianday(start_at) > ${SHORT_SPAN_DAYS}
+    AND recurrence_rule IS NULL AND start_at < ?1 AND end_at >= ?2
+  UNION ALL
+  SELECT data FROM event INDEXED BY event_recurring
+  WHERE deleted_at IS NULL AND recurrence_rule IS NOT NULL`;
+
+// The exceptions that replace an occurrence in the range, and those that were moved into it.
+const EXCEPTIONS_IN_RANGE_SQL = `
+  SELECT data FROM json_each(?1) AS series
+  CROSS JOIN event_exception INDEXED BY event_exception_by_event
+  WHERE event_id = series.value ->> 'id' AND deleted_at IS NULL
+    AND original_start >= series.value ->> 'earliestStart' AND original_start < ?3
+  UNION
+  SELECT data FROM event_exception INDEXED BY event_exception_by_end
+  WHERE deleted_at IS NULL AND end_at >= ?2 AND start_at < ?3`;
+
+export const getShortSpanStart = (rangeStart) =>
+  addMinutes(rangeStart, -SHORT_SPAN_DAYS * MINUTES_PER_DAY);
+
+export const buildExceptionId = (eventId, originalStart) => createUuidV5(originalStart, eventId);
+
+const listExceptionsInRange = async (source, events, { start, end }) => {
+  const seriesBounds = events
+    .filter((event) => event.recurrenceRule)
+    .map((event) => ({
+      id: event.id,
+      earliestStart: addMinutes(start, -countMinutesBetween(event.start, event.end)),
+    }));
+  if (seriesBounds.length === 0) return [];
+
+  return selectRecords(source, EXCEPTIONS_IN_RANGE_SQL, [JSON.stringify(seriesBounds), start, end]);
+};
+
+/** Returns every occurrence that touches `firstDate` to `lastDate` (inclusive), in start order. */
+export const listEventOccurrences = async (source, { firstDate, lastDate, timezone }) => {
+  const ranges = getOccurrenceRanges({ firstDate, lastDate, timezone });
+  const [start] = [ranges.timed.start, ranges.allDay.start].sort();
+  const [, end] = [ranges.timed.end, ranges.allDay.end].sort();
+
+  const params = [getShortSpanStart(start), start, end];
+  const events = await selectRecords(source, EVENTS_IN_RANGE_SQL, params);
+  const exceptions = await listExceptionsInRange(source, events, { start, end });
+
+  return expandEvents({ events, exceptions, ranges });
+};
+
+/** Returns the next `limit` occurrences of the coming year that have not ended at `now`. */
+export const listUpNextOccurrences = async (source, { now, today, timezone, limit }) => {
+  let upNext = [];
+
+  for (const dayCount of UP_NEXT_DAY_COUNTS) {
+    const lastDate = addDays(today, dayCount);
+    const occurrences = await listEventOccurrences(source, { firstDate: today, lastDate, timezone });
+    upNext = selectUpNext(occurrences, { now, today, timezone, limit });
+    if (upNext.length === limit) break;
+  }
+
+  return upNext;
+};
+
+export const listExceptions = (source, eventId) =>
+  selectRecords(source, 'SELECT data FROM event_exception WHERE event_id = ? AND deleted_at IS NULL', [
+    eventId,
+  ]);
+
+/**
+ * Returns `{ event, occurrence }`, deleted or not, or null if the event is not stored.
+ * `originalStart` defaults to the event's first occurrence.
+ */
+export const getEventOccurrence = async (source, { eventId, originalStart }) => {
+  const event = await getRecord(source, 'event', eventId);
+  if (!event) return null;
+  if (!event.recurrenceRule) return { event, occurrence: buildOccurrence(event, event.start) };
+
+  const start = originalStart ?? event.start;
+  const exception = await getRecord(source, 'eventException', buildExceptionId(eventId, start));
+
+  return { event, occurrence: buildOccurrence(event, start, exception?.deletedAt ? null : exception) };
+};
