@@ -1,0 +1,86 @@
+import { addDays, getWeekday, listDates } from './dates';
+import { getProgressPercent } from './goals';
+import { countDoneChecks, findFirstDoneDate, getCheckState } from './habitCheckLog';
+import { matchesSchedule } from './habitSchedule';
+import { computeStreaks } from './habitStreaks';
+
+const RECENT_DAY_COUNT = 7;
+const COMPLETION_RATE_DAY_COUNT = 30;
+
+/** Returns the start of the schedule, or the first done check if that is earlier. */
+export const getHabitStartDate = (habit, checkLog) => {
+  const { fromDate } = habit.scheduleHistory[0];
+  const firstDoneDate = findFirstDoneDate(checkLog);
+  return firstDoneDate && firstDoneDate < fromDate ? firstDoneDate : fromDate;
+};
+
+const getDayStatus = ({ habit, checkLog, startDate, today }, date) => {
+  const checkState = date <= today && getCheckState(checkLog, date);
+
+  if (checkState) return checkState;
+  if (!matchesSchedule(habit, date)) return 'unscheduled';
+  if (date > today) return 'upcoming';
+  if (date === today) return 'due';
+  return date < startDate ? 'notStarted' : 'missed';
+};
+
+/**
+ * Returns `{ date, weekday, status }` for each of `dates`. `status` is done, skipped, missed,
+ * due (today, unchecked), upcoming, unscheduled or notStarted.
+ */
+export const listHabitDays = (habit, checkLog, { dates, today }) => {
+  const context = { habit, checkLog, today, startDate: getHabitStartDate(habit, checkLog) };
+
+  return dates.map((date) => ({
+    date,
+    weekday: getWeekday(date),
+    status: getDayStatus(context, date),
+  }));
+};
+
+/** Counts done days, and done or missed days. Skipped days and an unchecked today are left out. */
+export const countCompletion = (days) => {
+  const doneCount = days.filter(({ status }) => status === 'done').length;
+  const missedCount = days.filter(({ status }) => status === 'missed').length;
+  return { doneCount, expectedCount: doneCount + missedCount };
+};
+
+/** Returns an integer from 0 to 100, or null if `expectedCount` is 0. */
+export const getCompletionPercent = ({ doneCount, expectedCount }) =>
+  expectedCount === 0 ? null : getProgressPercent(doneCount, expectedCount);
+
+const listTrailingDates = (lastDate, dayCount) =>
+  listDates(addDays(lastDate, 1 - dayCount), dayCount);
+
+/** Returns what a habit's card and its row on Today show. */
+export const summarizeHabit = (habit, checkLog, today) => {
+  const dates = listTrailingDates(today, RECENT_DAY_COUNT);
+  const recentDays = listHabitDays(habit, checkLog, { dates, today });
+
+  return {
+    id: habit.id,
+    title: habit.title,
+    categoryId: habit.categoryId,
+    daysOfWeek: habit.daysOfWeek,
+    ...computeStreaks(habit, checkLog, today),
+    recentDays,
+    todayStatus: recentDays.at(-1).status,
+  };
+};
+
+export const getHabitStatistics = (habit, checkLog, today) => {
+  const dates = listTrailingDates(today, COMPLETION_RATE_DAY_COUNT);
+  const completion = countCompletion(listHabitDays(habit, checkLog, { dates, today }));
+
+  return {
+    checkInCount: countDoneChecks(checkLog),
+    completionPercent: getCompletionPercent(completion),
+  };
+};
+
+/** Returns the habit summaries that are due or done today. */
+export const filterTodayHabits = (summaries) =>
+  summaries.filter(({ todayStatus }) => todayStatus === 'due' || todayStatus === 'done');
+
+export const countDoneToday = (summaries) =>
+  summaries.filter(({ todayStatus }) => todayStatus === 'done').length;
