@@ -1,7 +1,10 @@
 import { RRule } from 'rrule';
 
 import {
+  MS_PER_DAY,
+  MS_PER_MINUTE,
   addDays,
+  addMilliseconds,
   addMonths,
   countDaysBetween,
   countDaysInMonth,
@@ -20,9 +23,6 @@ import {
   parseRule,
   sortWeekdays,
 } from './recurrencePattern';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 /** With a TZID, rrule's results depend on the device's zone, so wall time is passed as UTC. */
 const toFloatingTime = (date, offsetMs = 0) => new Date(Date.parse(date) + offsetMs);
@@ -72,15 +72,15 @@ const createSeries = ({ rule, anchorDate, fromDate, timeOfDayMs = 0 }) => {
  */
 export const listOccurrenceStarts = ({ rule, timezone, start, rangeStart, rangeEnd }) => {
   const minuteOfDay = toMinuteOfDay(start, timezone);
-  const subMinuteMs = Date.parse(start) % MINUTE_MS;
+  const subMinuteMs = Date.parse(start) % MS_PER_MINUTE;
   const fromDate = toLocalDate(rangeStart, timezone);
   const toDate = toLocalDate(rangeEnd, timezone);
   const anchorDate = toLocalDate(start, timezone);
 
-  return createSeries({ rule, anchorDate, fromDate, timeOfDayMs: minuteOfDay * MINUTE_MS })
-    .between(toFloatingTime(fromDate), toFloatingTime(toDate, DAY_MS - 1), true)
+  return createSeries({ rule, anchorDate, fromDate, timeOfDayMs: minuteOfDay * MS_PER_MINUTE })
+    .between(toFloatingTime(fromDate), toFloatingTime(toDate, MS_PER_DAY - 1), true)
     .map((floatingTime) => toInstant(toFloatingDate(floatingTime), minuteOfDay, timezone))
-    .map((instant) => new Date(Date.parse(instant) + subMinuteMs).toISOString())
+    .map((instant) => addMilliseconds(instant, subMinuteMs))
     .filter((instant) => instant >= rangeStart && instant < rangeEnd);
 };
 

@@ -9,7 +9,7 @@ const NO_TASK_RIGHTS = {
 
 /** A team past the owner's plan limit can be read but not changed. */
 export const isTeamReadOnly = (team, now) =>
-  Boolean(team.writableUntil) && now > team.writableUntil;
+  Boolean(team.writableUntil) && now >= team.writableUntil;
 
 /**
  * Returns what the user may do in a team. `membership` is the user's own teamMember record.

@@ -12,7 +12,8 @@ export default `
     created_at: 'createdAt',
   })}
   CREATE INDEX task_comment_by_task ON task_comment (task_id, created_at);
+  CREATE INDEX task_comment_by_time ON task_comment (created_at);
 
-  CREATE INDEX task_by_team ON task (team_id, status)
+  CREATE INDEX task_by_team ON task (team_id, status, assignee_id, deleted_at)
     WHERE deleted_at IS NULL AND team_id IS NOT NULL;
 `;
