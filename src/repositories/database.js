@@ -72,6 +72,7 @@ export const openUserDatabase = async ({ userId, openDatabase, generateId }) => 
     write: (work) => enqueue(() => runTransaction(work)),
     subscribe,
     close: () => enqueue(() => connection.closeAsync()),
-    deleteFile,
+    /** Call it after `close`. */
+    deleteFile: () => enqueue(deleteFile),
   };
 };

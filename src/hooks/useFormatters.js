@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+export const FormattersContext = createContext(null);
+
+/** Returns the functions of `createFormatters` for the user's timezone and the phone's locale. */
+export const useFormatters = () => useContext(FormattersContext);
+
+/** Returns 0 for Sunday to 6 for Saturday, from the phone's locale. */
+export const useFirstWeekday = () => useFormatters().firstWeekday;

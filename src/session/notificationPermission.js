@@ -1,0 +1,7 @@
+import { useNotificationStore } from '../store/notificationStore';
+
+/** Reads the system's settings into the store. The user can change them while the app sleeps. */
+export const refreshNotificationPermission = async (notifications) => {
+  const { permission, canUseExactAlarms } = await notifications.getSettings();
+  useNotificationStore.setState({ permission, canUseExactAlarms });
+};

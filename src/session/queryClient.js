@@ -1,0 +1,24 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/**
+ * Local queries never go stale by age, only by a commit. Without `networkMode: 'always'`
+ * react-query would pause them offline.
+ */
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+const readsAnyType = ({ queryKey, meta }, types) =>
+  [queryKey[0], ...(meta?.relatedTypes ?? [])].some((type) => types.has(type));
+
+export const invalidateChangedQueries = async (queryClient, changedTypes) => {
+  const filters = { predicate: (query) => readsAnyType(query, changedTypes) };
+
+  // An invalidation alone would join a first fetch that may have read before the commit.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+};
