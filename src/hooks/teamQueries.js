@@ -8,8 +8,8 @@ import { listComments } from '../repositories/taskComments';
 import { listTeamRecords } from '../repositories/teams';
 import { countTasksByTeam, getBoard } from '../repositories/teamTasks';
 import { listUnreadTasks } from '../repositories/unreadTeamTasks';
+import { useNow } from './useClock';
 import { useLocalQuery } from './useLocalQuery';
-import { useNow } from './useNow';
 
 const NO_RECORDS = { teams: [], members: [] };
 
