@@ -63,7 +63,11 @@ export const buildDaySchedule = ({ occurrences, tasks, date, timezone }) => {
 /** Returns the `{ start, end }` of `segment` once it has been dragged to `range` on `date`. */
 export const getDroppedTimes = ({ segment, range, date, timezone }) => {
   if (range.startMinute === segment.startMinute) {
-    return { start: segment.start, end: toInstant(date, range.endMinute, timezone) };
+    const end = toInstant(date, range.endMinute, timezone);
+    // In the repeated hour of a DST change, the wall-clock end can resolve to before the start.
+    const elapsedEnd = addMinutes(segment.start, range.endMinute - range.startMinute);
+
+    return { start: segment.start, end: end > segment.start ? end : elapsedEnd };
   }
 
   const start = toInstant(date, range.startMinute, timezone);

@@ -6,7 +6,7 @@ import { selectUpNext } from '../domain/upNext';
 import { getRecord, selectRecords } from './records';
 
 /** Spans up to this length are found by their start; longer ones have partial indexes. */
-const SHORT_SPAN_DAYS = 7;
+export const SHORT_SPAN_DAYS = 7;
 
 /** Up next widens its range in these steps until it has found enough occurrences. */
 const UP_NEXT_DAY_COUNTS = [1, 7, 45, 366];
