@@ -1,6 +1,7 @@
 import { RRule } from 'rrule';
 
 import {
+  DAYS_PER_WEEK,
   MS_PER_DAY,
   MS_PER_MINUTE,
   addDays,
@@ -20,6 +21,7 @@ import {
   buildUntilPart,
   createPattern,
   getWeekdayOrdinal,
+  isInLastWeekOfMonth,
   parseRule,
   sortWeekdays,
 } from './recurrencePattern';
@@ -37,7 +39,7 @@ const getMonthIndex = (date) => Number(date.slice(0, 4)) * 12 + Number(date.slic
  */
 const skipElapsedPeriods = ({ freq, interval = 1 }, anchorDate, fromDate) => {
   if (freq === RRule.DAILY || freq === RRule.WEEKLY) {
-    const periodDayCount = interval * (freq === RRule.WEEKLY ? 7 : 1);
+    const periodDayCount = interval * (freq === RRule.WEEKLY ? DAYS_PER_WEEK : 1);
     const periodCount = Math.floor(countDaysBetween(anchorDate, fromDate) / periodDayCount);
     return periodCount > 0 ? addDays(anchorDate, periodCount * periodDayCount) : anchorDate;
   }
@@ -84,12 +86,16 @@ export const listOccurrenceStarts = ({ rule, timezone, start, rangeStart, rangeE
     .filter((instant) => instant >= rangeStart && instant < rangeEnd);
 };
 
+/** Returns the first date of the series on or after `fromDate`, or null. */
+export const findOccurrenceDate = ({ rule, anchorDate, fromDate }) => {
+  const time = createSeries({ rule, anchorDate, fromDate }).after(toFloatingTime(fromDate), true);
+  return time ? toFloatingDate(time) : null;
+};
+
 /** Returns the first date of the series after both `anchorDate` and `afterDate`, or null. */
 export const getNextOccurrenceDate = ({ rule, anchorDate, afterDate }) => {
-  const fromDate = afterDate > anchorDate ? afterDate : anchorDate;
-  const nextTime = createSeries({ rule, anchorDate, fromDate }).after(toFloatingTime(fromDate));
-
-  return nextTime ? toFloatingDate(nextTime) : null;
+  const fromDate = addDays(afterDate > anchorDate ? afterDate : anchorDate, 1);
+  return findOccurrenceDate({ rule, anchorDate, fromDate });
 };
 
 /** Returns `rule` without occurrences on or after `date`. An earlier end is kept. */
@@ -101,21 +107,20 @@ export const endRuleBefore = (rule, date) => {
   return [...parts, buildUntilPart(addDays(date, -1))].join(';');
 };
 
-export const isLastDayOfMonth = (date) => Number(date.slice(8)) === countDaysInMonth(date);
+const isLastDayOfMonth = (date) => Number(date.slice(8)) === countDaysInMonth(date);
 
 const moveWeekdays = (weekdays, fromDate, toDate) => {
   if (weekdays.includes(getWeekday(toDate))) return weekdays;
 
-  const dayOffset = getWeekday(toDate) - getWeekday(fromDate) + 7;
-  return sortWeekdays(weekdays.map((weekday) => (weekday + dayOffset) % 7));
+  const dayOffset = getWeekday(toDate) - getWeekday(fromDate) + DAYS_PER_WEEK;
+  return sortWeekdays(weekdays.map((weekday) => (weekday + dayOffset) % DAYS_PER_WEEK));
 };
 
 const moveMonthPosition = (pattern, toDate) => {
   const { weekdays, month, monthDay } = createPattern(pattern.frequency, toDate);
 
   if (pattern.weekdayOrdinal) {
-    const isInLastWeek = monthDay + 7 > countDaysInMonth(toDate);
-    const staysLast = pattern.weekdayOrdinal === LAST_POSITION && isInLastWeek;
+    const staysLast = pattern.weekdayOrdinal === LAST_POSITION && isInLastWeekOfMonth(toDate);
     const weekdayOrdinal = staysLast ? LAST_POSITION : getWeekdayOrdinal(toDate);
     return { weekdays, month, weekdayOrdinal };
   }

@@ -1,6 +1,6 @@
 import { RRule } from 'rrule';
 
-import { getWeekday } from './dates';
+import { DAYS_PER_WEEK, countDaysInMonth, getWeekday } from './dates';
 
 /**
  * The choices of the Repeat field, from which a rule is built.
@@ -26,9 +26,12 @@ export const sortWeekdays = (weekdays) => [...weekdays].sort((first, second) => 
 
 /** Returns which of the month's Mondays, Tuesdays, ... `date` is; a fifth counts as the last. */
 export const getWeekdayOrdinal = (date) => {
-  const ordinal = Math.ceil(Number(date.slice(8)) / 7);
+  const ordinal = Math.ceil(Number(date.slice(8)) / DAYS_PER_WEEK);
   return ordinal === 5 ? LAST_POSITION : ordinal;
 };
+
+export const isInLastWeekOfMonth = (date) =>
+  Number(date.slice(8)) + DAYS_PER_WEEK > countDaysInMonth(date);
 
 /** Returns the pattern that repeats `anchorDate` at `frequency`, without an end. */
 export const createPattern = (frequency, anchorDate) => ({

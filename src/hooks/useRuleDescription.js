@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { parseRule } from '../domain/recurrencePattern';
+import { describePattern } from '../domain/recurrenceText';
+import { useToday } from './useClock';
+import { useFormatters } from './useFormatters';
+
+/** Returns the `context` argument of the functions in domain/recurrenceText. */
+export const useRecurrenceTextContext = () => {
+  const { t } = useTranslation();
+  return { t, ...useFormatters() };
+};
+
+/** Returns text such as "Every Tuesday", or "Never" for a null `rule`. `anchorDate` is optional. */
+export const useRuleDescription = (rule, anchorDate) => {
+  const context = useRecurrenceTextContext();
+  const today = useToday();
+
+  if (!rule) return context.t('recurrence.never');
+  return describePattern(parseRule(rule, anchorDate ?? today), context);
+};
