@@ -1,0 +1,66 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
+import { useServices } from '../../hooks/useServices';
+import AppText from './AppText';
+import Icon from './Icon';
+
+const MIN_SIZE_FOR_TWO_INITIALS = 34;
+
+const getInitials = (name, count) => {
+  const words = name.split(/\s+/).filter(Boolean);
+  const initialWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+
+  // Spreading splits by code point, which keeps a surrogate pair whole.
+  return initialWords
+    .slice(0, count)
+    .map((word) => [...word][0].toUpperCase())
+    .join('');
+};
+
+const sumCodePoints = (text) => [...text].reduce((sum, char) => sum + char.codePointAt(0), 0);
+
+/** A person's photo, over initials whose colour follows from `name`. */
+const Avatar = ({ name, avatarUrl, size = 36, style }) => {
+  const palette = usePalette();
+  const { api } = useServices();
+
+  const initials = getInitials(name ?? '', size < MIN_SIZE_FOR_TWO_INITIALS ? 1 : 2);
+  const colors = palette.avatars[sumCodePoints(name ?? '') % palette.avatars.length];
+  const circleStyle = { width: size, height: size, backgroundColor: colors.background };
+  const fontSize = Math.max(Math.round(size * 0.36), 11);
+
+  return (
+    <View role="img" aria-label={name} style={[styles.avatar, circleStyle, style]}>
+      {initials ? (
+        <AppText
+          aria-hidden
+          variant="tileTitle"
+          color={colors.text}
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.3 }}
+        >
+          {initials}
+        </AppText>
+      ) : (
+        <Icon name="person" size={size * 0.45} color={colors.text} />
+      )}
+      {Boolean(avatarUrl) && (
+        <Image source={`${api.baseUrl}${avatarUrl}`} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.round,
+  },
+});
+
+export default Avatar;

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import Button from './Button';
+import IconBox from './IconBox';
+
+/** A centred icon, title, sentence and button, for a list with nothing to show. */
+const EmptyState = ({ icon, tone, title, message, actionLabel, actionIcon, onAction, style }) => (
+  <View style={[styles.container, style]}>
+    <IconBox icon={icon} tone={tone} size={56} style={styles.icon} />
+    <AppText role="heading" variant="title2" align="center">
+      {title}
+    </AppText>
+    {Boolean(message) && (
+      <AppText color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </AppText>
+    )}
+    {onAction && (
+      <Button
+        label={actionLabel}
+        icon={actionIcon}
+        onPress={() => onAction()}
+        style={styles.button}
+      />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 24,
+    paddingVertical: 40,
+  },
+  icon: { marginBottom: 10 },
+  message: { maxWidth: 300 },
+  button: { marginTop: 14, paddingHorizontal: 24 },
+});
+
+export default EmptyState;

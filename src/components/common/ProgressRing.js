@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+
+import { resolveColor } from '../../constants/theme';
+import { clampNumber } from '../../domain/numbers';
+import { useEasedValue } from '../../hooks/useEasedValue';
+import { usePalette } from '../../hooks/usePalette';
+import { getProgressProps } from './progressProps';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** A ring filled clockwise to `fraction` (0 to 1), around centred children. */
+const ProgressRing = ({
+  fraction,
+  label,
+  tone = 'primary',
+  trackColor,
+  size = 96,
+  strokeWidth = 8,
+  style,
+  children,
+}) => {
+  const palette = usePalette();
+  const clampedFraction = clampNumber(fraction, 0, 1);
+  const easedFraction = useEasedValue(clampedFraction);
+
+  const radius = (size - strokeWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
+
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - easedFraction.get()),
+    // A round cap would draw a dot at 0.
+    strokeOpacity: easedFraction.get() > 0 ? 1 : 0,
+  }));
+
+  return (
+    <View
+      style={[styles.ring, { width: size, height: size }, style]}
+      {...getProgressProps(label, clampedFraction)}
+    >
+      <View style={styles.drawing}>
+        <Svg width={size} height={size}>
+          <Circle
+            stroke={resolveColor(palette, trackColor ?? palette[tone].container)}
+            {...circleProps}
+          />
+          <AnimatedCircle
+            stroke={palette[tone].fill}
+            strokeLinecap="round"
+            strokeDasharray={[circumference, circumference]}
+            animatedProps={arcProps}
+            {...circleProps}
+          />
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});
+
+export default ProgressRing;

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '../../hooks/usePalette';
+import AppText from './AppText';
+
+/** A list section's `title` and `count`, after a `dotTone` square. Children go at the end. */
+const SectionHeader = ({ title, count, color, dotTone, style, children }) => {
+  const palette = usePalette();
+
+  return (
+    <View style={[styles.header, style]}>
+      {dotTone && <View style={[styles.dot, { backgroundColor: palette[dotTone].fill }]} />}
+      <AppText role="heading" variant="title3" color={color} numberOfLines={1} style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="label" color="textSecondary" style={styles.count}>
+        {count}
+      </AppText>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 30,
+    paddingHorizontal: 4,
+  },
+  dot: { width: 12, height: 12, borderRadius: 4 },
+  title: { flexShrink: 1 },
+  count: { flexGrow: 1, marginTop: 2 },
+});
+
+export default SectionHeader;

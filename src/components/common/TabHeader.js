@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES } from '../../constants/theme';
+import AppText from './AppText';
+
+/** The header of a tab: `label` over `title`, then children (buttons). It has no screen margin. */
+const TabHeader = ({ label, title, titleVariant = 'title1', style, children }) => (
+  <View style={[styles.header, style]}>
+    <View style={styles.titles}>
+      <AppText variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {label}
+      </AppText>
+      <AppText
+        role="heading"
+        variant={titleVariant}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {title}
+      </AppText>
+    </View>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: SIZES.header,
+    paddingTop: 4,
+  },
+  titles: { flex: 1, paddingLeft: 4 },
+});
+
+export default TabHeader;

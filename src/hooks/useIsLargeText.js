@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+import { LARGE_FONT_SCALE } from '../constants/theme';
+
+/** Returns true when the system font scale calls for a single-column layout. */
+export const useIsLargeText = () => useWindowDimensions().fontScale > LARGE_FONT_SCALE;
