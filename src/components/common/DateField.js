@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useClock';
 import DatePicker from './DatePicker';
 import PickerField from './PickerField';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/syncQueries';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';

@@ -12,7 +12,14 @@ import ToastHost from './ToastHost';
 
 const OPEN_ANIMATION = { ...MOTION.spring, overshootClamping: true };
 
-const MountedSheet = ({ isVisible, onClose, onOpen, onHidden, ...contentProps }) => {
+const MountedSheet = ({
+  isVisible,
+  isSwipeEnabled = true,
+  onClose,
+  onOpen,
+  onHidden,
+  ...contentProps
+}) => {
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
@@ -38,7 +45,8 @@ const MountedSheet = ({ isVisible, onClose, onOpen, onHidden, ...contentProps })
   return (
     <ActionSheet
       ref={sheetRef}
-      gestureEnabled
+      gestureEnabled={isSwipeEnabled}
+      headerAlwaysVisible
       disableElevation
       defaultOverlayOpacity={1}
       overlayColor={palette.scrim}

@@ -7,8 +7,11 @@ import AssistantButton, { ASSISTANT_BUTTON_RISE } from './AssistantButton';
 import TabButton from './TabButton';
 
 /** The `tabBar` of the bottom tabs. It floats over the content, around the assistant button. */
-const TabBar = ({ state, navigation, insets }) => {
+const TabBar = ({ state, descriptors, navigation, insets }) => {
   const styles = useThemedStyles(createStyles);
+
+  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
+  if (tabBarStyle?.display === 'none') return null;
 
   const handleTabPress = (route, isActive) => {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
