@@ -32,6 +32,8 @@ export default `
     GENERATED ALWAYS AS (CASE priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 ELSE 2 END);
   CREATE INDEX task_open_in_order ON task (due_order, block_order, priority_order, created_at, id)
     WHERE deleted_at IS NULL AND status <> 'done';
+  CREATE INDEX task_done_in_order ON task (completed_at, id)
+    WHERE deleted_at IS NULL AND status = 'done';
 
   CREATE TABLE task_tag (tag TEXT, task_id TEXT, PRIMARY KEY (tag, task_id)) WITHOUT ROWID;
   CREATE TRIGGER task_tag_insert AFTER INSERT ON task BEGIN ${INSERT_TAGS} END;
