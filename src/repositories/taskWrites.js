@@ -9,6 +9,8 @@ import {
 import { addImpliedChanges, isTaskDone, NO_BLOCK } from '../domain/tasks';
 import { createRecord, deleteRecord, getRecord, updateRecord } from './records';
 import { listSubtasks, saveSubtasks } from './subtasks';
+import { listOverdueTasks } from './tasks';
+import { loadTaskRights } from './teams';
 
 const BLANK_TASK = { status: 'todo', dueDate: null, ...NO_BLOCK };
 
@@ -97,4 +99,16 @@ export const skipOccurrence = async (transaction, taskId, context) => {
     await updateRecord(transaction, 'subtask', id, { isDone: false });
   }
   return editTask(transaction, { taskId, changes: { ...schedule, status: 'todo' } }, context);
+};
+
+/** Moves the overdue tasks that match `criteria` and that the user may edit. Returns their count. */
+export const moveOverdueTasksToToday = async (transaction, criteria, context) => {
+  const getRights = await loadTaskRights(transaction, context.now);
+  const overdueTasks = await listOverdueTasks(transaction, criteria, context.today);
+  const editableTasks = overdueTasks.filter((task) => getRights(task).canEdit);
+
+  for (const { id } of editableTasks) {
+    await editTask(transaction, { taskId: id, changes: { dueDate: context.today } }, context);
+  }
+  return editableTasks.length;
 };
