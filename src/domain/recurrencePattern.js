@@ -19,7 +19,7 @@ export const LAST_POSITION = -1;
 export const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
 
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
-const SHORTEST_MONTH_DAY_COUNT = 28;
+export const SHORTEST_MONTH_DAY_COUNT = 28;
 const FEBRUARY = 2;
 
 export const sortWeekdays = (weekdays) => [...weekdays].sort((first, second) => first - second);

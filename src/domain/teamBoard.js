@@ -1,7 +1,8 @@
-export const BOARD_STATUSES = ['todo', 'in_progress', 'done'];
+import { STATUSES } from './tasks';
 
 export const EMPTY_TASK_COUNTS = { todo: 0, in_progress: 0, done: 0, assignedToMe: 0 };
 
+const LAST_COLUMN_INDEX = STATUSES.length - 1;
 const EDGE_WIDTH = 56;
 const MAX_SCROLL_POINTS_PER_MS = 0.5;
 
@@ -11,7 +12,7 @@ export const getTotalTaskCount = (counts) => counts.todo + counts.in_progress + 
 export const getColumnIndexAt = (contentX, { margin, gap, columnWidth }) => {
   'worklet';
   const index = Math.floor((contentX - margin + gap / 2) / (columnWidth + gap));
-  return Math.min(Math.max(index, 0), BOARD_STATUSES.length - 1);
+  return Math.min(Math.max(index, 0), LAST_COLUMN_INDEX);
 };
 
 /** Returns points per millisecond, negative to the left, growing as `pointerX` nears an edge. */

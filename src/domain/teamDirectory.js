@@ -1,3 +1,4 @@
+import { groupItems } from './objects';
 import { getTaskRights, getTeamRights, isTeamReadOnly } from './teamRights';
 
 const ROLE_ORDER = ['owner', 'editor', 'member'];
@@ -49,4 +50,24 @@ export const buildTeamDirectory = ({ teams, members, userId, now }) => {
   };
 
   return { teams: joinedTeams, teamsById, membersById: indexById(members), getRights };
+};
+
+/** Returns the assignee of `task`, or null. One who was just removed counts as none. */
+export const findAssignee = (task, membersById) => {
+  const member = membersById[task.assigneeId];
+  return member && member.status !== 'removed' ? member : null;
+};
+
+/** Returns each person in `teams` once, the user first, as `{ member, memberIds }`. */
+export const listPeople = (teams) => {
+  const members = [
+    ...teams.map((team) => team.membership),
+    ...teams.flatMap((team) => team.members),
+  ];
+  const membersByPerson = groupItems(members, (member) => member.userId ?? member.inviteEmail);
+
+  return [...membersByPerson.values()].map((records) => ({
+    member: records[0],
+    memberIds: [...new Set(records.map((record) => record.id))],
+  }));
 };

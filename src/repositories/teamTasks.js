@@ -1,4 +1,5 @@
-import { BOARD_STATUSES, EMPTY_TASK_COUNTS } from '../domain/teamBoard';
+import { STATUSES } from '../domain/tasks';
+import { EMPTY_TASK_COUNTS } from '../domain/teamBoard';
 import { MY_MEMBER_IDS_SQL } from './teams';
 
 const OPEN_TASK_ORDER = `
@@ -52,9 +53,9 @@ const listColumnTasks = async (source, { teamId, status, rowLimit }) => {
 export const getBoard = async (source, { teamId, rowLimit }) => {
   const [counts, ...taskLists] = await Promise.all([
     countTeamTasks(source, teamId),
-    ...BOARD_STATUSES.map((status) => listColumnTasks(source, { teamId, status, rowLimit })),
+    ...STATUSES.map((status) => listColumnTasks(source, { teamId, status, rowLimit })),
   ]);
 
-  const columns = BOARD_STATUSES.map((status, index) => ({ status, tasks: taskLists[index] }));
+  const columns = STATUSES.map((status, index) => ({ status, tasks: taskLists[index] }));
   return { counts, columns };
 };
