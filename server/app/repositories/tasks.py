@@ -1,0 +1,37 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy.orm import Session
+
+from app.models.tasks import Task
+from app.models.teams import TeamMember
+
+
+def is_personal_task(user_id: UUID) -> ColumnElement[bool]:
+    return and_(Task.owner_id == user_id, Task.team_id.is_(None))
+
+
+def is_active_membership(user_id: UUID) -> ColumnElement[bool]:
+    return and_(TeamMember.user_id == user_id, TeamMember.status == "active")
+
+
+def is_visible_task(user_id: UUID) -> ColumnElement[bool]:
+    """Matches the user's personal tasks and all tasks of their teams, deleted ones included."""
+    team_ids = select(TeamMember.team_id).where(is_active_membership(user_id))
+    return or_(is_personal_task(user_id), Task.team_id.in_(team_ids))
+
+
+def is_own_task(user_id: UUID) -> ColumnElement[bool]:
+    """Matches the user's personal tasks and those assigned to them, deleted ones included."""
+    member_ids = select(TeamMember.id).where(is_active_membership(user_id))
+    return or_(is_personal_task(user_id), Task.assignee_id.in_(member_ids))
+
+
+def list_team_tasks(
+    session: Session, *, team_id: UUID, after_id: UUID | None, limit: int
+) -> Sequence[Task]:
+    statement = select(Task).where(Task.team_id == team_id, Task.deleted_at.is_(None))
+    if after_id:
+        statement = statement.where(Task.id > after_id)
+    return session.scalars(statement.order_by(Task.id).limit(limit)).all()
