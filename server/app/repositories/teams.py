@@ -1,0 +1,66 @@
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Row, func, select
+from sqlalchemy.orm import Session, aliased
+
+from app.models.subscription import Subscription
+from app.models.teams import Team, TeamMember
+from app.models.user import User
+from app.repositories.tasks import is_active_membership
+
+
+def list_teams_with_plan(
+    session: Session, *, team_ids: Collection[UUID]
+) -> Sequence[Row[Team, UUID, datetime | None]]:
+    """Returns each team with the id of its owner's oldest team and the owner's `premium_until`."""
+    sibling = aliased(Team)
+    oldest_team_id = (
+        select(sibling.id)
+        .where(sibling.owner_id == Team.owner_id)
+        .order_by(sibling.created_at, sibling.id)
+        .limit(1)
+        .scalar_subquery()
+    )
+    statement = (
+        select(Team, oldest_team_id, Subscription.premium_until)
+        .outerjoin(Subscription, Subscription.id == Team.owner_id)
+        .where(Team.id.in_(team_ids))
+    )
+    return session.execute(statement).all()
+
+
+def list_members_with_profile(
+    session: Session, *, member_ids: Collection[UUID]
+) -> Sequence[Row[TeamMember, str, str | None]]:
+    statement = (
+        select(TeamMember, User.display_name, User.avatar_url)
+        .outerjoin(User, User.id == TeamMember.user_id)
+        .where(TeamMember.id.in_(member_ids))
+    )
+    return session.execute(statement).all()
+
+
+def list_active_members(session: Session, *, team_id: UUID) -> Sequence[TeamMember]:
+    statement = select(TeamMember).filter_by(team_id=team_id, status="active")
+    return session.scalars(statement).all()
+
+
+def list_seat_emails(session: Session, *, team_id: UUID) -> Sequence[str]:
+    """Returns the address of each active or invited member."""
+    has_seat = (TeamMember.team_id == team_id) & (TeamMember.status != "removed")
+    return session.scalars(select(TeamMember.invite_email).where(has_seat)).all()
+
+
+def list_invitations(session: Session, *, email: str) -> Sequence[TeamMember]:
+    statement = select(TeamMember).filter_by(invite_email=email, status="invited")
+    return session.scalars(statement).all()
+
+
+def list_joined_team_ids(session: Session, *, user_id: UUID) -> Sequence[UUID]:
+    return session.scalars(select(TeamMember.team_id).where(is_active_membership(user_id))).all()
+
+
+def count_owned_teams(session: Session, *, owner_id: UUID) -> int:
+    return session.execute(select(func.count()).where(Team.owner_id == owner_id)).scalar_one()

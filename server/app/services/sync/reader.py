@@ -1,0 +1,87 @@
+"""Reads records in batches, and decides who may see them."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Set
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from app.errors import NotFoundError
+from app.models.teams import TeamMember
+from app.repositories import teams
+from app.services.sync.record_type import RecordT, RecordType
+
+RecordKey = tuple[RecordType[Any], UUID]
+
+
+def group_ids_by_type(keys: Iterable[RecordKey]) -> dict[RecordType[Any], list[UUID]]:
+    ids_by_type = defaultdict(list)
+    for record_type, record_id in keys:
+        ids_by_type[record_type].append(record_id)
+    return ids_by_type
+
+
+class RecordReader:
+    """Caches what it has read, so use a new one after any write that bypasses it."""
+
+    def __init__(self, session: Session) -> None:
+        self.session = session
+        self._records: dict[RecordType[Any], dict[UUID, Any]] = defaultdict(dict)
+        self._memberships: dict[UUID, dict[UUID, TeamMember]] = {}
+
+    def preload_records(self, record_type: RecordType[Any], ids: Iterable[UUID]) -> None:
+        """Reads the records and their parents with one query for each table."""
+        cache = self._records[record_type]
+        missing_ids = dict.fromkeys(record_id for record_id in ids if record_id not in cache)
+        if not missing_ids:
+            return
+
+        records = record_type.load_records(self.session, missing_ids)
+        cache.update(missing_ids)
+        cache.update((record.id, record) for record in records)
+
+        if parent := record_type.parent:
+            parent_ids = (getattr(record, parent.field_name) for record in records)
+            self.preload_records(parent.target, parent_ids)
+
+    def find_record(self, record_type: RecordType[RecordT], record_id: UUID) -> RecordT | None:
+        cache: dict[UUID, RecordT | None] = self._records[record_type]
+        if record_id not in cache:
+            self.preload_records(record_type, [record_id])
+        return cache[record_id]
+
+    def find_visible_record(
+        self, record_type: RecordType[RecordT], record_id: UUID, *, user_id: UUID
+    ) -> RecordT | None:
+        record = self.find_record(record_type, record_id)
+        is_visible = record is not None and user_id in self.get_audience(record_type, record)
+        return record if is_visible else None
+
+    def get_visible_record(
+        self, record_type: RecordType[RecordT], record_id: UUID, *, user_id: UUID
+    ) -> RecordT:
+        record = self.find_visible_record(record_type, record_id, user_id=user_id)
+        if record is None:
+            raise NotFoundError(f"No visible {record_type.name} has id={record_id}")
+        return record
+
+    def get_memberships(self, team_id: UUID) -> dict[UUID, TeamMember]:
+        """Returns the active members of the team by user id."""
+        if team_id not in self._memberships:
+            members = teams.list_active_members(self.session, team_id=team_id)
+            self._memberships[team_id] = {
+                member.user_id: member for member in members if member.user_id
+            }
+        return self._memberships[team_id]
+
+    def get_audience(self, record_type: RecordType[RecordT], record: RecordT) -> Set[UUID]:
+        """Returns the ids of the users who may see `record`."""
+        if reference := record_type.parent:
+            parent = self.find_record(reference.target, getattr(record, reference.field_name))
+            return self.get_audience(reference.target, parent) if parent else set()
+
+        if record_type.team_field and (team_id := getattr(record, record_type.team_field)):
+            return self.get_memberships(team_id).keys()
+
+        return {getattr(record, record_type.owner_field)} if record_type.owner_field else set()

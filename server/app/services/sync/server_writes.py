@@ -1,0 +1,67 @@
+"""Lets server code write on a user's behalf, with the validation and rights of a push.
+
+`fields` has the keys of the wire format. A refusal raises a `DomainError`.
+"""
+
+from collections.abc import Mapping
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy.orm import Session
+
+from app.instants import get_current_instant
+from app.services.sync.merge import apply_change
+from app.services.sync.record_types import RECORD_TYPES_BY_NAME
+from app.services.sync.versions import INSTANT_RESOLUTION
+from app.services.sync.writer import RecordWriter
+from app.services.sync.writes import AcceptedChange
+
+
+def create_record(
+    session: Session,
+    *,
+    user_id: UUID,
+    record_type: str,
+    record_id: UUID,
+    fields: Mapping[str, Any],
+    server_fields: Mapping[str, Any] | None = None,
+) -> None:
+    """Changes nothing if the user can already see the record, so it is safe to repeat."""
+    writer = RecordWriter(session)
+    descriptor = RECORD_TYPES_BY_NAME[record_type]
+    if writer.find_visible_record(descriptor, record_id, user_id=user_id):
+        return
+
+    change = AcceptedChange(
+        actor_id=user_id,
+        change_id=str(uuid4()),
+        record_type=descriptor,
+        record_id=record_id,
+        is_create=True,
+        fields=dict(fields),
+        updated_at=get_current_instant(),
+        server_fields=server_fields or {},
+    )
+    apply_change(writer, change)
+    writer.flush()
+
+
+def update_record(
+    session: Session, *, user_id: UUID, record_type: str, record_id: UUID, fields: Mapping[str, Any]
+) -> None:
+    """The edit beats every stored version of `fields`."""
+    writer = RecordWriter(session)
+    descriptor = RECORD_TYPES_BY_NAME[record_type]
+    stored = writer.get_visible_record(descriptor, record_id, user_id=user_id)
+
+    change = AcceptedChange(
+        actor_id=user_id,
+        change_id=str(uuid4()),
+        record_type=descriptor,
+        record_id=record_id,
+        is_create=False,
+        fields=dict(fields),
+        updated_at=max(get_current_instant(), stored.updated_at + INSTANT_RESOLUTION),
+    )
+    apply_change(writer, change)
+    writer.flush()

@@ -1,0 +1,94 @@
+"""The permission function of tasks."""
+
+from uuid import UUID
+
+from app.errors import ForbiddenError
+from app.schemas.tasks import TaskRecord
+from app.services.rights import (
+    can_create_tasks,
+    check_team_writable,
+    get_membership,
+    get_task_rights,
+)
+from app.services.sync.assignment import settle_assignment
+from app.services.sync.occurrences import find_completable_predecessor, inherit_fields
+from app.services.sync.reader import RecordReader
+from app.services.sync.writes import ProposedWrite
+
+STATUS_FIELDS = frozenset({"status", "completed_at"})
+
+
+def check_right(is_granted: bool, *, action: str, record_id: UUID) -> None:
+    if not is_granted:
+        raise ForbiddenError(f"The user's role does not allow {action} on id={record_id}")
+
+
+def check_may_add_to_team(reader: RecordReader, *, task: TaskRecord, user_id: UUID) -> None:
+    if task.team_id:
+        membership = get_membership(reader, team_id=task.team_id, user_id=user_id)
+        check_team_writable(reader, team_id=task.team_id)
+        check_right(can_create_tasks(membership), action="create", record_id=task.id)
+
+
+def authorize_new_task(reader: RecordReader, write: ProposedWrite[TaskRecord]) -> TaskRecord:
+    task, actor_id = write.after, write.actor_id
+    predecessor = find_completable_predecessor(reader, task=task, user_id=actor_id)
+
+    if predecessor is None:
+        check_may_add_to_team(reader, task=task, user_id=actor_id)
+    else:
+        if not get_task_rights(reader, task=predecessor, user_id=actor_id).can_edit:
+            task = inherit_fields(write, predecessor=predecessor)
+        task = task.model_copy(update={"owner_id": predecessor.owner_id})
+
+    return settle_assignment(
+        reader, task=task, baseline=predecessor, actor_id=actor_id, is_new=True
+    )
+
+
+def check_may_delete(reader: RecordReader, *, task: TaskRecord, user_id: UUID) -> None:
+    rights = get_task_rights(reader, task=task, user_id=user_id)
+    if rights.can_delete:
+        return
+
+    predecessor = find_completable_predecessor(reader, task=task, user_id=user_id)
+    is_undo = predecessor is not None and rights.can_change_status and task.status != "done"
+    check_right(is_undo, action="delete", record_id=task.id)
+
+
+def authorize_edit(
+    reader: RecordReader, write: ProposedWrite[TaskRecord], *, stored: TaskRecord
+) -> TaskRecord:
+    rights = get_task_rights(reader, task=stored, user_id=write.actor_id)
+    if rights.can_edit:
+        return write.after
+
+    is_status_change = write.edited_names <= STATUS_FIELDS and not write.is_restore
+    if is_status_change and rights.can_change_status:
+        return write.after
+
+    # Completing the predecessor again repeats the create, or restores the copy with an edit.
+    is_recreation = write.is_create or (write.is_restore and write.after.status == "todo")
+    predecessor = find_completable_predecessor(reader, task=stored, user_id=write.actor_id)
+    if is_recreation and predecessor:
+        return inherit_fields(write, predecessor=predecessor)
+
+    raise ForbiddenError(f"The user's role does not allow edit on id={stored.id}")
+
+
+def authorize_task(reader: RecordReader, write: ProposedWrite[TaskRecord]) -> TaskRecord:
+    stored, actor_id = write.before, write.actor_id
+    if stored is None:
+        return authorize_new_task(reader, write)
+
+    check_team_writable(reader, team_id=stored.team_id)
+    if write.is_delete:
+        check_may_delete(reader, task=stored, user_id=actor_id)
+    task = authorize_edit(reader, write, stored=stored)
+
+    if task.team_id != stored.team_id:
+        rights = get_task_rights(reader, task=stored, user_id=actor_id)
+        check_right(rights.can_move_out, action="move", record_id=task.id)
+        check_may_add_to_team(reader, task=task, user_id=actor_id)
+
+    return settle_assignment(reader, task=task, baseline=stored, actor_id=actor_id, is_new=False)

@@ -1,0 +1,116 @@
+"""Collects the writes of one batch, and stores and feeds them in bulk."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from app.repositories.feed import FeedKey, add_feed_entries, upsert_feed_entries
+from app.repositories.records import RowValues, insert_rows, select_ids, select_rows, update_rows
+from app.services.sync.publishing import list_children, publish_member_profile
+from app.services.sync.reader import RecordReader
+from app.services.sync.record_type import RecordT, RecordType
+from app.services.sync.record_types import RECORD_TYPES, USER
+from app.services.sync.versions import FieldVersions
+
+
+@dataclass(slots=True)
+class PendingWrite:
+    is_insert: bool
+    # Everyone who could see the record before the batch or after any of its changes.
+    recipient_ids: set[UUID] = field(default_factory=set)
+    has_changed_audience: bool = False
+
+
+class RecordWriter(RecordReader):
+    """Its reads see the records that it has staged."""
+
+    def __init__(self, session: Session) -> None:
+        super().__init__(session)
+        self._versions: dict[RecordType[Any], dict[UUID, FieldVersions]] = defaultdict(dict)
+        self._writes: dict[RecordType[Any], dict[UUID, PendingWrite]] = defaultdict(dict)
+
+    def preload_versions(self, record_type: RecordType[Any], ids: Iterable[UUID]) -> None:
+        stored_ids = [record_id for record_id in ids if self.find_record(record_type, record_id)]
+        rows = select_rows(
+            self.session, record_type.model, column_names=("id", "field_versions"), keys=stored_ids
+        )
+        self._versions[record_type].update((row["id"], row["field_versions"]) for row in rows)
+
+    def get_versions(self, record_type: RecordType[Any], record_id: UUID) -> FieldVersions:
+        if record_id not in self._versions[record_type]:
+            self.preload_versions(record_type, [record_id])
+        return self._versions[record_type][record_id]
+
+    def list_children(self, child_type: RecordType[RecordT], *, parent_id: UUID) -> list[RecordT]:
+        """Returns the stored and the staged children of a record."""
+        assert child_type.parent
+        key_name = child_type.parent.field_name
+        stored_ids = select_ids(self.session, child_type.model, key_name=key_name, keys=[parent_id])
+        self.preload_records(child_type, stored_ids)
+
+        records = self._records[child_type].values()
+        return [record for record in records if record and getattr(record, key_name) == parent_id]
+
+    def stage_record(
+        self, record_type: RecordType[RecordT], record: RecordT, versions: FieldVersions
+    ) -> None:
+        previous = self.find_record(record_type, record.id)
+        write = self._writes[record_type].setdefault(record.id, PendingWrite(previous is None))
+
+        audience = self.get_audience(record_type, record)
+        write.recipient_ids.update(audience)
+        if previous is not None:
+            previous_audience = self.get_audience(record_type, previous)
+            write.recipient_ids.update(previous_audience)
+            write.has_changed_audience |= previous_audience != audience
+
+        self._records[record_type][record.id] = record
+        self._versions[record_type][record.id] = versions
+
+    def flush(self) -> None:
+        written_types = [record_type for record_type in RECORD_TYPES if record_type in self._writes]
+        for record_type in written_types:
+            self._store_records(record_type)
+        for record_type in written_types:
+            self._feed_records(record_type)
+
+        for user_id in self._writes.get(USER, {}):
+            publish_member_profile(self.session, user_id=user_id)
+        self._writes.clear()
+
+    def _store_records(self, record_type: RecordType[Any]) -> None:
+        records, versions = self._records[record_type], self._versions[record_type]
+        new_rows: list[RowValues] = []
+        changed_rows: list[RowValues] = []
+
+        for record_id, write in self._writes[record_type].items():
+            row = vars(records[record_id]) | {"field_versions": versions[record_id]}
+            (new_rows if write.is_insert else changed_rows).append(row)
+
+        insert_rows(self.session, record_type.model, new_rows)
+        update_rows(self.session, record_type.model, changed_rows)
+
+    def _feed_records(self, record_type: RecordType[Any]) -> None:
+        writes = self._writes[record_type]
+        keys = [
+            FeedKey(user_id, record_type.name, record_id)
+            for record_id, write in writes.items()
+            for user_id in write.recipient_ids
+        ]
+        upsert_feed_entries(self.session, keys)
+
+        for record_id, write in writes.items():
+            if write.has_changed_audience:
+                self._feed_children(record_type, record_id, user_ids=write.recipient_ids)
+
+    def _feed_children(
+        self, record_type: RecordType[Any], record_id: UUID, *, user_ids: set[UUID]
+    ) -> None:
+        for child_type, child_ids in list_children(self.session, record_type, [record_id]):
+            add_feed_entries(
+                self.session, user_ids=user_ids, record_type=child_type.name, record_ids=child_ids
+            )
