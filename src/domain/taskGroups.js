@@ -34,7 +34,7 @@ const buildGroupItems = (groupKey, tasks) => [
 export const buildListItems = ({ tasks, today, showsEmptyToday }) => {
   // A write between two page reads can repeat a task until the pages are read again.
   const distinctTasks = [...new Map(tasks.map((task) => [task.id, task])).values()];
-  const groups = groupItems(distinctTasks, (task) => getGroupKey(task, today));
+  const groups = groupItems(distinctTasks, (task) => getGroupKey(task.listedTask ?? task, today));
   const items = [...groups].flatMap(([key, groupTasks]) => buildGroupItems(key, groupTasks));
   if (!showsEmptyToday || groups.has(today) || items.length === 0) return items;
 

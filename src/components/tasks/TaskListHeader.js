@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import IconButton from '../common/IconButton';
+import OfflineBanner from '../common/OfflineBanner';
+import TabHeader from '../common/TabHeader';
+import TeamsButton from '../teams/TeamsButton';
+import FilterButton from './FilterButton';
+import QuickFilters from './QuickFilters';
+import TaskSearchBar from './TaskSearchBar';
+
+const TaskListHeader = ({ summary, onAdd, onOpenFilters }) => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <TabHeader label={summary} title={t('tasks.title')}>
+          <TeamsButton />
+          <IconButton icon="add" variant="solid" label={t('tasks.add')} onPress={onAdd} />
+        </TabHeader>
+        <OfflineBanner />
+        <View style={styles.searchRow}>
+          <TaskSearchBar />
+          <FilterButton onPress={onOpenFilters} />
+        </View>
+      </View>
+      <QuickFilters />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { gap: 8, paddingHorizontal: SPACING.screen },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});
+
+export default TaskListHeader;

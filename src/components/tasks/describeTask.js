@@ -1,0 +1,69 @@
+import { toLocalDate } from '../../domain/dates';
+import { isTaskDone } from '../../domain/tasks';
+
+/** The group header names the due date, except for overdue and done tasks. */
+const describeDueDate = (task, { today, formatRelativeDate }) => {
+  const isDone = isTaskDone(task.listedTask ?? task);
+  if (!task.dueDate || (!isDone && task.dueDate >= today)) return null;
+
+  const color = isDone ? undefined : 'danger';
+  return {
+    key: 'due',
+    icon: 'calendar-clear-outline',
+    text: formatRelativeDate(task.dueDate),
+    color,
+  };
+};
+
+const describeBlock = (task, { today, timezone, formatRelativeDate, formatTimeRange }) => {
+  if (!task.blockStart || isTaskDone(task.listedTask ?? task)) return null;
+
+  const blockDate = toLocalDate(task.blockStart, timezone);
+  const range = formatTimeRange(task.blockStart, task.blockEnd);
+  return {
+    key: 'block',
+    icon: 'time-outline',
+    text: blockDate === task.dueDate ? range : `${formatRelativeDate(blockDate)} ${range}`,
+    color: blockDate >= today ? 'primary' : undefined,
+  };
+};
+
+/**
+ * Returns the metadata of a task row as `{ key, icon, text, label, color, canShrink }` entries.
+ * `label` is what a screen reader says in place of `text`.
+ */
+export const listTaskDetails = ({ task, progress, teamName, isPending }, context) => {
+  const { t } = context;
+  const tagText = task.tags.map((tag) => `#${tag}`).join('  ');
+
+  return [
+    isPending && { key: 'pending', icon: 'cloud-offline-outline', label: t('tasks.row.pending') },
+    describeDueDate(task, context),
+    describeBlock(task, context),
+    task.status === 'in_progress' && {
+      key: 'status',
+      text: t('tasks.statuses.in_progress'),
+      color: 'ai',
+    },
+    progress && {
+      key: 'subtasks',
+      icon: 'list-outline',
+      text: `${progress.doneCount}/${progress.totalCount}`,
+      label: t('tasks.row.subtasks', progress),
+    },
+    task.recurrenceRule && { key: 'repeat', icon: 'repeat-outline', label: t('tasks.row.repeats') },
+    teamName && { key: 'team', icon: 'people-outline', text: teamName, canShrink: true },
+    tagText && { key: 'tags', text: tagText, canShrink: true },
+  ].filter(Boolean);
+};
+
+/** Returns the accessible name of a task row. */
+export const describeTask = ({ task, details, assigneeName }, t) =>
+  [
+    task.title,
+    t('tasks.row.priority', { priority: t(`tasks.priorities.${task.priority}`) }),
+    ...details.map(({ label, text }) => label ?? text),
+    assigneeName && t('tasks.row.assignee', { name: assigneeName }),
+  ]
+    .filter(Boolean)
+    .join(', ');
