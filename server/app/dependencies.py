@@ -62,3 +62,13 @@ async def get_current_user_id(
 
 
 CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
+
+
+async def count_client_request(
+    request: Request, rate_limiter: RateLimiterDependency, settings: SettingsDependency
+) -> None:
+    client_address = request.client.host if request.client else "unknown"
+    rate_limiter.count_request(settings.client_rate_limit, scope="client", key=client_address)
+
+
+ClientRateLimit = Depends(count_client_request)

@@ -20,6 +20,14 @@ ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
     "4XX": {"model": ErrorResponse, "description": "The request was refused"},
 }
 
+# The app shows the message of an /auth error as it is, so typed fields have one for the user.
+USER_MESSAGES = {
+    "body.email": "Enter a valid email address.",
+    "body.password": "Use 8 to 128 characters for your password.",
+    "body.resetCode": "Enter the 8-digit code from the email.",
+    "body.confirmationCode": "Enter the 8-digit code from the email.",
+}
+
 
 def build_error_response(
     status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
@@ -30,7 +38,7 @@ def build_error_response(
 def describe_validation_error(error: RequestValidationError) -> str:
     first_error = error.errors()[0]
     location = ".".join(str(part) for part in first_error["loc"])
-    return f"{location}: {first_error['msg']}"
+    return USER_MESSAGES.get(location, f"{location}: {first_error['msg']}")
 
 
 def register_error_handlers(app: FastAPI) -> None:

@@ -9,17 +9,30 @@ from fastapi.middleware.cors import CORSMiddleware
 from app.database import Database
 from app.error_handlers import ERROR_RESPONSES, JsonBodyLimitMiddleware, register_error_handlers
 from app.realtime import Realtime
-from app.routers import ai, health, sync, teams
+from app.routers import ai, auth, avatars, billing, email_codes, health, sync, teams
 from app.services.accounts.apple import AppleKeyProvider
+from app.services.accounts.registration import apply_confirmation_setting
 from app.services.mailer import Mailer
 from app.services.rate_limiter import RateLimiter
 from app.settings import Settings
 
-ROUTERS = [health.router, sync.router, teams.router, ai.router]
+ROUTERS = [
+    health.router,
+    auth.router,
+    email_codes.router,
+    avatars.router,
+    billing.router,
+    sync.router,
+    teams.router,
+    ai.router,
+]
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    with app.state.database.begin_write() as session:
+        apply_confirmation_setting(session, settings=app.state.settings)
+
     app.state.realtime.start()
     yield
     app.state.database.close()

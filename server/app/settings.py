@@ -51,6 +51,7 @@ class StorageSettings(BaseSettings):
 class Settings(StorageSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     require_email_confirmation: bool = True
+    bcrypt_rounds: int = Field(default=12, ge=4, le=16)
     apple_bundle_id: str = "app.daytile"
     allowed_origin_pattern: str | None = None
 
@@ -65,6 +66,10 @@ class Settings(StorageSettings):
     sign_in_rate_limit: RateLimit = "10/15 minutes"
     mail_rate_limit: RateLimit = "5/hour;15/day"
     invitation_rate_limit: RateLimit = "60/hour;200/day"
+
+    monthly_price: float = Field(default=4.99, gt=0)
+    annual_price: float = Field(default=39.99, gt=0)
+    price_currency: str = Field(default="USD", pattern="^[A-Z]{3}$")
 
     assistant_model_url: HttpUrl | None = None
     assistant_model_name: str = "default"

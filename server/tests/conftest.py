@@ -14,9 +14,9 @@ from app.instants import get_current_instant
 from app.main import create_app
 from app.migrations import upgrade_database
 from app.models.auth_session import AuthSession
-from app.models.subscription import Subscription
 from app.models.user import User
 from app.services.accounts.tokens import encode_token
+from app.services.subscriptions import set_subscription
 from app.settings import Settings
 from dev.fake_mailer import FakeMailer
 from tests.fake_apple import FakeApple
@@ -40,7 +40,9 @@ def setting_overrides():
 @pytest.fixture
 def settings(tmp_path, migrated_database_path, setting_overrides):
     path = shutil.copy(migrated_database_path, tmp_path / "daytile.db")
-    return Settings(database_url=f"sqlite:///{path}", jwt_secret="s" * 32, **setting_overrides)
+    return Settings(
+        database_url=f"sqlite:///{path}", jwt_secret="s" * 32, bcrypt_rounds=4, **setting_overrides
+    )
 
 
 @pytest.fixture
@@ -115,14 +117,10 @@ def set_plan(database):
     """Returns a function that sets a client's subscription; by default, Premium for 30 days."""
 
     def set_client_plan(client, plan="monthly", status="active", period_end=None):
-        from app.services.plans import compute_premium_until
-
         period_end = period_end or get_current_instant() + timedelta(days=30)
-        subscription = Subscription(
-            id=client.user_id, plan=plan, status=status, period_end=period_end
-        )
-        subscription.premium_until = compute_premium_until(subscription)
         with database.begin_write() as session:
-            session.merge(subscription)
+            set_subscription(
+                session, user_id=client.user_id, plan=plan, status=status, period_end=period_end
+            )
 
     return set_client_plan

@@ -1,8 +1,8 @@
 from typing import Literal
-from uuid import UUID
 
 from app.models.subscription import PlanName, SubscriptionStatus
 from app.schemas.base import ApiModel, Instant
+from app.schemas.records import Record
 
 
 class SubscriptionState(ApiModel):
@@ -12,11 +12,8 @@ class SubscriptionState(ApiModel):
     premium_until: Instant | None
 
 
-class SubscriptionRecord(SubscriptionState):
-    id: UUID
-    created_at: Instant
-    updated_at: Instant
-    deleted_at: Instant | None
+class SubscriptionRecord(SubscriptionState, Record):
+    """Has the id of its user."""
 
 
 class PlanOffer(ApiModel):

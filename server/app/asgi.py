@@ -1,0 +1,10 @@
+"""The production entry point: `uvicorn app.asgi:app`."""
+
+from app.main import create_app
+from app.services.accounts.apple import create_apple_key_provider
+from app.services.mailer import SmtpMailer
+from app.settings import Settings
+
+settings = Settings()
+
+app = create_app(settings, SmtpMailer(settings), create_apple_key_provider(), None)

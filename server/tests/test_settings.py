@@ -1,0 +1,38 @@
+import pytest
+from pydantic import ValidationError
+
+from app.settings import Settings
+
+
+def build_settings(**overrides):
+    return Settings(**{"jwt_secret": "s" * 32} | overrides)
+
+
+@pytest.mark.parametrize(
+    "url", ["https://models.example.com/v1", "http://localhost:8080/v1", "http://[::1]:8080/v1"]
+)
+def test_model_url_may_be_https_or_loopback(url):
+    assert str(build_settings(assistant_model_url=url).assistant_model_url) == url
+
+
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"jwt_secret": "short"},
+        {"assistant_model_url": "http://models.example.com/v1"},
+        {"assistant_model_url": "http://localhost.example.com/v1"},
+        {"database_url": "postgresql://localhost/daytile"},
+        {"database_url": "sqlite:///:memory:"},
+        {"mail_rate_limit": "often"},
+    ],
+    ids=str,
+)
+def test_invalid_setting_is_refused_by_name(overrides):
+    [name] = overrides
+
+    with pytest.raises(ValidationError, match=name):
+        build_settings(**overrides)
+
+
+def test_email_confirmation_is_required_by_default():
+    assert build_settings().require_email_confirmation is True
