@@ -21,9 +21,11 @@ const StackHeader = ({ title, subtitle, backIcon = 'chevron-back', backLabel, ch
         />
       </View>
       <View style={styles.titles}>
-        <AppText role="heading" variant="title3" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {title}
-        </AppText>
+        {Boolean(title) && (
+          <AppText role="heading" variant="title3" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </AppText>
+        )}
         {Boolean(subtitle) && (
           <AppText
             variant="caption"

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOnboardingStep } from '../../hooks/useOnboardingStep';
+import { useUser } from '../../hooks/useUser';
+import Button from '../common/Button';
+import StepScreen from './StepScreen';
+
+/** An onboarding step around a preference `Editor`. Continue saves what it changed. */
+const PreferenceStep = ({ Editor, ...screenProps }) => {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { completeStep } = useOnboardingStep();
+  const [changes, setChanges] = useState({});
+
+  return (
+    <StepScreen
+      buttons={<Button label={t('common.continue')} onPress={() => completeStep(changes)} />}
+      {...screenProps}
+    >
+      <Editor
+        preferences={{ ...user, ...changes }}
+        onChange={(change) => setChanges({ ...changes, ...change })}
+      />
+    </StepScreen>
+  );
+};
+
+export default PreferenceStep;

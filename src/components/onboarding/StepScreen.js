@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { ONBOARDING_STEPS, useOnboardingStep } from '../../hooks/useOnboardingStep';
+import AppText from '../common/AppText';
+import FormScrollView from '../common/FormScrollView';
+import Icon from '../common/Icon';
+import Screen from '../common/Screen';
+import StepHeader from './StepHeader';
+
+/** The frame of an onboarding step. `note` (`{ icon, text }`) and `buttons` end the screen. */
+const StepScreen = ({ title, message, note, buttons, children }) => {
+  const { t } = useTranslation();
+  const { stepIndex } = useOnboardingStep();
+
+  return (
+    <Screen hasBottomInset>
+      <StepHeader />
+      <FormScrollView contentStyle={styles.content}>
+        <View style={styles.introduction}>
+          <AppText variant="label" color="primary">
+            {t('onboarding.step', { number: stepIndex + 1, total: ONBOARDING_STEPS.length })}
+          </AppText>
+          <AppText role="heading" variant="title1" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+        </View>
+        {children}
+      </FormScrollView>
+
+      <View style={styles.footer}>
+        {note && (
+          <View style={styles.note}>
+            <Icon name={note.icon} size={15} color="textSecondary" />
+            <AppText variant="footnote" color="textSecondary" style={styles.noteText}>
+              {note.text}
+            </AppText>
+          </View>
+        )}
+        {buttons}
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: 14, paddingBottom: 8 },
+  introduction: { gap: 6, paddingHorizontal: 4, paddingTop: 8, paddingBottom: 6 },
+  title: { maxWidth: 270 },
+  footer: { gap: 4, paddingHorizontal: SPACING.screen, paddingTop: 8, paddingBottom: 12 },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    marginBottom: 8,
+  },
+  noteText: { flexShrink: 1 },
+});
+
+export default StepScreen;

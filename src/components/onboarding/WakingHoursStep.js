@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import WakingHoursEditor from '../preferences/WakingHoursEditor';
+import PreferenceStep from './PreferenceStep';
+
+const WakingHoursStep = () => {
+  const { t } = useTranslation();
+
+  return (
+    <PreferenceStep
+      Editor={WakingHoursEditor}
+      title={t('onboarding.wakingHours.title')}
+      message={t('onboarding.wakingHours.message')}
+    />
+  );
+};
+
+export default WakingHoursStep;

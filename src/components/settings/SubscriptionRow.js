@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { toLocalDate } from '../../domain/dates';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsPremium, useSubscriptionQuery } from '../../hooks/userQueries';
+import { useTimezone } from '../../hooks/useUser';
+import FormRow from '../common/FormRow';
+
+const SubscriptionRow = ({ onPress }) => {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const timezone = useTimezone();
+  const isPremium = useIsPremium();
+  const { data: subscription, isPending } = useSubscriptionQuery();
+
+  const describeSubscription = () => {
+    if (!subscription || subscription.plan === 'free') return t('settings.subscription.free');
+    if (subscription.status === 'past_due') return t('settings.subscription.pastDue');
+    if (!isPremium) return t('settings.subscription.expired');
+    if (subscription.status === 'active') return t(`settings.subscription.${subscription.plan}`);
+
+    const lastDate = toLocalDate(subscription.premiumUntil, timezone);
+    return t('settings.subscription.canceled', { date: formatDate(lastDate, 'dayMonth') });
+  };
+
+  return (
+    <FormRow
+      icon="sparkles"
+      tone={subscription?.status === 'past_due' ? 'danger' : 'ai'}
+      label={t('settings.subscription.label')}
+      value={isPending ? undefined : describeSubscription()}
+      onPress={onPress}
+    />
+  );
+};
+
+export default SubscriptionRow;
