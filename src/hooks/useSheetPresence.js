@@ -1,16 +1,31 @@
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 
-const useClosingCount = create(() => 0);
+// iOS refuses to present a modal while another one is being dismissed.
+const closingCountStore = createStore(() => 0);
 
 const registerClosingSheet = () => {
-  useClosingCount.setState((count) => count + 1);
-  return () => useClosingCount.setState((count) => count - 1);
+  closingCountStore.setState((count) => count + 1);
+  return () => closingCountStore.setState((count) => count - 1);
+};
+
+/** Calls `callback` once, as soon as no sheet is closing. Returns a function that cancels it. */
+const runWhenNoSheetIsClosing = (callback) => {
+  const runIfIdle = (closingCount) => {
+    if (closingCount > 0) return;
+
+    unsubscribe();
+    callback();
+  };
+
+  const unsubscribe = closingCountStore.subscribe(runIfIdle);
+  runIfIdle(closingCountStore.getState());
+  return unsubscribe;
 };
 
 /**
  * Keeps a sheet mounted until `unmount` reports the end of its closing animation, and delays
- * mounting while another sheet closes: iOS refuses to present a modal during a dismissal.
+ * mounting while another sheet closes.
  */
 export const useSheetPresence = (isVisible) => {
   const [isMounted, setIsMounted] = useState(false);
@@ -21,12 +36,27 @@ export const useSheetPresence = (isVisible) => {
   }, [isMounted, isVisible]);
 
   useEffect(() => {
-    if (isMounted || !isVisible) return;
-
-    const mountIfIdle = (closingCount) => closingCount === 0 && setIsMounted(true);
-    mountIfIdle(useClosingCount.getState());
-    return useClosingCount.subscribe(mountIfIdle);
+    if (!isMounted && isVisible) return runWhenNoSheetIsClosing(() => setIsMounted(true));
   }, [isMounted, isVisible]);
 
   return { isMounted, unmount };
+};
+
+/**
+ * Returns `runAfterSheetCloses(callback)`, for opening a modal screen from a sheet. Call it in the
+ * handler that closes the sheet, from a component that outlives the sheet.
+ */
+export const useAfterSheetCloses = () => {
+  const [request, setRequest] = useState(null);
+
+  const runRequest = useCallback(() => {
+    setRequest(null);
+    request.callback();
+  }, [request]);
+
+  useEffect(() => {
+    if (request) return runWhenNoSheetIsClosing(runRequest);
+  }, [request, runRequest]);
+
+  return useCallback((callback) => setRequest({ callback }), []);
 };
