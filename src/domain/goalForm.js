@@ -46,10 +46,10 @@ export const goalFormSchema = z
   });
 
 /** `goal` is undefined for a new goal. */
-export const toGoalFormValues = (goal) => ({
+export const toGoalFormValues = (goal, formatNumber) => ({
   title: goal?.title ?? '',
-  target: goal ? String(goal.target) : '',
-  current: goal ? String(goal.current) : '',
+  target: goal ? formatNumber(goal.target) : '',
+  current: goal ? formatNumber(goal.current) : '',
   unit: goal?.unit ?? '',
   deadline: goal?.deadline ?? null,
   categoryId: goal?.categoryId ?? null,

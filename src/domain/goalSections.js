@@ -1,11 +1,11 @@
-export const UNCATEGORISED_KEY = 'uncategorised';
+const UNCATEGORISED_KEY = 'uncategorised';
 
 /**
- * Groups goals and habits as `{ key, category, goals, habits }` in the order of `categories`.
+ * Groups goals and habit entries as `{ key, category, goals, habits }` in the order of `categories`.
  * Items whose category is missing or deleted come last, with a null `category`. Empty sections
  * are left out.
  */
-export const groupByCategory = ({ categories, goals, habits }) => {
+export const groupByCategory = ({ categories, goals, habitEntries }) => {
   const createSection = (key, category) => [key, { key, category, goals: [], habits: [] }];
   const sections = new Map([
     ...categories.map((category) => createSection(category.id, category)),
@@ -14,7 +14,7 @@ export const groupByCategory = ({ categories, goals, habits }) => {
   const getSection = (item) => sections.get(item.categoryId) ?? sections.get(UNCATEGORISED_KEY);
 
   goals.forEach((goal) => getSection(goal).goals.push(goal));
-  habits.forEach((habit) => getSection(habit).habits.push(habit));
+  habitEntries.forEach((entry) => getSection(entry.habit).habits.push(entry));
 
   return [...sections.values()].filter((section) => section.goals.length + section.habits.length);
 };
@@ -54,5 +54,5 @@ export const buildSectionRows = (sections, { canPairGoals }) =>
       category,
       goals: rowGoals,
     })),
-    ...habits.map((habit) => ({ type: 'habit', key: habit.id, habit })),
+    ...habits.map((entry) => ({ type: 'habit', key: entry.habit.id, entry })),
   ]);

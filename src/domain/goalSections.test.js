@@ -4,16 +4,18 @@ const health = { id: 'health' };
 const buildGoal = (id, fields) => ({ id, title: id, unit: '', target: 10, ...fields });
 
 const listGoalRowSizes = (goals, canPairGoals) =>
-  buildSectionRows(groupByCategory({ categories: [], goals, habits: [] }), { canPairGoals })
+  buildSectionRows(groupByCategory({ categories: [], goals, habitEntries: [] }), { canPairGoals })
     .filter(({ type }) => type === 'goals')
     .map((row) => row.goals.length);
 
 test('items of a deleted category come last, without a category', () => {
   const goal = buildGoal('run', { categoryId: 'deleted' });
-  const habit = { id: 'walk', categoryId: 'health' };
+  const entry = { habit: { id: 'walk', categoryId: 'health' } };
 
-  expect(groupByCategory({ categories: [health], goals: [goal], habits: [habit] })).toMatchObject([
-    { category: health, goals: [], habits: [habit] },
+  expect(
+    groupByCategory({ categories: [health], goals: [goal], habitEntries: [entry] }),
+  ).toMatchObject([
+    { category: health, goals: [], habits: [entry] },
     { category: null, goals: [goal], habits: [] },
   ]);
 });

@@ -14,9 +14,14 @@ export const toDayNumber = (date) => countDaysBetween(ORIGIN_DATE, date);
 
 export const toBlockIndex = (dayNumber) => Math.floor(dayNumber / BLOCK_DAY_COUNT);
 
-/** `blocks` is an array of `[blockIndex, doneMask, skippedMask]`. */
-export const createCheckLog = (blocks) =>
-  new Map(blocks.map((block) => [block[0], { doneMask: block[1], skippedMask: block[2] }]));
+/** `serializedLog` is a JSON array of `[blockIndex, doneMask, skippedMask]`. */
+export const parseCheckLog = (serializedLog) =>
+  new Map(
+    JSON.parse(serializedLog).map(([index, doneMask, skippedMask]) => [
+      index,
+      { doneMask, skippedMask },
+    ]),
+  );
 
 export const getBlock = (checkLog, blockIndex) => checkLog.get(blockIndex) ?? EMPTY_BLOCK;
 

@@ -52,16 +52,12 @@ export const getCompletionPercent = ({ doneCount, expectedCount }) =>
 const listTrailingDates = (lastDate, dayCount) =>
   listDates(addDays(lastDate, 1 - dayCount), dayCount);
 
-/** Returns what a habit's card and its row on Today show. */
+/** Returns the streaks and the last seven days. */
 export const summarizeHabit = (habit, checkLog, today) => {
   const dates = listTrailingDates(today, RECENT_DAY_COUNT);
   const recentDays = listHabitDays(habit, checkLog, { dates, today });
 
   return {
-    id: habit.id,
-    title: habit.title,
-    categoryId: habit.categoryId,
-    daysOfWeek: habit.daysOfWeek,
     ...computeStreaks(habit, checkLog, today),
     recentDays,
     todayStatus: recentDays.at(-1).status,
@@ -78,9 +74,15 @@ export const getHabitStatistics = (habit, checkLog, today) => {
   };
 };
 
-/** Returns the habit summaries that are due or done today. */
-export const filterTodayHabits = (summaries) =>
-  summaries.filter(({ todayStatus }) => todayStatus === 'due' || todayStatus === 'done');
+/** Returns the status of `today` from its `check` record, which is undefined if there is none. */
+export const getTodayStatus = (habit, check, today) => {
+  if (check) return check.isSkipped ? 'skipped' : 'done';
+  return matchesSchedule(habit, today) ? 'due' : 'unscheduled';
+};
 
-export const countDoneToday = (summaries) =>
-  summaries.filter(({ todayStatus }) => todayStatus === 'done').length;
+/** Returns the habit entries that are due or done today. */
+export const filterTodayHabits = (entries) =>
+  entries.filter(({ todayStatus }) => todayStatus === 'due' || todayStatus === 'done');
+
+export const countDoneToday = (entries) =>
+  entries.filter(({ todayStatus }) => todayStatus === 'done').length;

@@ -1,4 +1,4 @@
-import { getWeekday } from './dates';
+import { getWeekday, MINUTES_PER_HOUR } from './dates';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
@@ -49,3 +49,14 @@ export const buildScheduleFields = (scheduleHistory, daysOfWeek, fromDate) => {
     scheduleHistory: [...earlierSchedules, { fromDate, daysOfWeek: sortedDays }],
   };
 };
+
+/** Converts a habit's `reminderTime`, 'HH:MM', to the minute of day. */
+export const parseReminderTime = (reminderTime) => {
+  const [hour, minute] = reminderTime.split(':').map(Number);
+  return hour * MINUTES_PER_HOUR + minute;
+};
+
+export const toReminderTime = (minuteOfDay) =>
+  [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');

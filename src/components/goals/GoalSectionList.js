@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { buildSectionRows } from '../../domain/goalSections';
+import { usePendingIds } from '../../hooks/syncQueries';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { describeCategoryContent, getCategoryTone } from '../categories/categoryPresentation';
+import AppText from '../common/AppText';
+import SectionHeader from '../common/SectionHeader';
+import HabitCard from '../habits/HabitCard';
+import GoalCard from './GoalCard';
+
+/** Below this window width, two goal cards do not fit in one row. */
+const MIN_PAIRED_WIDTH = 375;
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+
+const CategoryHeader = ({ category, goalCount, habitCount }) => {
+  const { t } = useTranslation();
+
+  return (
+    <SectionHeader
+      title={category?.name ?? t('categories.uncategorised')}
+      dotTone={category ? getCategoryTone(category) : 'neutral'}
+      style={styles.sectionHeader}
+    >
+      <AppText variant="caption" color="textSecondary">
+        {describeCategoryContent(t, { goalCount, habitCount })}
+      </AppText>
+    </SectionHeader>
+  );
+};
+
+/** Goal and habit cards under their category. Other props go to the `FlashList`. */
+const GoalSectionList = ({ sections, onOpenGoal, ...listProps }) => {
+  const isLargeText = useIsLargeText();
+  const canPairGoals = useWindowDimensions().width >= MIN_PAIRED_WIDTH && !isLargeText;
+  const pendingGoalIds = usePendingIds('goal');
+  const pendingHabitIds = usePendingIds('habit');
+  const rows = useMemo(
+    () => buildSectionRows(sections ?? [], { canPairGoals }),
+    [sections, canPairGoals],
+  );
+
+  const renderRow = ({ item: { type, category, goalCount, habitCount, goals, entry } }) => {
+    if (type === 'header') {
+      return <CategoryHeader category={category} goalCount={goalCount} habitCount={habitCount} />;
+    }
+
+    return (
+      <View style={styles.cardRow}>
+        {type === 'habit' && (
+          <HabitCard entry={entry} isPending={pendingHabitIds.has(entry.habit.id)} />
+        )}
+        {goals?.map((goal) => (
+          <GoalCard
+            key={goal.id}
+            goal={goal}
+            tone={getCategoryTone(category)}
+            isCompact={goals.length > 1}
+            isPending={pendingGoalIds.has(goal.id)}
+            onOpen={onOpenGoal}
+          />
+        ))}
+      </View>
+    );
+  };
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      renderItem={renderRow}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.scrollEnd },
+  sectionHeader: { marginTop: 2, marginBottom: 4 },
+  cardRow: { flexDirection: 'row', gap: SPACING.cardGap, paddingBottom: SPACING.cardGap },
+});
+
+export default GoalSectionList;

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from '../common/IconButton';
+
+/** Previous and next buttons around optional children. They call `onStep` with -1 and 1. */
+const PagingButtons = ({
+  previousLabel,
+  nextLabel,
+  hasPrevious = true,
+  hasNext,
+  onStep,
+  size,
+  children,
+}) => (
+  <View style={styles.row}>
+    <IconButton
+      icon="chevron-back"
+      label={previousLabel}
+      variant="muted"
+      size={size}
+      isDisabled={!hasPrevious}
+      onPress={() => onStep(-1)}
+    />
+    {children}
+    <IconButton
+      icon="chevron-forward"
+      label={nextLabel}
+      variant="muted"
+      size={size}
+      isDisabled={!hasNext}
+      onPress={() => onStep(1)}
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+});
+
+export default PagingButtons;

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { deleteRecord } from '../repositories/records';
+import { showToast } from '../services/toast';
+import { useLocalMutation } from './useLocalMutation';
+
+/** Returns a mutation that takes `{ id, name }`, deletes that record of `type` and offers Undo. */
+export const useDeleteWithUndo = (type) => {
+  const { t } = useTranslation();
+
+  return useLocalMutation((transaction, { id }) => deleteRecord(transaction, type, id), {
+    onSuccess: ({ undo }, { name }) =>
+      showToast({ message: t('goals.deleted', { name }), tone: 'neutral', onUndo: undo }),
+  });
+};
