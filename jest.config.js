@@ -7,6 +7,9 @@ const transformIgnorePatterns = [
   ...otherPatterns,
 ];
 
+/** Jest 29 resolves chrono-node's './*' export with the wrong pattern. */
+const moduleNameMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
+
 /** These layers import no React Native code, so one run in Node covers both platforms. */
 const LOGIC_DIRECTORIES = ['domain', 'repositories', 'sync'].map(
   (name) => `<rootDir>/src/${name}/`,
@@ -17,6 +20,7 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testPathIgnorePatterns: LOGIC_DIRECTORIES,
+  moduleNameMapper,
   transformIgnorePatterns,
   setupFilesAfterEnv: ['<rootDir>/src/testing/setupPlatform.js'],
 });
@@ -27,6 +31,7 @@ module.exports = {
     {
       displayName: 'logic',
       roots: LOGIC_DIRECTORIES,
+      moduleNameMapper,
       transformIgnorePatterns,
     },
     createPlatformProject('ios'),

@@ -1,0 +1,11 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders.push(path.resolve(__dirname, '..'));
+// expo-sqlite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

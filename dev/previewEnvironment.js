@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+
+import { openSqliteDatabase } from '../src/services/sqliteDatabase';
+import { createFakeAppleAuth } from './fakeAppleAuth';
+import { fakeAvatarPicker } from './fakeAvatarPicker';
+import FakeDateTimePicker from './FakeDateTimePicker';
+import { fakeFileExport } from './fakeFileExport';
+import { createFakeNotifications } from './fakeNotifications';
+import { createFakePush } from './fakePush';
+import { createFakeTokenStorage } from './fakeTokenStorage';
+import { getServerUrl } from './serverUrl';
+
+const { hostname, search } = window.location;
+
+/** `?api=` points the preview at another server; each browser test starts its own. */
+export const baseUrl = new URLSearchParams(search).get('api') ?? getServerUrl(hostname);
+
+export const adapters = {
+  appleAuth: createFakeAppleAuth(),
+  avatarPicker: fakeAvatarPicker,
+  DateTimePicker: FakeDateTimePicker,
+  fileExport: fakeFileExport,
+  generateId: randomUUID,
+  notifications: createFakeNotifications(window.localStorage),
+  openDatabase: openSqliteDatabase,
+  pushGateway: createFakePush(),
+  tokenStorage: createFakeTokenStorage(window.localStorage),
+};
+
+/** Browser tests and the console read what the fakes recorded from here. */
+window.daytileFakes = adapters;

@@ -1,0 +1,84 @@
+const path = require('node:path');
+
+const { expect, test: baseTest } = require('@playwright/test');
+
+const accounts = require('./accounts');
+const { SCREENSHOT_DIRECTORY } = require('./paths');
+const { openApp } = require('./phone');
+const { startApiServer, startPreviewServer } = require('./servers');
+
+/** Longer than the slowest transition, so that a screenshot shows the resting state. */
+const SETTLE_DELAY_MS = 600;
+
+const test = baseTest.extend({
+  requiresEmailConfirmation: [false, { option: true, scope: 'worker' }],
+  safeAreaInsets: [null, { option: true }],
+  uses24HourClock: [true, { option: true }],
+
+  apiUrl: [
+    async ({ requiresEmailConfirmation }, provide) => {
+      const server = await startApiServer({
+        REQUIRE_EMAIL_CONFIRMATION: String(requiresEmailConfirmation),
+        DEMO_TIMEZONE: 'Europe/Berlin',
+      });
+      await provide(server.url);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  appUrl: [
+    async ({ apiUrl }, provide) => {
+      const server = await startPreviewServer();
+      await provide(`${server.url}/?api=${apiUrl}`);
+      server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** `createAccount({ email, plan, ...userFields })` signs up a new, onboarded account. */
+  createAccount: ({ apiUrl, timezoneId }, provide) =>
+    provide((options) => accounts.createAccount(apiUrl, { timezone: timezoneId, ...options })),
+
+  account: async ({ createAccount }, provide) => provide(await createAccount()),
+
+  /** The seeded account. All tests of a worker share it, so leave its data as it is. */
+  demoAccount: async ({ apiUrl }, provide) =>
+    provide(await accounts.signIn(apiUrl, accounts.DEMO_CREDENTIALS)),
+
+  /**
+   * `openPhone({ account, now, ...contextOptions })` returns the page of a new phone with its own
+   * storage. `now` starts its clock at that instant. An uncaught error in the app fails the test.
+   */
+  openPhone: async ({ browser, appUrl, safeAreaInsets, uses24HourClock }, provide) => {
+    const contexts = [];
+    const pageErrors = [];
+
+    await provide(async ({ account, now, ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      return openApp(context, { appUrl, account, now, safeAreaInsets, uses24HourClock });
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+
+  /** `capture(page, name)` saves `screenshots/<name>-<size>-<light|dark>.png`. */
+  capture: ({}, provide, testInfo) =>
+    provide(async (page, name) => {
+      const size = testInfo.project.name.replace('screenshots-', '');
+
+      for (const colorScheme of ['light', 'dark']) {
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(SETTLE_DELAY_MS);
+        await page.screenshot({
+          path: path.join(SCREENSHOT_DIRECTORY, `${name}-${size}-${colorScheme}.png`),
+        });
+      }
+      await page.emulateMedia({ colorScheme: 'light' });
+    }),
+});
+
+module.exports = { expect, test };

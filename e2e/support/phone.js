@@ -1,0 +1,48 @@
+/** Runs in the page. A reload must not sign a signed-out user in again. */
+const storeTokensOnce = (tokens) => {
+  if (localStorage.getItem('hasStoredTokens')) return;
+
+  localStorage.setItem('hasStoredTokens', 'true');
+  localStorage.setItem('daytile.tokens', JSON.stringify(tokens));
+};
+
+/** Runs in the page. expo-localization reads these options, which Chromium leaves out. */
+const reportUnitedStatesClock = () => {
+  const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+
+  Intl.DateTimeFormat.prototype.resolvedOptions = function resolveWithClock() {
+    return { ...resolvedOptions.call(this), hourCycle: 'h12', weekInfo: { firstDay: 1 } };
+  };
+};
+
+/** Loads the app in a new page of `context`, signed in as `account` if one is given. */
+const openApp = async (
+  context,
+  { appUrl, account, now, safeAreaInsets, uses24HourClock = true },
+) => {
+  const page = await context.newPage();
+
+  if (now) await context.clock.install({ time: new Date(now) });
+  if (account) await page.addInitScript(storeTokensOnce, account.tokens);
+  if (!uses24HourClock) await page.addInitScript(reportUnitedStatesClock);
+  if (safeAreaInsets) {
+    const devtools = await context.newCDPSession(page);
+    await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+  }
+
+  await page.goto(appUrl);
+  return page;
+};
+
+/** Returns the fake notification centre's `{ permission, pending, delivered }`. */
+const getNotifications = (page) =>
+  page.evaluate(() => window.daytileFakes.notifications.getState());
+
+/** Changes the system permission, then returns to the app as a user would from system settings. */
+const setNotificationPermission = (page, permission) =>
+  page.evaluate((value) => {
+    window.daytileFakes.notifications.setState({ permission: value });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, permission);
+
+module.exports = { getNotifications, openApp, setNotificationPermission };

@@ -1,0 +1,20 @@
+import { LIMITS } from '../constants/limits';
+import { parseDecimal, sumNumbers } from './numbers';
+
+export const GLASS_ML = 250;
+
+export const sumWaterMl = (waterLogs) => sumNumbers(waterLogs.map((log) => log.amountMl));
+
+/** Returns 0 to 1: the glass never overflows, though the total may exceed the goal. */
+export const getFillFraction = (totalMl, goalMl) => Math.min(totalMl / goalMl, 1);
+
+/** Returns an integer from 0 to 100; 100 only when `totalMl` has reached `goalMl`. */
+export const getWaterPercent = (totalMl, goalMl) =>
+  totalMl >= goalMl ? 100 : Math.min(Math.round((totalMl / goalMl) * 100), 99);
+
+/** Returns the typed amount in whole millilitres, or null if it is not within the limits. */
+export const parseWaterAmount = (text) => {
+  const amountMl = Math.round(parseDecimal(text) ?? 0);
+  const { min, max } = LIMITS.waterAmountMl;
+  return amountMl >= min && amountMl <= max ? amountMl : null;
+};

@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useUser } from '../hooks/useUser';
+import { renderScreens } from './renderScreens';
+import { EDITOR_ROUTES, FULL_SCREEN_ROUTES, ONBOARDING_ROUTES, PUSHED_ROUTES } from './routes';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const PlannerNavigator = () => {
+  const needsOnboarding = useUser().onboardedAt === null;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {needsOnboarding ? (
+        renderScreens(Stack, ONBOARDING_ROUTES)
+      ) : (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {renderScreens(Stack, PUSHED_ROUTES)}
+          <Stack.Group screenOptions={{ presentation: 'modal' }}>
+            {renderScreens(Stack, EDITOR_ROUTES)}
+          </Stack.Group>
+          <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+            {renderScreens(Stack, FULL_SCREEN_ROUTES)}
+          </Stack.Group>
+        </>
+      )}
+    </Stack.Navigator>
+  );
+};
+
+export default PlannerNavigator;

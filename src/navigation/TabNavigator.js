@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import TabBar from '../components/navigation/TabBar';
+import { renderScreens } from './renderScreens';
+import { TAB_ROUTES } from './routes';
+import { useNotificationRoute } from './useNotificationRoute';
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+const TabNavigator = () => {
+  useNotificationRoute();
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {renderScreens(Tab, TAB_ROUTES)}
+    </Tab.Navigator>
+  );
+};
+
+export default TabNavigator;

@@ -1,0 +1,23 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { usePalette } from '../hooks/usePalette';
+import { navigationRef } from './navigationRef';
+
+const ThemedNavigationContainer = ({ children }) => {
+  const palette = usePalette();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background: palette.canvas } }),
+    [baseTheme, palette],
+  );
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme}>
+      {children}
+    </NavigationContainer>
+  );
+};
+
+export default ThemedNavigationContainer;
