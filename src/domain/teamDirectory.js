@@ -71,3 +71,12 @@ export const listPeople = (teams) => {
     memberIds: [...new Set(records.map((record) => record.id))],
   }));
 };
+
+/** Returns the member record of `userId` in a team, a removed one too, or undefined. */
+export const findMemberByUserId = (membersById, { teamId, userId }) =>
+  Object.values(membersById).find(
+    (member) => member.teamId === teamId && Boolean(userId) && member.userId === userId,
+  );
+
+export const listActiveMembers = (team) =>
+  team.members.filter((member) => member.status === 'active');

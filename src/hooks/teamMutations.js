@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
+import { isTaskDone } from '../domain/tasks';
 import { updateRecord } from '../repositories/records';
 import { addComment, deleteComment } from '../repositories/taskComments';
 import { editTask } from '../repositories/taskWrites';
@@ -12,7 +14,8 @@ import {
   transferOwnership,
   updateTeam,
 } from '../repositories/teamRequests';
-import { markTaskRead } from '../repositories/unreadTeamTasks';
+import { playSuccessHaptic } from '../services/haptics';
+import { showToast } from '../services/toast';
 import { useLocalMutation } from './useLocalMutation';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
@@ -35,12 +38,22 @@ export const useAddCommentMutation = () => useLocalMutation(addComment);
 
 export const useDeleteCommentMutation = () => useLocalMutation(deleteComment);
 
-export const useMarkTaskReadMutation = () => useLocalMutation(markTaskRead);
+const moveTask = (transaction, { taskId, status }, context) =>
+  editTask(transaction, { taskId, changes: { status } }, context);
 
-export const useSetTaskStatusMutation = () =>
-  useLocalMutation((transaction, { taskId, status }, context) =>
-    editTask(transaction, { taskId, changes: { status } }, context),
-  );
+/** Returns a stable `moveTask({ taskId, status })`, which confirms with a toast that offers Undo. */
+export const useMoveTask = () => {
+  const { t } = useTranslation();
+
+  const onSuccess = ({ value: task, undo }) => {
+    const status = t(`tasks.statuses.${task.status}`);
+
+    if (isTaskDone(task)) playSuccessHaptic();
+    showToast({ message: t('teams.board.moved', { status }), onUndo: undo });
+  };
+
+  return useLocalMutation(moveTask, { onSuccess }).mutate;
+};
 
 export const useToggleSubtaskMutation = () =>
   useLocalMutation((transaction, { id, isDone }) =>

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { buildTeamDirectory } from '../domain/teamDirectory';
 import { isTeamReadOnly } from '../domain/teamRights';
 import { getRecord } from '../repositories/records';
+import { listSubtasks } from '../repositories/subtasks';
 import { listComments } from '../repositories/taskComments';
 import { listTeamRecords } from '../repositories/teams';
 import { countTasksByTeam, getBoard } from '../repositories/teamTasks';
@@ -61,6 +62,12 @@ export const useTeamTaskQuery = (taskId) =>
   useLocalQuery({
     queryKey: ['task', 'teamTask', taskId],
     read: (database) => getRecord(database, 'task', taskId),
+  });
+
+export const useSubtasksQuery = (taskId) =>
+  useLocalQuery({
+    queryKey: ['subtask', 'byTeamTask', taskId],
+    read: (database) => listSubtasks(database, taskId),
   });
 
 export const useCommentsQuery = (taskId) =>

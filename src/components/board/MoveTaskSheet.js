@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { STATUSES } from '../../domain/tasks';
+import OptionSheet from '../common/OptionSheet';
+import StatusDot from '../teams/StatusDot';
+
+/** Moves `task` to another column without dragging. It is open while `task` is defined. */
+const MoveTaskSheet = ({ task, onMove, onClose }) => {
+  const { t } = useTranslation();
+  const options = STATUSES.filter((status) => status !== task?.status).map((status) => ({
+    value: status,
+    label: t('teams.board.moveTo', { status: t(`tasks.statuses.${status}`) }),
+    leading: <StatusDot status={status} />,
+  }));
+
+  return (
+    <OptionSheet
+      isVisible={Boolean(task)}
+      title={task?.title}
+      options={options}
+      onSelect={(status) => onMove({ taskId: task.id, status })}
+      onClose={onClose}
+    />
+  );
+};
+
+export default MoveTaskSheet;

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getMemberName, listActiveMembers } from '../../domain/teamDirectory';
+import IconButton from '../common/IconButton';
+import OptionSheet from '../common/OptionSheet';
+import MemberAvatar from './MemberAvatar';
+
+const MENU_ITEMS = [
+  { value: 'edit', icon: 'create', requiredRight: 'canManage' },
+  { value: 'transfer', icon: 'key', requiredRight: 'isOwner' },
+  { value: 'leave', icon: 'exit', isDestructive: true },
+  { value: 'delete', icon: 'trash', isDestructive: true, requiredRight: 'isOwner' },
+];
+
+/** The header button for the actions on a whole team. An owner must hand it over before leaving. */
+const TeamMenu = ({ team, onConfirmationRequest }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [transferReason, setTransferReason] = useState(null);
+
+  const menuOptions = MENU_ITEMS.filter(
+    ({ requiredRight }) => !requiredRight || team.rights[requiredRight],
+  ).map((item) => ({ ...item, label: t(`teams.members.actions.${item.value}`) }));
+  const successorOptions = listActiveMembers(team)
+    .filter((member) => member !== team.membership)
+    .map((member) => ({
+      value: member.id,
+      label: getMemberName(member),
+      description: t(`teams.roles.${member.role}`),
+      leading: <MemberAvatar member={member} />,
+    }));
+
+  const handleSelect = (action) => {
+    if (action === 'edit') navigation.navigate('TeamEditor', { teamId: team.id });
+    else if (action === 'delete' || !team.rights.isOwner) onConfirmationRequest({ action });
+    else setTransferReason(action);
+  };
+
+  const handleSuccessorSelect = (memberId) =>
+    onConfirmationRequest({
+      action: 'transfer',
+      member: team.members.find(({ id }) => id === memberId),
+    });
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('teams.members.options')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <OptionSheet
+        isVisible={isMenuOpen}
+        title={team.name}
+        options={menuOptions}
+        onSelect={handleSelect}
+        onClose={() => setIsMenuOpen(false)}
+      />
+      <OptionSheet
+        isVisible={transferReason !== null}
+        title={t('teams.members.successor.title')}
+        subtitle={t(
+          `teams.members.successor.${successorOptions.length > 0 ? transferReason : 'nobody'}`,
+        )}
+        options={successorOptions}
+        onSelect={handleSuccessorSelect}
+        onClose={() => setTransferReason(null)}
+      />
+    </>
+  );
+};
+
+export default TeamMenu;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../constants/limits';
+
+export const INVITATION_ROLES = ['editor', 'member'];
+
+export const teamSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, 'teams.errors.nameRequired')
+    .max(LIMITS.teamNameLength, 'teams.errors.nameTooLong'),
+  colour: z.string(),
+});
+
+/** `members` are the team's active and invited people, whose addresses are refused. */
+export const createInvitationSchema = (members) => {
+  const isAbsentWithStatus = (status) => (email) =>
+    !members.some(
+      (member) => member.status === status && member.inviteEmail.toLowerCase() === email,
+    );
+
+  return z.object({
+    email: z
+      .string()
+      .trim()
+      .toLowerCase()
+      .pipe(z.email('teams.errors.emailInvalid'))
+      .refine(isAbsentWithStatus('active'), 'teams.errors.alreadyMember')
+      .refine(isAbsentWithStatus('invited'), 'teams.errors.alreadyInvited'),
+    role: z.enum(INVITATION_ROLES),
+  });
+};
+
+export const emailConfirmationSchema = z.object({
+  confirmationCode: z
+    .string()
+    .transform((code) => code.replace(/[\s-]/g, ''))
+    .pipe(
+      z.string().regex(new RegExp(`^\\d{${LIMITS.mailCodeLength}}$`), 'teams.errors.codeInvalid'),
+    ),
+});
