@@ -1,0 +1,56 @@
+"""What the life of an account means for teams: joining by invitation, and deletion."""
+
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from app.models.teams import Team, TeamMember
+from app.models.user import User
+from app.repositories.records import select_ids, set_columns
+from app.repositories.tasks import list_created_team_tasks
+from app.repositories.teams import list_invitations
+from app.services.sync.erasure import erase_records, rewrite_references
+from app.services.sync.publishing import publish_records, publish_team_contents
+from app.services.sync.record_types import TASK, TASK_COMMENT, TEAM_MEMBER
+from app.services.team_members import save_member, unassign_tasks
+from app.services.teams import erase_team
+
+
+def accept_invitations(session: Session, *, user: User) -> None:
+    """Joins the teams that invited the user's address, unless it awaits confirmation."""
+    if user.needs_email_confirmation:
+        return
+
+    for member in list_invitations(session, email=user.email):
+        member.user_id = user.id
+        member.status = "active"
+        save_member(session, member)
+        publish_team_contents(session, team_id=member.team_id, user_ids=[user.id])
+
+
+def pass_tasks_to_team_owners(session: Session, *, user_id: UUID) -> None:
+    task_ids_by_owner: dict[UUID, list[UUID]] = {}
+    for task_id, team_owner_id in list_created_team_tasks(session, creator_id=user_id):
+        task_ids_by_owner.setdefault(team_owner_id, []).append(task_id)
+
+    for team_owner_id, task_ids in task_ids_by_owner.items():
+        set_columns(session, TASK.model, ids=task_ids, values={"owner_id": team_owner_id})
+        publish_records(session, TASK, task_ids)
+
+
+def remove_user_from_teams(session: Session, *, user_id: UUID) -> None:
+    """Call it before deleting the user, whose remaining rows nobody else can see."""
+    for team_id in select_ids(session, Team, key_name="owner_id", keys=[user_id]):
+        erase_team(session, team_id=team_id)
+
+    pass_tasks_to_team_owners(session, user_id=user_id)
+    rewrite_references(
+        session, TASK, key_name="assigned_by_id", keys=[user_id], values={"assigned_by_id": None}
+    )
+
+    comment_ids = select_ids(session, TASK_COMMENT.model, key_name="author_id", keys=[user_id])
+    erase_records(session, TASK_COMMENT, comment_ids)
+
+    member_ids = select_ids(session, TeamMember, key_name="user_id", keys=[user_id])
+    unassign_tasks(session, member_ids=member_ids)
+    erase_records(session, TEAM_MEMBER, member_ids)
