@@ -10,6 +10,7 @@ import {
   listTags,
   listTaskPage,
 } from '../repositories/tasks';
+import { loadTaskRights } from '../repositories/teams';
 import { useToday } from './useClock';
 import { useLocalQuery } from './useLocalQuery';
 import { useDatabase } from './useSession';
@@ -60,16 +61,21 @@ export const useDayTasksQuery = () => {
   });
 };
 
+const readTaskSnapshot = async (database, taskId) => {
+  const task = await getRecord(database, 'task', taskId);
+  if (task === null || task.deletedAt) return null;
+
+  const getRights = await loadTaskRights(database, new Date().toISOString());
+  return { task, subtasks: await listSubtasks(database, taskId), canEdit: getRights(task).canEdit };
+};
+
 /**
- * Reads `{ task, subtasks }` once for each opening of the editor. The key names no record type,
- * so a pull does not replace the version that the user's changes are compared with.
+ * Reads `{ task, subtasks, canEdit }`, or null, once for each opening of the editor. The key names
+ * no record type, so a pull does not replace the version that the changes are compared with.
  */
 export const useTaskSnapshotQuery = (taskId) =>
   useLocalQuery({
     queryKey: ['taskSnapshot', taskId],
-    read: async (database) => ({
-      task: await getRecord(database, 'task', taskId),
-      subtasks: await listSubtasks(database, taskId),
-    }),
+    read: (database) => readTaskSnapshot(database, taskId),
     gcTime: 0,
   });

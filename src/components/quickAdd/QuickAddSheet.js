@@ -1,3 +1,88 @@
-const QuickAddSheet = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { taskSchema } from '../../domain/taskForm';
+import { useCreateTaskMutation } from '../../hooks/taskMutations';
+import { useQuickAddDraft } from '../../hooks/useQuickAddDraft';
+import { playErrorHaptic } from '../../services/haptics';
+import { showToast } from '../../services/toast';
+import AppText from '../common/AppText';
+import FieldError from '../common/FieldError';
+import Sheet from '../common/Sheet';
+import HighlightedInput from './HighlightedInput';
+import QuickAddToolbar from './QuickAddToolbar';
+import RecognisedChips from './RecognisedChips';
+
+/** Creates a task from one line. A line that is left unsent is there at the next opening. */
+const QuickAddSheet = ({ isVisible, onClose }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const inputRef = useRef(null);
+  const editorValuesRef = useRef(null);
+  const draft = useQuickAddDraft();
+  const createMutation = useCreateTaskMutation();
+  const [showsError, setShowsError] = useState(false);
+  const errorKey = taskSchema.safeParse(draft.fields).error?.issues[0].message;
+
+  const handleCreated = ({ value: task, undo }) => {
+    onClose();
+    draft.clear();
+    showToast({ message: t('tasks.toasts.added', { title: task.title }), onUndo: undo });
+  };
+
+  const handleSubmit = () => {
+    if (createMutation.isPending || !isVisible) return;
+
+    setShowsError(Boolean(errorKey));
+    if (errorKey) playErrorHaptic();
+    else createMutation.mutate({ fields: draft.fields }, { onSuccess: handleCreated });
+  };
+
+  const handleMoreDetails = () => {
+    editorValuesRef.current = draft.fields;
+    onClose();
+  };
+
+  // iOS cannot present the editor until the sheet is gone.
+  const handleClosed = () => {
+    const initialValues = editorValuesRef.current;
+    editorValuesRef.current = null;
+    setShowsError(false);
+    if (initialValues === null) return;
+
+    draft.clear();
+    navigation.navigate('TaskEditor', { initialValues });
+  };
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onOpen={() => inputRef.current?.focus()}
+      onClose={onClose}
+      onClosed={handleClosed}
+      footer={
+        <QuickAddToolbar draft={draft} onMoreDetails={handleMoreDetails} onSubmit={handleSubmit} />
+      }
+    >
+      <AppText role="heading" variant="label" color="textSecondary">
+        {t('quickAdd.title')}
+      </AppText>
+      <HighlightedInput
+        ref={inputRef}
+        label={t('quickAdd.input')}
+        placeholder={t('quickAdd.placeholder')}
+        value={draft.text}
+        tokens={draft.tokens}
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onChangeText={draft.setText}
+        onSubmitEditing={handleSubmit}
+      />
+      <FieldError message={showsError && errorKey} />
+      <RecognisedChips draft={draft} />
+    </Sheet>
+  );
+};
 
 export default QuickAddSheet;

@@ -4,7 +4,7 @@ import AppText from '../common/AppText';
 
 /** A titled section of the filter sheet. Its children wrap like words. */
 const FilterSection = ({ title, children }) => (
-  <View style={styles.section}>
+  <View role="group" aria-label={title} style={styles.section}>
     <AppText role="heading" variant="label" color="textSecondary">
       {title}
     </AppText>

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { diffFormValues, fromFormValues, taskSchema, toFormValues } from '../../domain/taskForm';
+import {
+  useCreateTaskMutation,
+  useDeleteTask,
+  useEditTaskMutation,
+} from '../../hooks/taskMutations';
+import { useTeamDirectory } from '../../hooks/teamQueries';
+import { useLeaveEditor } from '../../hooks/useLeaveEditor';
+import { useTimezone } from '../../hooks/useUser';
+import EditorScreen from '../common/EditorScreen';
+import DetailsGroup from './DetailsGroup';
+import PriorityControl from './PriorityControl';
+import ScheduleGroup from './ScheduleGroup';
+import SubtaskList from './SubtaskList';
+import TitleCard from './TitleCard';
+
+/** Edits `task` and its `subtasks`, or without `task` creates one from `initialValues`. */
+const TaskForm = ({ task, subtasks, initialValues = {} }) => {
+  const { t } = useTranslation();
+  const timezone = useTimezone();
+  const leaveEditor = useLeaveEditor();
+  const { getRights } = useTeamDirectory();
+  const createMutation = useCreateTaskMutation();
+  const editMutation = useEditTaskMutation();
+  const deleteTask = useDeleteTask();
+
+  const [defaultValues] = useState(() => toFormValues(task ?? initialValues, subtasks));
+  const form = useForm({ defaultValues, resolver: zodResolver(taskSchema) });
+  const saveMutation = task ? editMutation : createMutation;
+
+  // A title typed in Quick add is unsaved from the start.
+  const isDirty = form.formState.isDirty || Boolean(initialValues.title);
+  const leaveOnSuccess = { onSuccess: () => leaveEditor() };
+
+  const handleSave = (values) => {
+    const variables = task
+      ? { taskId: task.id, ...diffFormValues(defaultValues, values, timezone) }
+      : fromFormValues(values);
+    saveMutation.mutate(variables, leaveOnSuccess);
+  };
+
+  return (
+    <FormProvider {...form}>
+      <EditorScreen
+        title={t(task ? 'tasks.editor.editTitle' : 'tasks.editor.newTitle')}
+        isDirty={isDirty}
+        isSaving={saveMutation.isPending || saveMutation.isSuccess}
+        onSave={form.handleSubmit(handleSave)}
+        deleteLabel={t('tasks.editor.delete')}
+        onDelete={task && getRights(task).canDelete && (() => deleteTask(task, leaveOnSuccess))}
+      >
+        <TitleCard autoFocus={defaultValues.title === ''} />
+        <PriorityControl />
+        <ScheduleGroup />
+        <SubtaskList />
+        <DetailsGroup task={task} />
+      </EditorScreen>
+    </FormProvider>
+  );
+};
+
+export default TaskForm;
