@@ -75,7 +75,7 @@ const QuickAddSheet = ({ isVisible, onClose }) => {
         value={draft.text}
         tokens={draft.tokens}
         enterKeyHint="done"
-        submitBehavior="submit"
+        blurOnSubmit
         onChangeText={draft.setText}
         onSubmitEditing={handleSubmit}
       />

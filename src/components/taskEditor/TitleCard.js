@@ -25,7 +25,7 @@ const TitleCard = ({ autoFocus }) => {
         value={title.field.value}
         onChangeText={(text) => title.field.onChange(text.replaceAll('\n', ' '))}
         enterKeyHint="done"
-        submitBehavior="blurAndSubmit"
+        blurOnSubmit
         scrollEnabled={false}
       />
       <FieldError message={title.fieldState.error?.message} />
