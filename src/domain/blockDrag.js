@@ -8,6 +8,10 @@ export const SNAP_MINUTES = 15;
 const MIN_OFFSET_MINUTES = 4;
 const MIN_DURATION_MINUTES = LIMITS.minBlockMinutes;
 
+const EDGE_SIZE = 56;
+const MIN_EDGE_TRANSLATION = 8;
+const MAX_SCROLL_POINTS_PER_MS = 0.5;
+
 const snapMinute = (minute, minMinute, maxMinute) => {
   'worklet';
   const snappedMinute = Math.round(minute / SNAP_MINUTES) * SNAP_MINUTES;
@@ -43,4 +47,18 @@ export const getDraggedRange = (range, mode, offsetMinutes) => {
   return mode === 'move'
     ? getMovedRange(range, offsetMinutes)
     : getResizedRange(range, offsetMinutes);
+};
+
+/**
+ * Returns the scroll speed, in points a millisecond, for a pointer at `y` in a viewport of `height`.
+ * The pointer must have moved towards the edge, so that a lift near one does not scroll.
+ */
+export const getEdgeScrollSpeed = ({ y, translationY, height }) => {
+  'worklet';
+  if (Math.abs(translationY) < MIN_EDGE_TRANSLATION) return 0;
+
+  const depth = translationY < 0 ? EDGE_SIZE - y : y - (height - EDGE_SIZE);
+  if (depth <= 0) return 0;
+
+  return Math.sign(translationY) * Math.min(depth / EDGE_SIZE, 1) * MAX_SCROLL_POINTS_PER_MS;
 };

@@ -1,4 +1,4 @@
-import { getDraggedRange } from './blockDrag';
+import { getDraggedRange, getEdgeScrollSpeed } from './blockDrag';
 
 const RANGE = { startMinute: 840, endMinute: 900 };
 
@@ -32,4 +32,13 @@ test('a resize snaps the end and keeps the start', () => {
 
 test('a resize leaves at least 5 minutes', () => {
   expect(getDraggedRange(RANGE, 'resize', -300)).toEqual({ startMinute: 840, endMinute: 845 });
+});
+
+test.each([
+  ['up at the top edge', { y: 10, translationY: -200 }, -1],
+  ['down at the bottom edge', { y: 490, translationY: 200 }, 1],
+  ['nowhere in the middle', { y: 250, translationY: 100 }, 0],
+  ['nowhere on a lift at an edge', { y: 10, translationY: 0 }, 0],
+])('the timeline scrolls %s', (_, pointer, expectedSign) => {
+  expect(Math.sign(getEdgeScrollSpeed({ ...pointer, height: 500 }))).toBe(expectedSign);
 });

@@ -1,4 +1,13 @@
-import { addMinutes, countDaysBetween, countMinutesBetween, getDayRange, MINUTES_PER_DAY, toInstant, toLocalDate, toMinuteOfDay } from './dates';
+import {
+  addMinutes,
+  countDaysBetween,
+  countMinutesBetween,
+  getDayRange,
+  MINUTES_PER_DAY,
+  toInstant,
+  toLocalDate,
+  toMinuteOfDay,
+} from './dates';
 import { compareByStart } from './eventOccurrences';
 import { overlapsRange, toAllDayDate } from './eventTimes';
 
@@ -43,10 +52,13 @@ export const toDaySegment = (item, date, timezone) => {
 };
 
 /** Groups one day's `occurrences` and `tasks` (due that day, or with a block on it) for display. */
-export const buildDaySchedule = ({ occurrences, tasks, date, timezone }) => {
+export const buildDaySchedule = ({ occurrences, tasks, progressByTaskId, date, timezone }) => {
   const dayRange = getDayRange(date, timezone);
   const eventItems = occurrences.map(toEventItem);
-  const taskItems = tasks.map(toTaskItem);
+  const taskItems = tasks.map((task) => ({
+    ...toTaskItem(task),
+    progress: progressByTaskId[task.id],
+  }));
   const hasBlockOnDay = (item) => Boolean(item.start) && overlapsRange(item, dayRange);
 
   return {
@@ -77,7 +89,8 @@ export const getDroppedTimes = ({ segment, range, date, timezone }) => {
 
 const occursOnDay = (occurrence, dayRange) =>
   occurrence.allDay
-    ? toAllDayDate(occurrence.start) <= dayRange.date && dayRange.date <= toAllDayDate(occurrence.end)
+    ? toAllDayDate(occurrence.start) <= dayRange.date &&
+      dayRange.date <= toAllDayDate(occurrence.end)
     : overlapsRange(occurrence, dayRange);
 
 export const listEventDates = (occurrences, dayRanges) =>

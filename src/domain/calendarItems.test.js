@@ -44,7 +44,9 @@ describe('on the 25-hour day in New York', () => {
     const segment = toDaySegment(event, date, timezone);
     const range = { startMinute: 75, endMinute: 90 };
 
-    expect(getDroppedTimes({ segment, range, date, timezone }).end).toBe('2027-11-07T06:30:00.000Z');
+    expect(getDroppedTimes({ segment, range, date, timezone }).end).toBe(
+      '2027-11-07T06:30:00.000Z',
+    );
   });
 });
 

@@ -159,7 +159,9 @@ describe('planDay properties', () => {
     assertProperty(({ proposals }, { busyRanges }) =>
       proposals.slice(1).every(({ start }, index) => {
         const previousEnd = proposals[index].end;
-        const isSeparated = busyRanges.some((busy) => busy.start >= previousEnd && busy.end <= start);
+        const isSeparated = busyRanges.some(
+          (busy) => busy.start >= previousEnd && busy.end <= start,
+        );
 
         return isSeparated || countMinutesBetween(previousEnd, start) >= BREAK_MINUTES;
       }),

@@ -16,9 +16,10 @@ import { listChangedFields, pickChangedFields, pickFields } from './objects';
 import { reanchorRule } from './recurrence';
 import { findFirstOccurrenceDate } from './seriesDates';
 
+export const SLOT_MINUTES = 30;
+
 const DEFAULT_START_MINUTE = 9 * MINUTES_PER_HOUR;
 const DEFAULT_DURATION_MINUTES = 60;
-const START_STEP_MINUTES = 30;
 const TIME_FIELDS = ['start', 'end', 'allDay'];
 
 /** Returns the wall-clock minutes from start to end of the form's `times`; whole days if all-day. */
@@ -71,8 +72,7 @@ export const eventFormSchema = z
 
 /** Returns the times of a new event on `date`: the next half hour today, otherwise 09:00. */
 export const getDefaultEventTimes = ({ date, now, timezone }) => {
-  const nextStepMinute =
-    Math.ceil(toMinuteOfDay(now, timezone) / START_STEP_MINUTES) * START_STEP_MINUTES;
+  const nextStepMinute = Math.ceil(toMinuteOfDay(now, timezone) / SLOT_MINUTES) * SLOT_MINUTES;
   const isToday = date === toLocalDate(now, timezone);
 
   return getSlotEventTimes({
@@ -82,9 +82,11 @@ export const getDefaultEventTimes = ({ date, now, timezone }) => {
   });
 };
 
-/** Returns the times of a new event in the half-hour slot that contains `minute`. */
+export const getSlotStartMinute = (minute) => Math.floor(minute / SLOT_MINUTES) * SLOT_MINUTES;
+
+/** Returns the times of a new event that starts at `minute`. */
 export const getSlotEventTimes = ({ date, minute, timezone }) => {
-  const start = toInstant(date, minute - (minute % START_STEP_MINUTES), timezone);
+  const start = toInstant(date, minute, timezone);
 
   return { start, end: addMinutes(start, DEFAULT_DURATION_MINUTES) };
 };

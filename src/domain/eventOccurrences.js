@@ -16,6 +16,7 @@ export const buildOccurrence = (event, originalStart, exception) => {
   return {
     key: buildOccurrenceKey(event.id, originalStart),
     eventId: event.id,
+    exceptionId: exception?.id,
     originalStart,
     ...pickOccurrenceFields(exception ?? { ...event, start: originalStart, end }),
     isRecurring: Boolean(event.recurrenceRule),
@@ -64,7 +65,9 @@ export const expandEvents = ({ events, exceptions, ranges }) => {
   );
   const seriesExceptions = exceptions.filter(({ eventId }) => seriesById.has(eventId));
   const replacedKeys = new Set(
-    seriesExceptions.map(({ eventId, originalStart }) => buildOccurrenceKey(eventId, originalStart)),
+    seriesExceptions.map(({ eventId, originalStart }) =>
+      buildOccurrenceKey(eventId, originalStart),
+    ),
   );
 
   const regularOccurrences = events

@@ -1,4 +1,11 @@
-import { addDays, countDaysBetween, countDaysInMonth, DAYS_PER_WEEK, getWeekStart, listDates } from './dates';
+import {
+  addDays,
+  countDaysBetween,
+  countDaysInMonth,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  listDates,
+} from './dates';
 
 /** Returns the weeks that cover the month of `monthStart`, each as its 7 dates. */
 export const listMonthWeeks = (monthStart, firstWeekday) => {

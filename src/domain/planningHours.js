@@ -10,3 +10,10 @@ export const getDefaultPlanEndMinute = ({ user, date, now, timezone }) => {
 
   return user.sleepHour <= user.wakeHour || hasPassed ? MINUTES_PER_DAY : sleepMinute;
 };
+
+/** Returns where the timeline opens: now, or on another day its first start or the wake time. */
+export const getOpeningMinute = ({ schedule, user, now, timezone }) => {
+  if (schedule.date === toLocalDate(now, timezone)) return toMinuteOfDay(now, timezone);
+
+  return schedule.segments[0]?.startMinute ?? getWakeMinute(user);
+};

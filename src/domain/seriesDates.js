@@ -1,27 +1,15 @@
 import { addDays, addMonths, countDaysBetween, getMonthStart } from './dates';
-import { toAllDayInstant } from './eventTimes';
-import { getNextOccurrenceDate, listOccurrenceStarts } from './recurrence';
+import { findOccurrenceDate } from './recurrence';
 import { parseRule } from './recurrencePattern';
 
 const AVERAGE_DAYS_PER_MONTH = 30.44;
 
-export const isOccurrenceDate = ({ rule, anchorDate, date }) => {
-  const starts = listOccurrenceStarts({
-    rule,
-    timezone: 'UTC',
-    start: toAllDayInstant(anchorDate),
-    rangeStart: toAllDayInstant(date),
-    rangeEnd: toAllDayInstant(addDays(date, 1)),
-  });
-
-  return starts.length > 0;
-};
+export const isOccurrenceDate = ({ rule, anchorDate, date }) =>
+  findOccurrenceDate({ rule, anchorDate, fromDate: date }) === date;
 
 /** Returns the first date of `rule` on or after `anchorDate`, or null if the rule ends before. */
 export const findFirstOccurrenceDate = (rule, anchorDate) =>
-  isOccurrenceDate({ rule, anchorDate, date: anchorDate })
-    ? anchorDate
-    : getNextOccurrenceDate({ rule, anchorDate, afterDate: anchorDate });
+  findOccurrenceDate({ rule, anchorDate, fromDate: anchorDate });
 
 /**
  * Returns where the occurrence on `date` falls once the one on `fromDate` has moved to `toDate`

@@ -15,7 +15,11 @@ const carryTimeChanges = (times, { before, after }) => {
 
   const carryField = (field) => (before[field] === after[field] ? times[field] : after[field]);
 
-  return { ...times, minuteOfDay: carryField('minuteOfDay'), durationMin: carryField('durationMin') };
+  return {
+    ...times,
+    minuteOfDay: carryField('minuteOfDay'),
+    durationMin: carryField('durationMin'),
+  };
 };
 
 /** Expresses `changes` to one occurrence as wall-clock changes that apply to any occurrence. */

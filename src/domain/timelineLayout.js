@@ -1,14 +1,16 @@
 import { MINUTES_PER_DAY } from './dates';
+import { clampNumber } from './numbers';
 
 /** Blocks shorter than this are drawn at this length, so that their title stays readable. */
 export const MIN_DRAWN_MINUTES = 26;
 
-const addDrawnRange = (segment) => {
-  const topMinute = Math.min(Math.max(segment.startMinute, 0), MINUTES_PER_DAY - MIN_DRAWN_MINUTES);
-  const endMinute = Math.min(segment.endMinute, MINUTES_PER_DAY);
-  const bottomMinute = Math.max(endMinute, topMinute + MIN_DRAWN_MINUTES);
+/** Clips a segment to the day and extends it to the minimum drawn length. */
+export const getDrawnRange = ({ startMinute, endMinute }) => {
+  'worklet';
+  const topMinute = clampNumber(startMinute, 0, MINUTES_PER_DAY - MIN_DRAWN_MINUTES);
+  const bottomMinute = clampNumber(endMinute, topMinute + MIN_DRAWN_MINUTES, MINUTES_PER_DAY);
 
-  return { ...segment, topMinute, bottomMinute };
+  return { topMinute, bottomMinute };
 };
 
 const compareDrawnRanges = (first, second) =>
@@ -47,7 +49,9 @@ const assignColumns = (group) => {
  * `topMinute`, `bottomMinute`, `columnIndex` and `columnCount`; no two results intersect.
  */
 export const layOutBlocks = (segments) => {
-  const blocks = segments.map(addDrawnRange).sort(compareDrawnRanges);
+  const blocks = segments
+    .map((segment) => ({ ...segment, ...getDrawnRange(segment) }))
+    .sort(compareDrawnRanges);
 
   return groupOverlappingBlocks(blocks).flatMap(assignColumns);
 };

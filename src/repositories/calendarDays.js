@@ -3,6 +3,7 @@ import { buildDaySchedule, listEventDates } from '../domain/calendarItems';
 import { countDaysBetween, getDayRange, listDates } from '../domain/dates';
 import { getShortSpanStart, listEventOccurrences, SHORT_SPAN_DAYS } from './events';
 import { selectRecords } from './records';
+import { getSubtaskProgress } from './subtasks';
 import { MY_TASK_CONDITION } from './teams';
 
 /** Returns the SQL for the user's tasks that are due on a day or have a block on it. */
@@ -47,8 +48,10 @@ export const getDaySchedule = async (source, { date, timezone }) => {
     listEventOccurrences(source, { firstDate: date, lastDate: date, timezone }),
     selectRecords(source, DAY_TASKS_SQL, [date, earliestStart, start, end]),
   ]);
+  const taskIds = tasks.map(({ id }) => id);
+  const progressByTaskId = await getSubtaskProgress(source, taskIds);
 
-  return buildDaySchedule({ occurrences, tasks, date, timezone });
+  return buildDaySchedule({ occurrences, tasks, progressByTaskId, date, timezone });
 };
 
 /** Returns the `eventDates` and `taskDates` from `firstDate` to `lastDate` that get a dot. */

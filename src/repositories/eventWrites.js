@@ -51,7 +51,9 @@ const coversWholeSeries = ({ event, occurrence }, scope) => {
 /** Removes `occurrence` and all later ones from the series. Returns their exceptions. */
 const truncateSeries = async (transaction, { event, occurrence: { originalStart } }) => {
   const exceptions = await listExceptions(transaction, event.id);
-  const laterExceptions = exceptions.filter((exception) => exception.originalStart >= originalStart);
+  const laterExceptions = exceptions.filter(
+    (exception) => exception.originalStart >= originalStart,
+  );
   const recurrenceRule = endRuleBefore(event.recurrenceRule, getOriginalDate(event, originalStart));
 
   await updateRecord(transaction, 'event', event.id, { recurrenceRule });

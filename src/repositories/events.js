@@ -69,7 +69,11 @@ export const listUpNextOccurrences = async (source, { now, today, timezone, limi
 
   for (const dayCount of UP_NEXT_DAY_COUNTS) {
     const lastDate = addDays(today, dayCount);
-    const occurrences = await listEventOccurrences(source, { firstDate: today, lastDate, timezone });
+    const occurrences = await listEventOccurrences(source, {
+      firstDate: today,
+      lastDate,
+      timezone,
+    });
     upNext = selectUpNext(occurrences, { now, today, timezone, limit });
     if (upNext.length === limit) break;
   }
@@ -78,9 +82,11 @@ export const listUpNextOccurrences = async (source, { now, today, timezone, limi
 };
 
 export const listExceptions = (source, eventId) =>
-  selectRecords(source, 'SELECT data FROM event_exception WHERE event_id = ? AND deleted_at IS NULL', [
-    eventId,
-  ]);
+  selectRecords(
+    source,
+    'SELECT data FROM event_exception WHERE event_id = ? AND deleted_at IS NULL',
+    [eventId],
+  );
 
 /**
  * Returns `{ event, occurrence }`, deleted or not, or null if the event is not stored.
@@ -94,5 +100,8 @@ export const getEventOccurrence = async (source, { eventId, originalStart }) => 
   const start = originalStart ?? event.start;
   const exception = await getRecord(source, 'eventException', buildExceptionId(eventId, start));
 
-  return { event, occurrence: buildOccurrence(event, start, exception?.deletedAt ? null : exception) };
+  return {
+    event,
+    occurrence: buildOccurrence(event, start, exception?.deletedAt ? null : exception),
+  };
 };

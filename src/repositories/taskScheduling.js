@@ -11,9 +11,9 @@ const MAX_CANDIDATE_COUNT = 300;
 
 const CANDIDATES_SQL = `
   SELECT data, count(*) OVER () AS total_count FROM task
-  WHERE deleted_at IS NULL AND status != 'done' AND due_date <= ?1
+  WHERE deleted_at IS NULL AND status <> 'done' AND due_order <= ?1
     AND (block_end IS NULL OR block_end <= ?2) AND ${MY_TASK_CONDITION}
-  ORDER BY CASE priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 ELSE 2 END, due_date, created_at
+  ORDER BY priority_order, due_date, created_at
   LIMIT ${MAX_CANDIDATE_COUNT}`;
 
 /**
@@ -37,7 +37,8 @@ export const setTaskBlock = (transaction, { taskId, start, end }, context) =>
 export const savePlan = async (transaction, proposals, context) => {
   for (const { task, start, end } of proposals) {
     const storedTask = await getRecord(transaction, 'task', task.id);
-    const isStillOpen = storedTask && !storedTask.deletedAt && isUnscheduled(storedTask, context.now);
+    const isStillOpen =
+      storedTask && !storedTask.deletedAt && isUnscheduled(storedTask, context.now);
 
     if (isStillOpen) await setTaskBlock(transaction, { taskId: task.id, start, end }, context);
   }

@@ -1,0 +1,80 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII } from '../../constants/theme';
+import { useDayScheduleQuery } from '../../hooks/calendarQueries';
+import { useToggleTask } from '../../hooks/taskMutations';
+import { useAddItemState, useOpenItem } from '../../hooks/useCalendarItems';
+import { useEventNavigation } from '../../hooks/useEventNavigation';
+import Card from '../common/Card';
+import EmptyState from '../common/EmptyState';
+import ErrorState from '../common/ErrorState';
+import Skeleton from '../common/Skeleton';
+import AgendaRow from './AgendaRow';
+
+const AgendaList = ({ schedule }) => {
+  const { t } = useTranslation();
+  const { openNewEvent } = useEventNavigation();
+  const addItemState = useAddItemState();
+  const openItem = useOpenItem();
+  const toggleTask = useToggleTask();
+
+  const items = useMemo(
+    () =>
+      [...schedule.allDayItems, ...schedule.segments, ...schedule.untimedItems].map(addItemState),
+    [schedule, addItemState],
+  );
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-clear"
+        tone="event"
+        title={t('calendar.empty.title')}
+        message={t('calendar.empty.message')}
+        actionLabel={t('calendar.empty.action')}
+        actionIcon="add"
+        onAction={() => openNewEvent(schedule.date)}
+        style={styles.empty}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.clip}>
+        {items.map((item, index) => (
+          <AgendaRow
+            key={item.key}
+            item={item}
+            date={schedule.date}
+            hasDivider={index > 0}
+            onOpen={openItem}
+            onToggle={toggleTask}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+const Agenda = ({ date }) => {
+  const { data: schedule, isPending, isError, refetch } = useDayScheduleQuery(date);
+
+  return (
+    <>
+      {isPending && <Skeleton count={3} />}
+      {isError && <ErrorState isCompact onRetry={refetch} />}
+      {schedule && <AgendaList schedule={schedule} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  clip: { borderRadius: RADII.card, overflow: 'hidden' },
+  empty: { paddingVertical: 8 },
+});
+
+export default Agenda;

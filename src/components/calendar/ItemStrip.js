@@ -1,0 +1,38 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import {
+  BLOCK_GAP,
+  BLOCK_LEFT,
+  BLOCK_RIGHT,
+  TIMELINE_MAX_FONT_SCALE,
+} from '../../constants/timeline';
+import AppText from '../common/AppText';
+
+/** One row above the timeline. It scrolls sideways, so that many items cost no height. */
+const ItemStrip = ({ label, children }) => (
+  <View style={styles.strip}>
+    <AppText
+      variant="micro"
+      color="textSecondary"
+      maxFontSizeMultiplier={TIMELINE_MAX_FONT_SCALE}
+      style={styles.label}
+    >
+      {label}
+    </AppText>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.items}
+    >
+      {children}
+    </ScrollView>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center' },
+  label: { width: BLOCK_LEFT, paddingLeft: 14 },
+  items: { flexGrow: 1, gap: BLOCK_GAP, paddingVertical: 4, paddingRight: BLOCK_RIGHT },
+});
+
+export default ItemStrip;

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { RADII, SIZES } from '../../constants/theme';
+
+/** The touch area lies mostly below and beside the grip, so that it covers little of the block. */
+const OVERHANG = { right: 8, bottom: 12 };
+const HEIGHT = 36;
+
+/** The grip in a block's bottom corner. A tap on it counts as a tap on the block. */
+const ResizeHandle = ({ block, frame, color, createGesture, ...pressableProps }) => {
+  const top = frame.top + frame.height + OVERHANG.bottom - HEIGHT;
+  const left = frame.left + frame.width + OVERHANG.right - SIZES.touchTarget;
+  const gesture = useMemo(() => createGesture(block, 'resize', top), [createGesture, block, top]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Pressable
+        testID={`resize-handle ${block.title}`}
+        accessible={false}
+        style={[styles.handle, { top, left }]}
+        {...pressableProps}
+      >
+        <View style={[styles.grip, { borderColor: color }]} />
+      </Pressable>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  handle: { position: 'absolute', width: SIZES.touchTarget, height: HEIGHT },
+  grip: {
+    position: 'absolute',
+    right: OVERHANG.right + 4,
+    bottom: OVERHANG.bottom + 4,
+    width: 11,
+    height: 11,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    borderBottomRightRadius: RADII.iconBox,
+  },
+});
+
+export default ResizeHandle;

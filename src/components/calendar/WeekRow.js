@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getMonthStart, getWeekday } from '../../domain/dates';
+import { useToday } from '../../hooks/useClock';
+import { useFormatters } from '../../hooks/useFormatters';
+import DateCell from './DateCell';
+
+/** Seven `dates` with their dots: a row of the month of `monthStart`, or else the week strip. */
+const WeekRow = ({ dates, monthStart, selectedDate, markedDates, onSelect }) => {
+  const { t } = useTranslation();
+  const { formatDate, formatWeekday } = useFormatters();
+  const today = useToday();
+
+  const renderCell = (date, index) => {
+    const isToday = date === today;
+    const hasEvents = markedDates?.eventDates.includes(date);
+    const hasTasks = markedDates?.taskDates.includes(date);
+    const labelParts = [
+      formatDate(date, 'long'),
+      isToday && t('calendar.dayMarks.today'),
+      hasEvents && t('calendar.dayMarks.events'),
+      hasTasks && t('calendar.dayMarks.tasks'),
+    ];
+
+    // Keyed by position, so that a change of month or week updates the cells in place.
+    return (
+      <DateCell
+        key={index}
+        date={date}
+        label={labelParts.filter(Boolean).join(', ')}
+        weekday={monthStart ? undefined : formatWeekday(getWeekday(date))}
+        hasEvents={hasEvents}
+        hasTasks={hasTasks}
+        isToday={isToday}
+        isSelected={date === selectedDate}
+        isMuted={Boolean(monthStart) && getMonthStart(date) !== monthStart}
+        onSelect={onSelect}
+      />
+    );
+  };
+
+  return <View style={styles.row}>{dates.map(renderCell)}</View>;
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-around' },
+});
+
+export default WeekRow;

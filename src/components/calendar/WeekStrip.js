@@ -1,0 +1,30 @@
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { addDays, DAYS_PER_WEEK, getWeekStart, listDates } from '../../domain/dates';
+import { useMarkedDatesQuery } from '../../hooks/calendarQueries';
+import { useFirstWeekday } from '../../hooks/useFormatters';
+import SwipePager from './SwipePager';
+import WeekRow from './WeekRow';
+
+const WeekStrip = ({ date, onSelect }) => {
+  const dates = listDates(getWeekStart(date, useFirstWeekday()), DAYS_PER_WEEK);
+  const { data: markedDates } = useMarkedDatesQuery(dates);
+
+  const handleStep = useCallback(
+    (step) => onSelect(addDays(date, step * DAYS_PER_WEEK)),
+    [date, onSelect],
+  );
+
+  return (
+    <SwipePager onStep={handleStep} style={styles.strip}>
+      <WeekRow dates={dates} selectedDate={date} markedDates={markedDates} onSelect={onSelect} />
+    </SwipePager>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: 10, paddingBottom: 8 },
+});
+
+export default WeekStrip;
