@@ -1,6 +1,6 @@
-import { LIMITS } from '../constants/limits';
 import { MINUTES_PER_DAY } from './dates';
 import { clampNumber } from './numbers';
+import { LIMITS } from '../constants/limits';
 
 export const SNAP_MINUTES = 15;
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { LIMITS } from '../constants/limits';
 import {
   addDays,
   addMinutes,
@@ -15,6 +14,7 @@ import { toAllDayDate, toAllDayInstant } from './eventTimes';
 import { listChangedFields, pickChangedFields, pickFields } from './objects';
 import { reanchorRule } from './recurrence';
 import { findFirstOccurrenceDate } from './seriesDates';
+import { LIMITS } from '../constants/limits';
 
 export const SLOT_MINUTES = 30;
 

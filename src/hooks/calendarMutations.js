@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from './useFormatters';
+import { useLocalMutation } from './useLocalMutation';
+import { useTimezone, useUser } from './useUser';
 import { toLocalDate } from '../domain/dates';
 import { getWakeMinute } from '../domain/planningHours';
 import { editEvent } from '../repositories/eventWrites';
 import { savePlan, scheduleInFreeSlot, setTaskBlock } from '../repositories/taskScheduling';
 import { playSuccessHaptic } from '../services/haptics';
 import { showToast } from '../services/toast';
-import { useFormatters } from './useFormatters';
-import { useLocalMutation } from './useLocalMutation';
-import { useTimezone, useUser } from './useUser';
 
 const setItemTimes = (transaction, { item, times, scope }, context) => {
   if (item.type === 'task') {

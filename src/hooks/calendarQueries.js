@@ -1,9 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { getDaySchedule, listMarkedDates } from '../repositories/calendarDays';
-import { listPlanCandidates } from '../repositories/taskScheduling';
 import { useLocalQuery } from './useLocalQuery';
 import { useTimezone } from './useUser';
+import { getDaySchedule, listMarkedDates } from '../repositories/calendarDays';
+import { listPlanCandidates } from '../repositories/taskScheduling';
 
 const CALENDAR_TYPES = ['eventException', 'task', 'teamMember'];
 

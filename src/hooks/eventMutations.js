@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLocalMutation } from './useLocalMutation';
 import { createEvent, deleteEvent, editEvent } from '../repositories/eventWrites';
 import { showToast } from '../services/toast';
-import { useLocalMutation } from './useLocalMutation';
 
 export const useCreateEventMutation = () => useLocalMutation(createEvent);
 

@@ -1,13 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
+import { useNow, useToday } from './useClock';
+import { useLocalQuery } from './useLocalQuery';
+import { useTimezone } from './useUser';
 import {
   getEventOccurrence,
   listEventOccurrences,
   listUpNextOccurrences,
 } from '../repositories/events';
-import { useNow, useToday } from './useClock';
-import { useLocalQuery } from './useLocalQuery';
-import { useTimezone } from './useUser';
 
 export const UP_NEXT_LIMIT = 3;
 

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import { toInstant } from '../domain/dates';
-import { planDay } from '../domain/dayPlan';
-import { getDefaultPlanEndMinute, getWakeMinute } from '../domain/planningHours';
 import { usePlanCandidatesQuery } from './calendarQueries';
 import { useNow } from './useClock';
 import { useTimezone, useUser } from './useUser';
+import { toInstant } from '../domain/dates';
+import { planDay } from '../domain/dayPlan';
+import { getDefaultPlanEndMinute, getWakeMinute } from '../domain/planningHours';
 
 /** Holds the preview of Plan my day for `schedule`. `plan` is null until the tasks have loaded. */
 export const useDayPlan = (schedule) => {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { getDefaultEventTimes, getSlotEventTimes } from '../domain/eventForm';
 import { useTimezone } from './useUser';
+import { getDefaultEventTimes, getSlotEventTimes } from '../domain/eventForm';
 
 /** Returns stable functions that open the event editor. */
 export const useEventNavigation = () => {

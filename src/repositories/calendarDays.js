@@ -1,10 +1,10 @@
 /** What the calendar shows for a day: event occurrences together with the user's tasks. */
-import { buildDaySchedule, listEventDates } from '../domain/calendarItems';
-import { countDaysBetween, getDayRange, listDates } from '../domain/dates';
 import { getShortSpanStart, listEventOccurrences, SHORT_SPAN_DAYS } from './events';
 import { selectRecords } from './records';
 import { getSubtaskProgress } from './subtasks';
 import { MY_TASK_CONDITION } from './teams';
+import { buildDaySchedule, listEventDates } from '../domain/calendarItems';
+import { countDaysBetween, getDayRange, listDates } from '../domain/dates';
 
 /** Returns the SQL for the user's tasks that are due on a day or have a block on it. */
 const buildDayTasksSql = (column, { date, earliestStart, start, end }) => `

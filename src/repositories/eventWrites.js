@@ -1,11 +1,11 @@
 /** Edits of events. For a recurring event, `scope` is 'this', 'following' or 'all'. */
+import { buildExceptionId, getEventOccurrence, listExceptions } from './events';
+import { createRecord, deleteRecord, updateRecord, upsertRecord } from './records';
 import { buildOccurrence, pickOccurrenceFields } from '../domain/eventOccurrences';
 import { getStartDate } from '../domain/eventTimes';
 import { endRuleBefore } from '../domain/recurrence';
 import { findFirstOccurrenceDate } from '../domain/seriesDates';
 import { reviseSeries } from '../domain/seriesRevision';
-import { buildExceptionId, getEventOccurrence, listExceptions } from './events';
-import { createRecord, deleteRecord, updateRecord, upsertRecord } from './records';
 
 const addRecurrenceTimezone = (fields, timezone) =>
   'recurrenceRule' in fields

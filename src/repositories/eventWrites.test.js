@@ -1,7 +1,7 @@
-import { createTestDatabase } from '../testing/testDatabase';
 import { listEventOccurrences } from './events';
 import { createEvent, deleteEvent, editEvent } from './eventWrites';
 import { revertEdits } from './records';
+import { createTestDatabase } from '../testing/testDatabase';
 
 const CONTEXT = { timezone: 'UTC' };
 

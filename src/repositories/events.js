@@ -1,9 +1,9 @@
 import { v5 as createUuidV5 } from 'uuid';
 
+import { getRecord, selectRecords } from './records';
 import { addDays, addMinutes, countMinutesBetween, MINUTES_PER_DAY } from '../domain/dates';
 import { buildOccurrence, expandEvents, getOccurrenceRanges } from '../domain/eventOccurrences';
 import { selectUpNext } from '../domain/upNext';
-import { getRecord, selectRecords } from './records';
 
 /** Spans up to this length are found by their start; longer ones have partial indexes. */
 export const SHORT_SPAN_DAYS = 7;

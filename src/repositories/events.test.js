@@ -1,6 +1,6 @@
-import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 import { listEventOccurrences, listUpNextOccurrences } from './events';
 import { deleteRecord } from './records';
+import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 
 let database;
 

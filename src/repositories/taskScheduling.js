@@ -1,10 +1,10 @@
-import { isUnscheduled } from '../domain/calendarItems';
-import { getDayRange, toInstant } from '../domain/dates';
-import { findFreeSlot } from '../domain/dayPlan';
 import { getDaySchedule } from './calendarDays';
 import { getRecord } from './records';
 import { editTask } from './taskWrites';
 import { loadTaskRights, MY_TASK_CONDITION } from './teams';
+import { isUnscheduled } from '../domain/calendarItems';
+import { getDayRange, toInstant } from '../domain/dates';
+import { findFreeSlot } from '../domain/dayPlan';
 
 /** More than twice the 144 shortest blocks that fit in one day. */
 const MAX_CANDIDATE_COUNT = 300;

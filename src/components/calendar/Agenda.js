@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import AgendaRow from './AgendaRow';
 import { RADII } from '../../constants/theme';
 import { useDayScheduleQuery } from '../../hooks/calendarQueries';
 import { useToggleTask } from '../../hooks/taskMutations';
@@ -11,7 +12,6 @@ import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
 import Skeleton from '../common/Skeleton';
-import AgendaRow from './AgendaRow';
 
 const AgendaList = ({ schedule }) => {
   const { t } = useTranslation();

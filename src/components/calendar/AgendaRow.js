@@ -2,15 +2,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import ItemBar from './ItemBar';
+import { describeEvent, describeTask } from './itemText';
+import TaskItemCheckbox from './TaskItemCheckbox';
 import { isTaskDone } from '../../domain/tasks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import ItemBar from './ItemBar';
-import { describeEvent, describeTask } from './itemText';
-import TaskItemCheckbox from './TaskItemCheckbox';
 
 const ROW_PADDING = 14;
 const TIME_WIDTHS = { clock24: 50, clock12: 66 };

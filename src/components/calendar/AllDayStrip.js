@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useEventNavigation } from '../../hooks/useEventNavigation';
-import { useFormatters } from '../../hooks/useFormatters';
-import { usePalette } from '../../hooks/usePalette';
 import ItemBar from './ItemBar';
 import ItemStrip from './ItemStrip';
 import { describeOtherDays } from './itemText';
 import StripItem from './StripItem';
+import { useEventNavigation } from '../../hooks/useEventNavigation';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePalette } from '../../hooks/usePalette';
 
 const AllDayStrip = ({ schedule: { date, allDayItems } }) => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from './itemText';
 import { TIMELINE_MAX_FONT_SCALE } from '../../constants/timeline';
 import AppText from '../common/AppText';
-import { joinDetails } from './itemText';
 
 /** The height of a 45-minute block. A shorter one takes one line. */
 export const TWO_LINE_HEIGHT = 43;

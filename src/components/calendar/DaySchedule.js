@@ -1,6 +1,8 @@
 import { useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Timeline from './Timeline';
+import UnscheduledStrip from './UnscheduledStrip';
 import { SIZES } from '../../constants/theme';
 import { getDroppedTimes, toTimelineMinute } from '../../domain/calendarItems';
 import { MINUTES_PER_DAY } from '../../domain/dates';
@@ -10,8 +12,6 @@ import { useEventNavigation } from '../../hooks/useEventNavigation';
 import { useScopePrompt } from '../../hooks/useScopePrompt';
 import { useTimezone, useUser } from '../../hooks/useUser';
 import ScopeSheet from '../events/ScopeSheet';
-import Timeline from './Timeline';
-import UnscheduledStrip from './UnscheduledStrip';
 
 /** The editable day: its unscheduled tasks and its timeline. `onReload` refetches `schedule`. */
 const DaySchedule = ({ schedule, onReload }) => {

@@ -2,6 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import AllDayStrip from './AllDayStrip';
+import DayHeading from './DayHeading';
+import DaySchedule from './DaySchedule';
+import WeekStrip from './WeekStrip';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { BLOCK_LEFT, BLOCK_RIGHT } from '../../constants/timeline';
 import { useDayScheduleQuery } from '../../hooks/calendarQueries';
@@ -10,14 +14,10 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import Badge from '../common/Badge';
 import Button from '../common/Button';
 import ErrorState from '../common/ErrorState';
-import SyncIndicator from '../sync/SyncIndicator';
 import Skeleton from '../common/Skeleton';
 import PlanMyDayButton from '../planning/PlanMyDayButton';
 import PlanPreview from '../planning/PlanPreview';
-import AllDayStrip from './AllDayStrip';
-import DayHeading from './DayHeading';
-import DaySchedule from './DaySchedule';
-import WeekStrip from './WeekStrip';
+import SyncIndicator from '../sync/SyncIndicator';
 
 const DayView = ({ date, isPlanning, onSelectDate, onSelectToday, onPlan, onClosePlan }) => {
   const { t } = useTranslation();

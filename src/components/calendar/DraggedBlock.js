@@ -8,6 +8,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getBlockFrame, getContentHeight, getVerticalFrame } from './blockFrame';
+import BlockText from './BlockText';
+import ItemBar from './ItemBar';
+import TimeMarker from './TimeMarker';
 import { MOTION, RADII } from '../../constants/theme';
 import { BLOCK_LEFT, BLOCK_RIGHT, getMinuteOffset } from '../../constants/timeline';
 import { getDrawnRange } from '../../domain/timelineLayout';
@@ -16,10 +20,6 @@ import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { playSelectionHaptic } from '../../services/haptics';
 import Icon from '../common/Icon';
-import { getBlockFrame, getContentHeight, getVerticalFrame } from './blockFrame';
-import BlockText from './BlockText';
-import ItemBar from './ItemBar';
-import TimeMarker from './TimeMarker';
 
 const SNAP_ANIMATION = { duration: 80 };
 

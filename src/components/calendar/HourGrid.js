@@ -1,6 +1,7 @@
 import { memo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { formatHour } from './itemText';
 import { RADII } from '../../constants/theme';
 import {
   BLOCK_LEFT,
@@ -14,7 +15,6 @@ import { getSlotStartMinute, SLOT_MINUTES } from '../../domain/eventForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
-import { formatHour } from './itemText';
 
 const HOUR_HEIGHT = MINUTES_PER_HOUR * POINTS_PER_MINUTE;
 const LABEL_OFFSET = 8;

@@ -2,6 +2,8 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import SwipePager from './SwipePager';
+import WeekRow from './WeekRow';
 import { addMonths, getMonthStart, getWeekday } from '../../domain/dates';
 import { listMonthWeeks } from '../../domain/monthGrid';
 import { useMarkedDatesQuery } from '../../hooks/calendarQueries';
@@ -11,8 +13,6 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import TextAction from '../common/TextAction';
-import SwipePager from './SwipePager';
-import WeekRow from './WeekRow';
 
 const WeekdayInitials = ({ dates }) => {
   const { formatWeekday } = useFormatters();

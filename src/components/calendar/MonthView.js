@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import SyncIndicator from '../sync/SyncIndicator';
-import ScreenScrollView from '../common/ScreenScrollView';
-import PlanMyDayButton from '../planning/PlanMyDayButton';
 import Agenda from './Agenda';
 import DayHeading from './DayHeading';
 import MonthCard from './MonthCard';
+import ScreenScrollView from '../common/ScreenScrollView';
+import PlanMyDayButton from '../planning/PlanMyDayButton';
+import SyncIndicator from '../sync/SyncIndicator';
 
 const MonthView = ({ date, onOpenDay, onSelectToday, onPlan }) => (
   <ScreenScrollView hasTabBar>

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import TimeMarker from './TimeMarker';
 import { BLOCK_LEFT, getMinuteOffset } from '../../constants/timeline';
 import { toLocalDate, toMinuteOfDay } from '../../domain/dates';
 import { useNow } from '../../hooks/useClock';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTimezone } from '../../hooks/useUser';
-import TimeMarker from './TimeMarker';
 
 /** Renders nothing unless `date` is today. */
 const NowLine = ({ date }) => {

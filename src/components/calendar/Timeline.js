@@ -2,6 +2,10 @@ import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef, useSharedValue } from 'react-native-reanimated';
 
+import DraggedBlock from './DraggedBlock';
+import HourGrid from './HourGrid';
+import NowLine from './NowLine';
+import TimelineBlock from './TimelineBlock';
 import { getMinuteOffset } from '../../constants/timeline';
 import { MINUTES_PER_DAY } from '../../domain/dates';
 import { layOutBlocks } from '../../domain/timelineLayout';
@@ -10,10 +14,6 @@ import { useBlockDrag } from '../../hooks/useBlockDrag';
 import { useAddItemState, useOpenItem } from '../../hooks/useCalendarItems';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import ProposalBlock from '../planning/ProposalBlock';
-import DraggedBlock from './DraggedBlock';
-import HourGrid from './HourGrid';
-import NowLine from './NowLine';
-import TimelineBlock from './TimelineBlock';
 
 /** The space above the minute that the timeline scrolls to. */
 const SCROLL_MARGIN = 60;

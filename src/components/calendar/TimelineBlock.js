@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { getDraggedRange, SNAP_MINUTES } from '../../domain/blockDrag';
-import { MINUTES_PER_DAY } from '../../domain/dates';
-import { isTaskDone } from '../../domain/tasks';
-import { useFormatters } from '../../hooks/useFormatters';
-import { usePalette } from '../../hooks/usePalette';
-import Icon from '../common/Icon';
 import { getBlockFrame, getBlockHitSlop, getContentHeight } from './blockFrame';
 import BlockText, { TWO_LINE_HEIGHT } from './BlockText';
 import ItemBar from './ItemBar';
 import { describeOtherDays, describeProgress, joinDetails } from './itemText';
 import ResizeHandle from './ResizeHandle';
 import TaskItemCheckbox from './TaskItemCheckbox';
+import { getDraggedRange, SNAP_MINUTES } from '../../domain/blockDrag';
+import { MINUTES_PER_DAY } from '../../domain/dates';
+import { isTaskDone } from '../../domain/tasks';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePalette } from '../../hooks/usePalette';
+import Icon from '../common/Icon';
 
 const CHECKBOX_SIZE = 18;
 /** A narrower block gives all of its width to the title. */

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import ItemStrip from './ItemStrip';
+import StripItem from './StripItem';
 import { isUnscheduled } from '../../domain/calendarItems';
 import { useScheduleTaskMutation } from '../../hooks/calendarMutations';
 import { useTeamDirectory } from '../../hooks/teamQueries';
@@ -7,8 +9,6 @@ import { useNow } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import Icon from '../common/Icon';
-import ItemStrip from './ItemStrip';
-import StripItem from './StripItem';
 
 /** The day's unscheduled tasks. A tap schedules one, or opens it if the user may not edit it. */
 const UnscheduledStrip = ({ schedule: { date, dueTasks }, onScheduled }) => {

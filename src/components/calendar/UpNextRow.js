@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import ItemBar from './ItemBar';
+import { joinDetails } from './itemText';
 import { countDaysBetween, DAYS_PER_WEEK, getWeekday } from '../../domain/dates';
 import { getStartDate } from '../../domain/eventTimes';
 import { useToday } from '../../hooks/useClock';
@@ -9,8 +11,6 @@ import { usePalette } from '../../hooks/usePalette';
 import { useTimezone } from '../../hooks/useUser';
 import AppText from '../common/AppText';
 import TileRow from '../common/TileRow';
-import ItemBar from './ItemBar';
-import { joinDetails } from './itemText';
 
 const describeTime = ({ occurrence, today, timezone }, format) => {
   const { start, end, allDay } = occurrence;

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import CalendarLeaf from './CalendarLeaf';
+import UpNextRow from './UpNextRow';
 import { countMinutesBetween } from '../../domain/dates';
 import { getStartDate } from '../../domain/eventTimes';
 import { UP_NEXT_LIMIT, useUpNextQuery } from '../../hooks/eventQueries';
@@ -12,8 +14,6 @@ import AppText from '../common/AppText';
 import Skeleton from '../common/Skeleton';
 import Tile from '../common/Tile';
 import TileButton from '../common/TileButton';
-import CalendarLeaf from './CalendarLeaf';
-import UpNextRow from './UpNextRow';
 
 const ROW_GAP = 5;
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import DateCell from './DateCell';
 import { getMonthStart, getWeekday } from '../../domain/dates';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
-import DateCell from './DateCell';
 
 /** Seven `dates` with their dots: a row of the month of `monthStart`, or else the week strip. */
 const WeekRow = ({ dates, monthStart, selectedDate, markedDates, onSelect }) => {

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
+import SwipePager from './SwipePager';
+import WeekRow from './WeekRow';
 import { addDays, DAYS_PER_WEEK, getWeekStart, listDates } from '../../domain/dates';
 import { useMarkedDatesQuery } from '../../hooks/calendarQueries';
 import { useFirstWeekday } from '../../hooks/useFormatters';
-import SwipePager from './SwipePager';
-import WeekRow from './WeekRow';
 
 const WeekStrip = ({ date, onSelect }) => {
   const dates = listDates(getWeekStart(date, useFirstWeekday()), DAYS_PER_WEEK);

@@ -4,6 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import EventNotesCard from './EventNotesCard';
+import EventOptionsGroup from './EventOptionsGroup';
+import EventTimesGroup from './EventTimesGroup';
+import EventTitleCard from './EventTitleCard';
+import OverlapPreview from './OverlapPreview';
+import ScopeSheet from './ScopeSheet';
 import {
   eventFormSchema,
   getEventChanges,
@@ -19,12 +25,6 @@ import { useLeaveEditor } from '../../hooks/useLeaveEditor';
 import { useScopePrompt } from '../../hooks/useScopePrompt';
 import { useTimezone } from '../../hooks/useUser';
 import EditorScreen from '../common/EditorScreen';
-import EventNotesCard from './EventNotesCard';
-import EventOptionsGroup from './EventOptionsGroup';
-import EventTimesGroup from './EventTimesGroup';
-import EventTitleCard from './EventTitleCard';
-import OverlapPreview from './OverlapPreview';
-import ScopeSheet from './ScopeSheet';
 
 /** Edits `occurrence`, or creates an event without one. `fields` are read once, on mount. */
 const EventForm = ({ fields, occurrence }) => {

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import OverlapChart from './OverlapChart';
 import { toDaySegment } from '../../domain/calendarItems';
 import { fromFormTimes, getFormDuration } from '../../domain/eventForm';
 import { buildOverlapPreview, listOverlaps } from '../../domain/eventOverlaps';
@@ -11,7 +12,6 @@ import { useTimezone } from '../../hooks/useUser';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
-import OverlapChart from './OverlapChart';
 
 const OverlapSummary = ({ overlaps }) => {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import PlanPanel from './PlanPanel';
 import { SPACING } from '../../constants/theme';
 import { toDaySegment, toProposalItem } from '../../domain/calendarItems';
 import { getOpeningMinute } from '../../domain/planningHours';
@@ -11,7 +12,6 @@ import { useTimezone, useUser } from '../../hooks/useUser';
 import Timeline from '../calendar/Timeline';
 import ErrorState from '../common/ErrorState';
 import Skeleton from '../common/Skeleton';
-import PlanPanel from './PlanPanel';
 
 /** The day's timeline with the proposed blocks. Nothing is written before Confirm. */
 const PlanPreview = ({ schedule, onClose }) => {
