@@ -1,9 +1,9 @@
 // Deep imports: the package index would bundle all 14 font files.
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 
 /** The argument of `useFonts`: the four text weights and the icon font. */
 export const FONT_ASSETS = {

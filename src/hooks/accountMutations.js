@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { translateErrorCode } from '../locales';
-import { showToast } from '../services/toast';
 import { useToday } from './useClock';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
+import { showToast } from '../services/toast';
 
 const showErrorToast = ({ code }) =>
   showToast({ message: translateErrorCode(code), tone: 'danger' });

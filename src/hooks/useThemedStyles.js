@@ -1,5 +1,5 @@
-import { DARK_PALETTE, LIGHT_PALETTE } from '../constants/theme';
 import { usePalette } from './usePalette';
+import { DARK_PALETTE, LIGHT_PALETTE } from '../constants/theme';
 
 const CACHES_BY_PALETTE = new Map([
   [LIGHT_PALETTE, new WeakMap()],

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import AuthPrompt from './AuthPrompt';
 import { getAuthErrorMessage } from '../../hooks/authMutations';
 import { showToast } from '../../services/toast';
-import AuthPrompt from './AuthPrompt';
 
 /** Mails another code through `mutation`, called with `variables`. */
 const ResendCodePrompt = ({ mutation, variables }) => {

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from './AppText';
+import Icon from './Icon';
 import { RADII } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import { useServices } from '../../hooks/useServices';
-import AppText from './AppText';
-import Icon from './Icon';
 
 const MIN_SIZE_FOR_TWO_INITIALS = 34;
 

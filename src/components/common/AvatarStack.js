@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII } from '../../constants/theme';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import Avatar from './Avatar';
+import { RADII } from '../../constants/theme';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 /** Overlapping avatars of `people`, `[{ id, name, avatarUrl }]`, then "+N" past `maxCount`. */
 const AvatarStack = ({ people, maxCount = 5, size = 32, style }) => {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES } from '../../constants/theme';
-import { usePalette } from '../../hooks/usePalette';
 import AppText from './AppText';
 import Icon from './Icon';
 import { getVariantColors } from './variantColors';
+import { RADII, SIZES } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
 
 /** A small static pill, tinted by `tone` or filled if `isSolid`. */
 const Badge = ({ label, icon, tone = 'primary', isSolid = false, style }) => {

@@ -1,11 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES } from '../../constants/theme';
-import { usePalette } from '../../hooks/usePalette';
 import AppText from './AppText';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
 import { getVariantColors } from './variantColors';
+import { RADII, SIZES } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
 
 /**
  * A pill button. `variant` is solid, tinted, inset, muted, surface or plain. While `isBusy` it

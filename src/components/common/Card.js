@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import PressableScale from './PressableScale';
 import { RADII, SPACING } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import PressableScale from './PressableScale';
 
 /** A rounded surface, tinted by `tone`. With a press handler it is a button named `label`. */
 const Card = ({ tone, label, style, ...props }) => {

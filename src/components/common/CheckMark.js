@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import Icon from './Icon';
 import { MOTION, RADII, resolveColor } from '../../constants/theme';
 import { useEasedValue } from '../../hooks/useEasedValue';
 import { usePalette } from '../../hooks/usePalette';
-import Icon from './Icon';
 
 /** The ring and check of a `Checkbox`, for use inside a larger control. */
 const CheckMark = ({ isChecked, color = 'primary', ringColor = 'outline', size = 24 }) => {

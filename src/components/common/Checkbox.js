@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-import { SIZES } from '../../constants/theme';
 import CheckMark from './CheckMark';
+import { SIZES } from '../../constants/theme';
 
 /** A round checkbox named `label`. Calls `onChange(isChecked)` with the new state. */
 const Checkbox = ({ label, isChecked, onChange, isDisabled, size = 24, style, ...markProps }) => (

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES } from '../../constants/theme';
-import { usePalette } from '../../hooks/usePalette';
 import AppText from './AppText';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
+import { RADII, SIZES } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
 
 const getChipColors = (palette, { tone, isSelected, isSolid }) => {
   const { accent, container, onAccent } = palette[tone];

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION, SPACING } from '../../constants/theme';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import BarBackground from './BarBackground';
+import { MOTION, SPACING } from '../../constants/theme';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const FADE_IN = FadeIn.duration(MOTION.fadeMs);
 

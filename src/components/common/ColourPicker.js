@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COLOUR_TONES, RADII, SIZES } from '../../constants/theme';
-import { usePalette } from '../../hooks/usePalette';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
+import { COLOUR_TONES, RADII, SIZES } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
 
 /** A single choice among the record colours, the keys of `COLOUR_TONES`. */
 const ColourPicker = ({ value, onChange, style }) => {

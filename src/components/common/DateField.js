@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useClock';
 import DatePicker from './DatePicker';
 import PickerField from './PickerField';
+import { useToday } from '../../hooks/useClock';
+import { useFormatters } from '../../hooks/useFormatters';
 
 /**
  * A field for a 'YYYY-MM-DD' `value` or null. An empty field shows `placeholder` and opens the

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { ErrorViewsContext, useScrollToError } from '../../hooks/useScrollToError';
 import Button from './Button';
 import DiscardPrompt from './DiscardPrompt';
 import FormScrollView from './FormScrollView';
 import Screen from './Screen';
 import StackHeader from './StackHeader';
+import { SPACING } from '../../constants/theme';
+import { ErrorViewsContext, useScrollToError } from '../../hooks/useScrollToError';
 
 /**
  * The frame of a modal editor: Close, `title`, Save, the fields, then Delete. It awaits `onSave`

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { MOTION } from '../../constants/theme';
-import { ErrorViewsContext } from '../../hooks/useScrollToError';
 import AppText from './AppText';
 import Icon from './Icon';
+import { MOTION } from '../../constants/theme';
+import { ErrorViewsContext } from '../../hooks/useScrollToError';
 
 const FADE_IN = FadeIn.duration(MOTION.fadeMs);
 

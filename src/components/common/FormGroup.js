@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII } from '../../constants/theme';
 import AppText from './AppText';
 import Card from './Card';
+import { RADII } from '../../constants/theme';
 
 /** A card of `FormRow`s, under an optional `title`. */
 const FormGroup = ({ title, style, children }) => (

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
-import { SIZES } from '../../constants/theme';
-import { usePalette } from '../../hooks/usePalette';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import FieldError from './FieldError';
 import Icon from './Icon';
 import IconBox from './IconBox';
+import { SIZES } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const ROW_PADDING = 14;
 const LABEL_OFFSET = ROW_PADDING + 30 + 12;

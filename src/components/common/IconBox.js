@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '../../hooks/usePalette';
 import Icon from './Icon';
 import { getVariantColors } from './variantColors';
+import { usePalette } from '../../hooks/usePalette';
 
 /** A filled icon on a rounded square. `variant` is as in `Button`. */
 const IconBox = ({ icon, tone = 'primary', variant = 'tinted', size = 30, style }) => {

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { RADII, SIZES } from '../../constants/theme';
-import { usePalette } from '../../hooks/usePalette';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
 import { getVariantColors } from './variantColors';
+import { RADII, SIZES } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 /** A round button named `label`, with the variants of `Button`. Children overlay it (a badge). */
 const IconButton = ({

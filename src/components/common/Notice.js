@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII } from '../../constants/theme';
-import { usePalette } from '../../hooks/usePalette';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
+import { RADII } from '../../constants/theme';
+import { usePalette } from '../../hooks/usePalette';
 
 /** A tinted statement of a locked, read-only or denied state, with the action that resolves it. */
 const Notice = ({ icon, tone = 'warning', title, message, actionLabel, onAction, style }) => {

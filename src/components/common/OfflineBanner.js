@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import AppText from './AppText';
+import Icon from './Icon';
 import { RADII } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/syncQueries';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import AppText from './AppText';
-import Icon from './Icon';
 
 /** "You're offline" over `message`. Renders nothing while online, unless `isForced`. */
 const OfflineBanner = ({ message, isForced = false, style }) => {

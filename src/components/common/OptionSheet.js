@@ -1,11 +1,11 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { RADII } from '../../constants/theme';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconBox from './IconBox';
 import Sheet from './Sheet';
+import { RADII } from '../../constants/theme';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const Option = ({ option, isSelected, onPress }) => {
   const styles = useThemedStyles(createStyles);

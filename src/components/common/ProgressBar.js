@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { getProgressProps } from './progressProps';
 import { RADII } from '../../constants/theme';
 import { clampNumber } from '../../domain/numbers';
 import { useEasedValue } from '../../hooks/useEasedValue';
 import { usePalette } from '../../hooks/usePalette';
-import { getProgressProps } from './progressProps';
 
 /** A bar filled to `fraction` (0 to 1). With `label` screen readers announce it. */
 const ProgressBar = ({ fraction, label, tone = 'primary', height = 10, style }) => {

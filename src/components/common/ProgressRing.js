@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import { getProgressProps } from './progressProps';
 import { resolveColor } from '../../constants/theme';
 import { clampNumber } from '../../domain/numbers';
 import { useEasedValue } from '../../hooks/useEasedValue';
 import { usePalette } from '../../hooks/usePalette';
-import { getProgressProps } from './progressProps';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

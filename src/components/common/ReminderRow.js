@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import OptionRow from './OptionRow';
+import { useFormatters } from '../../hooks/useFormatters';
 
 const HOUR_MIN = 60;
 const DAY_MIN = 24 * HOUR_MIN;

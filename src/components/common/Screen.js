@@ -2,10 +2,10 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import ToastHost from './ToastHost';
 import { SIZES } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import ToastHost from './ToastHost';
 
 const PAGE_SHEET_TOP_PADDING = 8;
 

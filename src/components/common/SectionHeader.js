@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '../../hooks/usePalette';
 import AppText from './AppText';
+import { usePalette } from '../../hooks/usePalette';
 
 /** A list section's `title` and `count`, after a `dotTone` square. Children go at the end. */
 const SectionHeader = ({ title, count, color, dotTone, style, children }) => {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES } from '../../constants/theme';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
+import { RADII, SIZES } from '../../constants/theme';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const Segment = ({ option, isSelected, isSolid, ...pressableProps }) => {
   const styles = useThemedStyles(createStyles);

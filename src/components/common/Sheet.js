@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
+import SheetContent from './SheetContent';
+import ToastHost from './ToastHost';
 import { MOTION, RADII } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import { useSheetPresence } from '../../hooks/useSheetPresence';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import SheetContent from './SheetContent';
-import ToastHost from './ToastHost';
 
 const OPEN_ANIMATION = { ...MOTION.spring, overshootClamping: true };
 

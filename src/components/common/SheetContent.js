@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
-import { SPACING } from '../../constants/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { SPACING } from '../../constants/theme';
 
 const SheetContent = ({
   title,

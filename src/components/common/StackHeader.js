@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { SIZES, SPACING } from '../../constants/theme';
 
 /** The header of a pushed screen: Back, a centred `title` over `subtitle`, then children. */
 const StackHeader = ({ title, subtitle, backIcon = 'chevron-back', backLabel, children }) => {

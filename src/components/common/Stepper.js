@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import IconButton from './IconButton';
 import { clampNumber } from '../../domain/numbers';
 import { playLightHaptic } from '../../services/haptics';
-import IconButton from './IconButton';
 
 /**
  * Minus and plus buttons around children, which show `value`. The buttons are named

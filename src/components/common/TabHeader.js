@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES } from '../../constants/theme';
 import AppText from './AppText';
+import { SIZES } from '../../constants/theme';
 
 /** The header of a tab: `label` over `title`, then children (buttons). It has no screen margin. */
 const TabHeader = ({ label, title, titleVariant = 'title1', style, children }) => (

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES } from '../../constants/theme';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import BareInput from './BareInput';
 import FieldError from './FieldError';
 import Icon from './Icon';
+import { RADII, SIZES } from '../../constants/theme';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 /**
  * An outlined input with its `label` above and its `error` or `hint` below. `trailing` is an

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../../constants/theme';
 import AppText from './AppText';
 import Card from './Card';
 import FocusGradient from './FocusGradient';
 import Icon from './Icon';
+import { RADII, SPACING } from '../../constants/theme';
 
 /**
  * A dashboard tile that grows to fill its parent. Without `tone` it is a plain card; the tone

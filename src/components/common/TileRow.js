@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import PressableScale from './PressableScale';
 import { RADII } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import PressableScale from './PressableScale';
 
 /** An inset row inside a `Tile`. With `onPress` it is a button named `label`. */
 const TileRow = ({ style, ...props }) => {

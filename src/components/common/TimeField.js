@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import PickerField from './PickerField';
 import TimePicker from './TimePicker';
+import { useFormatters } from '../../hooks/useFormatters';
 
 /** As `DateField`, for a minute of day (0 to 1439) or null. `defaultValue` is 09:00. */
 const TimeField = ({ value = null, defaultValue = 9 * 60, placeholder, ...fieldProps }) => {

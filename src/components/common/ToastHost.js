@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { MOTION, RADII, SIZES, SPACING } from '../../constants/theme';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { clearToast, restoreToast } from '../../services/toast';
 import AppText from './AppText';
 import Icon from './Icon';
 import TextAction from './TextAction';
+import { MOTION, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { clearToast, restoreToast } from '../../services/toast';
 
 const TONE_ICONS = {
   primary: { name: 'checkmark-circle', color: 'inverseAccent' },

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RADII } from '../../constants/theme';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
+import { RADII } from '../../constants/theme';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 /** A tappable `value` on a muted box, named "`label`, `value`". `prefix` is a visible caption. */
 const ValueField = ({

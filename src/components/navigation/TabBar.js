@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import AssistantButton, { ASSISTANT_BUTTON_RISE } from './AssistantButton';
+import TabButton from './TabButton';
 import { SIZES } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import BarBackground from '../common/BarBackground';
-import AssistantButton, { ASSISTANT_BUTTON_RISE } from './AssistantButton';
-import TabButton from './TabButton';
 
 /** The `tabBar` of the bottom tabs. It floats over the content, around the assistant button. */
 const TabBar = ({ state, descriptors, navigation, insets }) => {

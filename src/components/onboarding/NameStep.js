@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import StepScreen from './StepScreen';
 import { profileSchema } from '../../domain/accountForms';
 import { useAccountForm } from '../../hooks/useAccountForm';
 import { useOnboardingStep } from '../../hooks/useOnboardingStep';
@@ -10,7 +11,6 @@ import NameField from '../accounts/NameField';
 import Avatar from '../common/Avatar';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import StepScreen from './StepScreen';
 
 const NameStep = () => {
   const { t } = useTranslation();

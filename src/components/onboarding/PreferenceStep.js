@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import StepScreen from './StepScreen';
 import { useOnboardingStep } from '../../hooks/useOnboardingStep';
 import { useUser } from '../../hooks/useUser';
 import Button from '../common/Button';
-import StepScreen from './StepScreen';
 
 /** An onboarding step around a preference `Editor`. Continue saves what it changed. */
 const PreferenceStep = ({ Editor, ...screenProps }) => {

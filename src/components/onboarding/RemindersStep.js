@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import StepScreen from './StepScreen';
 import { SPACING } from '../../constants/theme';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useOnboardingStep } from '../../hooks/useOnboardingStep';
@@ -8,7 +9,6 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import IconBox from '../common/IconBox';
-import StepScreen from './StepScreen';
 
 const REMINDER_KINDS = [
   { key: 'event', icon: 'calendar', tone: 'event' },

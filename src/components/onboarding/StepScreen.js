@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import StepHeader from './StepHeader';
 import { SPACING } from '../../constants/theme';
 import { ONBOARDING_STEPS, useOnboardingStep } from '../../hooks/useOnboardingStep';
 import AppText from '../common/AppText';
 import FormScrollView from '../common/FormScrollView';
 import Icon from '../common/Icon';
 import Screen from '../common/Screen';
-import StepHeader from './StepHeader';
 
 /** The frame of an onboarding step. `note` (`{ icon, text }`) and `buttons` end the screen. */
 const StepScreen = ({ title, message, note, buttons, children }) => {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { stepIndex } = useOnboardingStep();
 
   return (
@@ -30,7 +33,7 @@ const StepScreen = ({ title, message, note, buttons, children }) => {
         {children}
       </FormScrollView>
 
-      <View style={styles.footer}>
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
         {note && (
           <View style={styles.note}>
             <Icon name={note.icon} size={15} color="textSecondary" />
@@ -40,7 +43,7 @@ const StepScreen = ({ title, message, note, buttons, children }) => {
           </View>
         )}
         {buttons}
-      </View>
+      </KeyboardStickyView>
     </Screen>
   );
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import WakingHoursEditor from '../preferences/WakingHoursEditor';
 import PreferenceStep from './PreferenceStep';
+import WakingHoursEditor from '../preferences/WakingHoursEditor';
 
 const WakingHoursStep = () => {
   const { t } = useTranslation();

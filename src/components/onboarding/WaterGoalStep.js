@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import WaterGoalEditor from '../preferences/WaterGoalEditor';
 import PreferenceStep from './PreferenceStep';
+import WaterGoalEditor from '../preferences/WaterGoalEditor';
 
 const WaterGoalStep = () => {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import AmountText from './AmountText';
+import PresetChips from './PresetChips';
 import { LIMITS } from '../../constants/limits';
 import { RADII } from '../../constants/theme';
 import { MINUTES_PER_HOUR } from '../../domain/dates';
 import FocusGradient from '../common/FocusGradient';
 import ProgressRing from '../common/ProgressRing';
 import Stepper from '../common/Stepper';
-import AmountText from './AmountText';
-import PresetChips from './PresetChips';
 
 const STEP_MIN = 5;
 const PRESETS_MIN = [15, 25, 45, 60];

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import WakingHoursChart from './WakingHoursChart';
 import { SPACING } from '../../constants/theme';
 import { MINUTES_PER_HOUR } from '../../domain/dates';
 import { countWakingHours, wrapHour } from '../../domain/wakingHours';
@@ -10,7 +11,6 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Stepper from '../common/Stepper';
 import TileRow from '../common/TileRow';
-import WakingHoursChart from './WakingHoursChart';
 
 const HourStepper = ({ icon, tone, label, hour, onChange }) => {
   const { formatMinuteOfDay } = useFormatters();

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import AmountText from './AmountText';
+import PresetChips from './PresetChips';
 import { LIMITS } from '../../constants/limits';
 import { clampNumber } from '../../domain/numbers';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Stepper from '../common/Stepper';
 import WaterGlass from '../water/WaterGlass';
-import AmountText from './AmountText';
-import PresetChips from './PresetChips';
 
 const GLASS_ML = 250;
 const STEP_ML = 50;

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import PreferenceRow from './PreferenceRow';
+import WaterReminderRow from './WaterReminderRow';
 import { MINUTES_PER_HOUR } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUser } from '../../hooks/useUser';
@@ -7,8 +9,6 @@ import FormGroup from '../common/FormGroup';
 import FocusLengthEditor from '../preferences/FocusLengthEditor';
 import WakingHoursEditor from '../preferences/WakingHoursEditor';
 import WaterGoalEditor from '../preferences/WaterGoalEditor';
-import PreferenceRow from './PreferenceRow';
-import WaterReminderRow from './WaterReminderRow';
 
 const DayPreferences = () => {
   const { t } = useTranslation();

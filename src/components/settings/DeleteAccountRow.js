@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import DeletionConsequences from './DeletionConsequences';
 import { useDeleteAccountMutation } from '../../hooks/authMutations';
 import { useIsOnline } from '../../hooks/syncQueries';
 import { useTeamDirectory } from '../../hooks/teamQueries';
@@ -11,7 +12,6 @@ import ConfirmationSheet from '../common/ConfirmationSheet';
 import ErrorState from '../common/ErrorState';
 import FormRow from '../common/FormRow';
 import OfflineBanner from '../common/OfflineBanner';
-import DeletionConsequences from './DeletionConsequences';
 
 const DeleteAccountRow = () => {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { getMemberName } from '../../domain/teamDirectory';
 import AffectedTeams from './AffectedTeams';
+import { getMemberName } from '../../domain/teamDirectory';
 
 const isOwner = (member) => member.role === 'owner';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import EmailConfirmationForm from './EmailConfirmationForm';
 import { useUser } from '../../hooks/useUser';
 import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
-import EmailConfirmationForm from './EmailConfirmationForm';
 
 /** Asks for the mailed code while the server requires it. Renders nothing otherwise. */
 const EmailConfirmationNotice = ({ style }) => {
