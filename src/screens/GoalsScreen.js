@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import CollapsedHeader from '../components/common/CollapsedHeader';
 import ErrorState from '../components/common/ErrorState';
 import IconButton from '../components/common/IconButton';
-import OfflineBanner from '../components/common/OfflineBanner';
 import Screen from '../components/common/Screen';
 import Skeleton from '../components/common/Skeleton';
 import TabHeader from '../components/common/TabHeader';
@@ -13,6 +12,7 @@ import AddMenuSheet from '../components/goals/AddMenuSheet';
 import GoalProgressSheet from '../components/goals/GoalProgressSheet';
 import GoalSectionList from '../components/goals/GoalSectionList';
 import GoalsEmptyState from '../components/goals/GoalsEmptyState';
+import SyncIndicator from '../components/sync/SyncIndicator';
 import { RADII, SPACING } from '../constants/theme';
 import { countDoneToday, filterTodayHabits } from '../domain/habitDays';
 import { useCollapsingHeader } from '../hooks/useCollapsingHeader';
@@ -57,7 +57,7 @@ const GoalsScreen = ({ navigation }) => {
         />
         <IconButton {...addButtonProps} />
       </TabHeader>
-      <OfflineBanner />
+      <SyncIndicator />
       {isError && <ErrorState isCompact={sections !== null} onRetry={refetch} />}
       {sections === null && !isError && <Skeleton count={4} height={104} radius={RADII.card} />}
       {sections?.length === 0 && <GoalsEmptyState />}

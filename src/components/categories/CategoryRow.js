@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { getCategoryTone } from './categoryPresentation';
+import CategorySheet from './CategorySheet';
 import { useCategoriesQuery } from '../../hooks/categoryQueries';
 import Chip from '../common/Chip';
 import FormRow from '../common/FormRow';
-import { getCategoryTone } from './categoryPresentation';
-import CategorySheet from './CategorySheet';
 
 /** Binds the field `categoryId` to one chip per category. A second tap clears the choice. */
 const CategoryRow = ({ control }) => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import OptionSheet from '../common/OptionSheet';
 
 const MENU_ITEMS = [
@@ -13,6 +14,7 @@ const MENU_ITEMS = [
 const AddMenuSheet = ({ isVisible, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const runAfterSheetCloses = useAfterSheetCloses();
 
   const options = MENU_ITEMS.map(({ key, ...item }) => ({
     ...item,
@@ -25,7 +27,7 @@ const AddMenuSheet = ({ isVisible, onClose }) => {
       isVisible={isVisible}
       title={t('goals.menu.title')}
       options={options}
-      onSelect={(routeName) => navigation.navigate(routeName)}
+      onSelect={(routeName) => runAfterSheetCloses(() => navigation.navigate(routeName))}
       onClose={onClose}
     />
   );

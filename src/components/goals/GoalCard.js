@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import PendingIcon from './PendingIcon';
 import { getGoalPace, getGoalPercent, isGoalCompleted } from '../../domain/goals';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -10,7 +11,6 @@ import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
 import ProgressBar from '../common/ProgressBar';
-import PendingIcon from './PendingIcon';
 
 const describeDeadline = (t, dayCount) => {
   if (dayCount === null) return null;

@@ -2,6 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import GoalDeadlineRow from './GoalDeadlineRow';
+import GoalInputRow from './GoalInputRow';
+import TitleCard from './TitleCard';
 import { goalFormSchema, toGoalFormValues } from '../../domain/goalForm';
 import { pickChangedFields } from '../../domain/objects';
 import { useSaveGoalMutation } from '../../hooks/goalQueries';
@@ -11,9 +14,6 @@ import { useLeaveEditor } from '../../hooks/useLeaveEditor';
 import CategoryRow from '../categories/CategoryRow';
 import EditorScreen from '../common/EditorScreen';
 import FormGroup from '../common/FormGroup';
-import GoalDeadlineRow from './GoalDeadlineRow';
-import GoalInputRow from './GoalInputRow';
-import TitleCard from './TitleCard';
 
 /** The goal editor. `goal` is undefined for a new goal. */
 const GoalForm = ({ goal }) => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import StatisticCell from './StatisticCell';
 import { RADII } from '../../constants/theme';
 import { getGoalPace, getGoalPercent, isGoalCompleted } from '../../domain/goals';
 import { useToday } from '../../hooks/useClock';
@@ -8,7 +9,6 @@ import { useGoalAmountFormatter } from '../../hooks/useGoalAmountFormatter';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import StatisticCell from './StatisticCell';
 
 const buildDeadlineCell = (t, dayCount) => {
   if (dayCount === 0) return { value: t('format.today'), caption: t('goals.pace.deadline') };

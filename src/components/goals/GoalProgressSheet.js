@@ -2,21 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import GoalPacePanel from './GoalPacePanel';
+import GoalStepper from './GoalStepper';
 import { createProgressSchema } from '../../domain/goalForm';
 import { useSaveGoalMutation } from '../../hooks/goalQueries';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import { playErrorHaptic, playSuccessHaptic } from '../../services/haptics';
 import { getCategoryTone } from '../categories/categoryPresentation';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 import Sheet from '../common/Sheet';
-import GoalPacePanel from './GoalPacePanel';
-import GoalStepper from './GoalStepper';
 
 /** Sets the current value of `goal`. `draftText` is null until the user changes the value. */
 const GoalProgressSheet = ({ goal, category, isVisible, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const { formatDate, formatNumber } = useFormatters();
   const saveMutation = useSaveGoalMutation();
   const [draftText, setDraftText] = useState(null);
@@ -41,7 +43,7 @@ const GoalProgressSheet = ({ goal, category, isVisible, onClose }) => {
 
   const openEditor = () => {
     handleClose();
-    navigation.navigate('GoalEditor', { goalId: goal.id });
+    runAfterSheetCloses(() => navigation.navigate('GoalEditor', { goalId: goal.id }));
   };
 
   return (

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import GoalCard from './GoalCard';
 import { SPACING } from '../../constants/theme';
 import { buildSectionRows } from '../../domain/goalSections';
 import { usePendingIds } from '../../hooks/syncQueries';
@@ -11,7 +12,6 @@ import { describeCategoryContent, getCategoryTone } from '../categories/category
 import AppText from '../common/AppText';
 import SectionHeader from '../common/SectionHeader';
 import HabitCard from '../habits/HabitCard';
-import GoalCard from './GoalCard';
 
 /** Below this window width, two goal cards do not fit in one row. */
 const MIN_PAIRED_WIDTH = 375;

@@ -3,6 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import CheckInButton from './CheckInButton';
+import DayMark from './DayMark';
+import { describeHabitDays } from './habitPresentation';
 import { SIZES } from '../../constants/theme';
 import { useHabitSummary } from '../../hooks/habitQueries';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -12,9 +15,6 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import PressableScale from '../common/PressableScale';
 import PendingIcon from '../goals/PendingIcon';
-import CheckInButton from './CheckInButton';
-import DayMark from './DayMark';
-import { describeHabitDays } from './habitPresentation';
 
 const RecentDay = ({ day, isToday }) => {
   const { formatWeekday } = useFormatters();

@@ -3,6 +3,8 @@ import { StackActions } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import HabitReminderRow from './HabitReminderRow';
+import HabitScheduleRow from './HabitScheduleRow';
 import { habitFormSchema, toHabitFormValues } from '../../domain/habitForm';
 import { pickChangedFields } from '../../domain/objects';
 import { useSaveHabitMutation } from '../../hooks/habitQueries';
@@ -12,8 +14,6 @@ import CategoryRow from '../categories/CategoryRow';
 import EditorScreen from '../common/EditorScreen';
 import FormGroup from '../common/FormGroup';
 import TitleCard from '../goals/TitleCard';
-import HabitReminderRow from './HabitReminderRow';
-import HabitScheduleRow from './HabitScheduleRow';
 
 /** The habit editor. `habit` is undefined for a new habit. */
 const HabitForm = ({ habit }) => {

@@ -2,16 +2,16 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import HabitDaySheet from './HabitDaySheet';
+import HeatMap from './HeatMap';
+import HeatMapCell from './HeatMapCell';
+import PagingButtons from './PagingButtons';
 import { getHabitStartDate } from '../../domain/habitDays';
 import { buildHeatMap, getHeatMapFirstDate, HEAT_MAP_WEEK_COUNT } from '../../domain/habitHeatMap';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import HabitDaySheet from './HabitDaySheet';
-import HeatMap from './HeatMap';
-import HeatMapCell from './HeatMapCell';
-import PagingButtons from './PagingButtons';
 
 const LEGEND_ITEMS = [
   { key: 'missed', status: 'missed' },

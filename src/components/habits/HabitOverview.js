@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import HabitHistoryCard from './HabitHistoryCard';
+import HabitScheduleCard from './HabitScheduleCard';
+import StreakCard from './StreakCard';
+import TodayCheckBar from './TodayCheckBar';
 import { SPACING } from '../../constants/theme';
 import { getHabitStatistics, summarizeHabit } from '../../domain/habitDays';
 import { useToday } from '../../hooks/useClock';
 import Card from '../common/Card';
 import ScreenScrollView from '../common/ScreenScrollView';
 import StatisticCell from '../goals/StatisticCell';
-import HabitHistoryCard from './HabitHistoryCard';
-import HabitScheduleCard from './HabitScheduleCard';
-import StreakCard from './StreakCard';
-import TodayCheckBar from './TodayCheckBar';
 
 /** The content of a habit's detail screen. */
 const HabitOverview = ({ habit, checkLog, onEdit }) => {

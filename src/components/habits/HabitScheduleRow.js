@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import WeekdayPicker from './WeekdayPicker';
 import { findSchedulePreset, SCHEDULE_PRESETS } from '../../domain/habitSchedule';
 import AppText from '../common/AppText';
 import FieldError from '../common/FieldError';
 import FormRow from '../common/FormRow';
 import SegmentedControl from '../common/SegmentedControl';
-import WeekdayPicker from './WeekdayPicker';
 
 const HabitScheduleRow = ({ control, isExistingHabit }) => {
   const { t } = useTranslation();

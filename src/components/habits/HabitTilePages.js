@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import HabitTileRow from './HabitTileRow';
+import { SPACING } from '../../constants/theme';
 
 const ROWS_PER_PAGE = 3;
 const GAP = 5;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import HabitTilePages from './HabitTilePages';
 import { RADII } from '../../constants/theme';
 import { countDoneToday, filterTodayHabits } from '../../domain/habitDays';
 import { useHabitEntriesQuery } from '../../hooks/habitQueries';
@@ -12,7 +13,6 @@ import Icon from '../common/Icon';
 import Skeleton from '../common/Skeleton';
 import Tile from '../common/Tile';
 import TileButton from '../common/TileButton';
-import HabitTilePages from './HabitTilePages';
 
 const Prompt = ({ icon, message, ...buttonProps }) => {
   const palette = usePalette();

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import HeatMapCell from './HeatMapCell';
 import { getMonthStart } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
-import HeatMapCell from './HeatMapCell';
 
 const MONTH_ROW_HEIGHT = 18;
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import DayMark from './DayMark';
 import { RADII, SIZES } from '../../constants/theme';
 import { useSetHabitCheckMutation } from '../../hooks/habitQueries';
 import { useToday } from '../../hooks/useClock';
@@ -9,7 +10,6 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
 import TextAction from '../common/TextAction';
-import DayMark from './DayMark';
 
 /** The footer of a habit's detail: check in or skip today, or undo either. */
 const TodayCheckBar = ({ habitId, todayStatus }) => {

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import ChangeLabel from './ChangeLabel';
+import { describeChange } from './reviewPresentation';
+import WeekdayLabels from './WeekdayLabels';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
@@ -8,9 +11,6 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import DayMark from '../habits/DayMark';
 import { describeHabitDays } from '../habits/habitPresentation';
-import ChangeLabel from './ChangeLabel';
-import { describeChange } from './reviewPresentation';
-import WeekdayLabels from './WeekdayLabels';
 
 const HabitWeekRow = ({ title, days }) => {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import BarChart from './BarChart';
+import ChangeLabel from './ChangeLabel';
+import WeekdayLabels from './WeekdayLabels';
 import { SPACING } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
-import BarChart from './BarChart';
-import ChangeLabel from './ChangeLabel';
-import WeekdayLabels from './WeekdayLabels';
 
 /** A half-width chart card. Screen readers get `summary`; other props go to the `BarChart`. */
 const MetricCard = ({

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import BarChart from './BarChart';
+import { describeChange, describeDailyValues } from './reviewPresentation';
+import WeekdayLabels from './WeekdayLabels';
 import { RADII, SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import FocusGradient from '../common/FocusGradient';
-import BarChart from './BarChart';
-import { describeChange, describeDailyValues } from './reviewPresentation';
-import WeekdayLabels from './WeekdayLabels';
 
 const BAR_HEIGHT = 82;
 

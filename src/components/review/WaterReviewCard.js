@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import MetricCard from './MetricCard';
 import { describeChange, describeDailyValues } from './reviewPresentation';
+import { useFormatters } from '../../hooks/useFormatters';
 
 const WaterReviewCard = ({ review }) => {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import BarChart from './BarChart';
 import { SPACING } from '../../constants/theme';
 import { useReviewPreviewQuery } from '../../hooks/reviewQueries';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -9,7 +10,6 @@ import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
-import BarChart from './BarChart';
 
 const useCaption = ({ data: preview, isError }) => {
   const { t } = useTranslation();
