@@ -5,6 +5,7 @@ from pydantic import Field, SerializeAsAny, SkipValidation, StrictBool
 
 from app.schemas.base import ApiModel, Instant
 from app.schemas.billing import SubscriptionRecord
+from app.schemas.chat import ChatMessageRecord
 from app.schemas.events import EventExceptionFields, EventExceptionRecord, EventFields, EventRecord
 from app.schemas.goals import (
     CategoryFields,
@@ -66,6 +67,7 @@ AnyRecord = (
     | TeamRecord
     | TeamMemberRecord
     | SubscriptionRecord
+    | ChatMessageRecord
 )
 
 # The union documents the type. The value is already validated and serializes as its own class.

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from app.models.chat import ChatMessage
 from app.models.events import Event, EventException
 from app.models.goals import Category, Goal, Habit, HabitCheck
 from app.models.subscription import Subscription
@@ -9,7 +10,7 @@ from app.models.tasks import Subtask, Task, TaskComment
 from app.models.teams import Team, TeamMember
 from app.models.tracking import FocusSession, WaterLog
 from app.models.user import User
-from app.schemas import billing, events, goals, tasks, teams, tracking, users
+from app.schemas import billing, chat, events, goals, tasks, teams, tracking, users
 from app.services.sync.record_type import RecordType, Reference
 from app.services.sync.team_records import load_member_records, load_team_records
 
@@ -17,6 +18,7 @@ USER = RecordType("user", User, users.UserRecord, users.UserFields, owner_field=
 SUBSCRIPTION = RecordType(
     "subscription", Subscription, billing.SubscriptionRecord, owner_field="id"
 )
+CHAT_MESSAGE = RecordType("chatMessage", ChatMessage, chat.ChatMessageRecord, owner_field="user_id")
 
 TEAM = RecordType("team", Team, teams.TeamRecord, team_field="id", custom_loader=load_team_records)
 TEAM_MEMBER = RecordType(
@@ -108,6 +110,7 @@ HABIT_CHECK = RecordType(
 RECORD_TYPES: list[RecordType[Any]] = [
     USER,
     SUBSCRIPTION,
+    CHAT_MESSAGE,
     TEAM,
     TEAM_MEMBER,
     TASK,

@@ -1,0 +1,1 @@
+"""The assistant: chat, proposals and the two models that write replies."""

@@ -1,0 +1,1 @@
+"""The built-in English engine: turns what the grammar reads into replies."""

@@ -1,0 +1,66 @@
+"""Replaces a pending card with a changed one."""
+
+from dataclasses import replace
+
+from app.schemas.proposals import ProposedAction
+from app.services.assistant.builtin import fixed_replies
+from app.services.assistant.builtin.proposals import present_creation
+from app.services.assistant.builtin.task_updates import build_update, present_update
+from app.services.assistant.grammar import changes
+from app.services.assistant.grammar.intents import Intent, read_intent
+from app.services.assistant.grammar.task_matching import find_title_indexes
+from app.services.assistant.model import AssistantReply, AssistantRequest
+from app.services.assistant.payloads import build_event_draft, build_payload, build_task_draft
+
+
+def amend_proposal(request: AssistantRequest) -> AssistantReply | None:
+    """Amends the latest pending card or a named one; None if the message is no amendment."""
+    pending_actions = request.pending_actions
+    change = changes.parse_amendment(request.text, request.now.date())
+
+    if change and pending_actions:
+        return replace_action(request, pending_actions[-1], change)
+    if change and changes.has_back_reference(request.text):
+        return fixed_replies.NOTHING_TO_AMEND
+    return amend_named_creation(request) if pending_actions else None
+
+
+def amend_named_creation(request: AssistantRequest) -> AssistantReply | None:
+    today = request.now.date()
+    if read_intent(request.text, today) is not Intent.CHANGE:
+        return None
+
+    change = changes.parse_task_change(request.text, today)
+    creations = [action for action in request.pending_actions if action.type != "update_task"]
+    indexes = find_title_indexes(change.subject, [action.payload.title for action in creations])
+    if not indexes or change.is_empty or change.status:
+        return None
+    return replace_action(request, creations[indexes[-1]], change)
+
+
+def replace_action(
+    request: AssistantRequest, action: ProposedAction, change: changes.Change
+) -> AssistantReply:
+    reply = build_amended_reply(request, action, change)
+    return replace(reply, replaced_action_ids=[action.id]) if reply.payloads else reply
+
+
+def build_amended_reply(
+    request: AssistantRequest, action: ProposedAction, change: changes.Change
+) -> AssistantReply:
+    now = request.now
+    if action.type == "update_task":
+        task = request.planner.find_open_task(action.payload.task_id)
+        if task is None or change.title or change.kind or change.has_reminder is not None:
+            return fixed_replies.MISSING_CHANGE
+        return present_update(request, build_update(task, change, action.payload.changes, now))
+
+    if action.type == "create_event":
+        draft = build_event_draft(action.payload, now.tzinfo)
+    else:
+        draft = build_task_draft(action.payload, now.tzinfo)
+
+    payload = build_payload(changes.apply_change(draft, change, now), now)
+    if payload == action.payload:
+        return fixed_replies.UNCHANGED_DRAFT
+    return present_creation(request, payload, opening="Now it's")

@@ -1,0 +1,1 @@
+"""The English grammar of the built-in engine. Pure functions of text and `now`."""

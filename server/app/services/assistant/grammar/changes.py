@@ -1,0 +1,151 @@
+"""Reads a change: to a task that the message names, or to the pending proposal."""
+
+import re
+from dataclasses import dataclass, field, replace
+from datetime import date, datetime, timedelta
+from typing import Literal
+
+from app.services.assistant.grammar import durations, times
+from app.services.assistant.grammar.details import PRIORITIES, Details, extract_details
+from app.services.assistant.grammar.drafts import Draft, Kind, apply_details
+from app.services.assistant.grammar.phrase import Mask, Phrase, compile_rule
+from app.services.assistant.grammar.titles import format_title
+from app.services.assistant.grammar.vocabulary import CALENDAR, COURTESY, TASK_LIST, WISH
+from app.services.local_time import count_minutes, get_minute_of_day
+
+Status = Literal["done", "in_progress"]
+
+DEFAULT_REMINDER_MIN = 15
+
+SHIFT = compile_rule(
+    rf"(?:(?P<before>back|forward|earlier|later|up)(?: by)? |by )(?P<prefixed>{durations.LENGTH})"
+    rf"|(?P<suffixed>{durations.LENGTH}) (?P<after>later|earlier|sooner)"
+)
+TARGET_HOUR = compile_rule(
+    rf"(?:^|(?<=to )|(?<=it )|(?<=that )|(?<=try )|(?<=, ))(?P<time>{times.BARE_TIME}){times.BEFORE_BOUNDARY}"
+)
+OLD_VALUE = compile_rule(r"from (?:\S+ ){1,4}?(?=to )to|(?:instead of|rather than|, not) .*")
+STATUS = compile_rule(
+    r"(?P<in_progress>in progress)|done|completed?|finish(?:ed)?|did"
+    r"|(?:tick|check|cross|mark|scratch)(?= (?:.* )?off)"
+)
+PRIORITY_VERB = compile_rule(
+    r"(?P<low>deprioriti[sz]e|lower|to low)|(?P<medium>to (?:medium|normal))"
+    r"|(?P<high>prioriti[sz]e|raise|to high)"
+)
+RENAME = re.compile(
+    r"\W*(?:(?:actually|no|please)\W+)*(?:(?:call|name|title) it|rename(?: it| that)?(?: to| as)?"
+    r"|change the (?:title|name) to)\s+[\"“']?(?P<title>\w.*?)[\"”'.]?(?: instead)?$",
+    re.IGNORECASE,
+)
+KIND = compile_rule(r"(?:as |it |to )(?:an? )(?P<kind>task|event)")
+REMINDER = compile_rule(
+    rf"(?P<removal>no |without an? |remove the )?(?:{durations.REMINDER_NOUN}|remind me)"
+)
+CHANGE_WORDS = compile_rule(
+    rf"{COURTESY}|{WISH}|(?:on|in|from|off|off of) (?:my|the) (?:{CALENDAR}|{TASK_LIST})"
+    r"|make|set|mark|flag|change|move|push|shift|bump|bring|switch|update|resched\w+|postpone|delay"
+    r"|defer|try|put|do|give|no|nope|sorry|wait|oops|instead|rather|(?:how|what) about|i meant?|i said"
+    r"|it|that|this|is|are|be|been|has|have|already|should|i|we|the|my|an?|to|for|at|on|as|of|by|with"
+    r"|off|back|until|due|date|time|priority|task|start|starts|better|maybe|only|thanks"
+)
+BACK_REFERENCE = compile_rule(r"it|that|instead")
+AMENDMENT_WORDS = compile_rule(r"add|me|one|1|event")
+
+
+@dataclass(frozen=True)
+class Change:
+    """`subject` is what remains of the message: the words that name a task, if any."""
+
+    subject: str = ""
+    details: Details = field(default_factory=Details)
+    shift_min: int = 0
+    status: Status | None = None
+    title: str | None = None
+    kind: Kind | None = None
+    has_reminder: bool | None = None
+
+    @property
+    def is_empty(self) -> bool:
+        return self == Change(subject=self.subject)
+
+
+def parse_task_change(source: str, today: date) -> Change:
+    phrase = Phrase(source)
+    change = extract_change(phrase, today)
+
+    if change.is_empty and (match := phrase.consume_first(STATUS)):
+        change = replace(change, status="in_progress" if match["in_progress"] else "done")
+    phrase.consume_all(CHANGE_WORDS)
+    return replace(change, subject=phrase.get_remaining_source())
+
+
+def parse_amendment(source: str, today: date) -> Change | None:
+    """Returns the change if the message states one and names no item, as in "Friday instead"."""
+    if rename := RENAME.match(source):
+        return Change(title=format_title(rename["title"]))
+
+    phrase = Phrase(source)
+    change = extract_change(phrase, today)
+    if match := phrase.consume_first(KIND):
+        change = replace(change, kind="task" if match["kind"] == "task" else "event")
+    if match := phrase.consume_first(REMINDER):
+        change = replace(change, has_reminder=not match["removal"])
+
+    phrase.consume_all(CHANGE_WORDS)
+    phrase.consume_all(AMENDMENT_WORDS)
+    return None if change.is_empty or phrase.get_remaining_source() else change
+
+
+def has_back_reference(source: str) -> bool:
+    return bool(BACK_REFERENCE.search(Phrase(source).text))
+
+
+def extract_change(phrase: Phrase, today: date) -> Change:
+    shift_min = extract_shift_min(phrase)
+    # The connector stays, because it marks the hour that follows it as the target.
+    if old_value := OLD_VALUE.search(phrase.text):
+        kept_length = len(" to") if old_value[0].startswith("from") else 0
+        phrase.consume_span((old_value.start(), old_value.end() - kept_length))
+
+    details = extract_details(phrase, today)
+    if not details.start and (match := phrase.consume_first(TARGET_HOUR, Mask.TIME)):
+        details = replace(details, start=times.parse_clock_time(match["time"]))
+    if not details.priority and (match := phrase.consume_first(PRIORITY_VERB)):
+        details = replace(details, priority=next(name for name in PRIORITIES if match[name]))
+    return Change(details=details, shift_min=shift_min)
+
+
+def extract_shift_min(phrase: Phrase) -> int:
+    match = phrase.consume_first(SHIFT)
+    if not match:
+        return 0
+
+    minutes = durations.parse_minutes(match["prefixed"] or match["suffixed"])
+    is_earlier = (match["before"] or match["after"]) in ("forward", "earlier", "sooner", "up")
+    return -minutes if is_earlier else minutes
+
+
+def apply_change(draft: Draft, change: Change, now: datetime) -> Draft:
+    draft = replace(draft, title=change.title or draft.title, kind=change.kind or draft.kind)
+    details = change.details
+    if change.has_reminder and details.has_time and draft.start:
+        # "Remind me at 2" sets the reminder of an item at 3, and does not move the item.
+        reminder_time = apply_details(draft, details, now).start or draft.start
+        return replace(draft, reminder_min=max(count_minutes(reminder_time, draft.start), 0))
+
+    if change.has_reminder is not None:
+        reminder_min = DEFAULT_REMINDER_MIN if draft.start else 0
+        draft = replace(draft, reminder_min=reminder_min if change.has_reminder else None)
+    if change.shift_min:
+        details = add_shifted_start(details, draft, timedelta(minutes=change.shift_min), now)
+    return apply_details(draft, details, now)
+
+
+def add_shifted_start(details: Details, draft: Draft, shift: timedelta, now: datetime) -> Details:
+    if draft.start is None:
+        return replace(details, dates=((draft.first_date or now.date()) + shift,))
+
+    start = draft.start + shift
+    time = times.ClockTime(get_minute_of_day(start), is_ambiguous=False)
+    return replace(details, dates=(start.date(),), start=time)

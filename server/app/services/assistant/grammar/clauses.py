@@ -1,0 +1,63 @@
+"""Splits a message that names several items into one text for each."""
+
+import re
+from datetime import date
+
+from app.services.assistant.grammar.details import extract_details
+from app.services.assistant.grammar.phrase import Phrase
+from app.services.assistant.grammar.titles import extract_title
+
+# Each separator stays at the start of the piece that follows it.
+PIECE_START = re.compile(
+    r"(?=[;\n])|(?=, )|(?<![,;])(?= (?:and|then|also|plus) )|(?:(?<=\w{4}[.!])|(?<=[\d ][ap]m[.!])|(?<=\d[.!]))(?= )",
+    re.IGNORECASE,
+)
+CONTINUATION = re.compile(
+    r"\W*(?:(?:and|then) )*(?:(?:it|that|which|ends?|ending|finish\w*|lasts?|lasting|until|with|so"
+    r"|because|remind me (?:at|on|about it|of it)|(?:please )?set an? (?:reminder|alert|alarm) (?:for|at))\b"
+    r"|\d\S* ?(?:[ap]m )?(?:with|for|at|in|to)\b)",
+    re.IGNORECASE,
+)
+NEW_REQUEST = re.compile(
+    r"\W*(?:(?:and|then|also) )+(?:remind me to|add an? (?:task|to-?do)|i (?:need|have) to) \w",
+    re.IGNORECASE,
+)
+MAX_PIECE_COUNT = 40
+
+
+def split_clauses(source: str, today: date) -> list[str]:
+    """Splits only between two parts that each have a title and a date, or a title and a time."""
+    pieces = [piece for piece in PIECE_START.split(source, MAX_PIECE_COUNT) if piece.strip()]
+    if len(pieces) < 2:
+        return [source]
+
+    clauses = [pieces[0]]
+    facts = list_facts(pieces[0], today)
+    undecided = ""
+    for piece in pieces[1:]:
+        piece_facts = list_facts(piece, today)
+        if starts_item(undecided + piece, piece_facts, facts):
+            clauses.append(undecided + piece)
+            facts, undecided = piece_facts, ""
+        elif piece_facts == {"title"} and len(piece.split()) > 2 and len(facts) > 1:
+            # "dinner with Tom" may open the next item, as in "... and dinner with Tom and Ann at 8".
+            undecided += piece
+        else:
+            clauses[-1] += undecided + piece
+            facts, undecided = facts | piece_facts, ""
+
+    clauses[-1] += undecided
+    return clauses
+
+
+def starts_item(text: str, facts: set[str], previous_facts: set[str]) -> bool:
+    if "title" not in facts & previous_facts or CONTINUATION.match(text):
+        return False
+    return len(facts & previous_facts) > 1 or bool(NEW_REQUEST.match(text))
+
+
+def list_facts(piece: str, today: date) -> set[str]:
+    phrase = Phrase(piece)
+    details = extract_details(phrase, today)
+    facts = {"date": details.has_date, "time": details.has_time, "title": extract_title(phrase)}
+    return {name for name, value in facts.items() if value}

@@ -1,0 +1,90 @@
+"""Collects everything that a phrase states about an item, apart from its title."""
+
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from app.models.tasks import Priority
+from app.services.assistant.grammar import durations, times
+from app.services.assistant.grammar.dates import extract_dates
+from app.services.assistant.grammar.phrase import Mask, Phrase, compile_rule
+from app.services.assistant.grammar.repeats import extract_recurrence_rule
+
+PRIORITIES: tuple[Priority, ...] = ("low", "medium", "high")
+PRIORITY = compile_rule(
+    r"(?:and )?(?:(?:it is|make it|mark it(?: as)?|as|with|to|at|is) )?(?:an? )?(?:"
+    r"(?P<low>(?:low(?:est|er)?|no) (?:- )?prio(?:rity)?|priority (?:is |to |: )?low|! low"
+    r"|not (?:urgent|important)|no rush)"
+    r"|(?P<medium>(?:medium|normal) (?:- )?prio(?:rity)?|priority (?:is |to |: )?(?:medium|normal)"
+    r"|! medium)"
+    r"|(?P<high>(?:high(?:est|er)?|top) (?:- )?prio(?:rity)?|priority (?:is |to |: )?high|! high"
+    r"|(?:very )?urgent(?:ly)?(?! care)|asap|(?:very )?important(?= [^a-z]| task|$)))"
+)
+ALL_DAY = compile_rule(
+    r"(?:as )?(?:an |for )?(?:all (?:- )?day(?: long)?|the (?:whole|entire) day)"
+)
+UNTIL_DATE = compile_rule(r"(?:until|through|ending(?: on)?) D+")
+
+
+@dataclass(frozen=True)
+class Details:
+    """A field is None, empty or false when the phrase does not state it."""
+
+    dates: tuple[date, ...] = ()
+    last_date: date | None = None
+    start: times.ClockTime | None = None
+    end: times.ClockTime | None = None
+    day_part: times.DayPart | None = None
+    offset_min: int | None = None
+    duration_min: int | None = None
+    is_all_day: bool = False
+    recurrence_rule: str | None = None
+    reminder_min: int | None = None
+    priority: Priority | None = None
+
+    @property
+    def has_time(self) -> bool:
+        return self.start is not None or self.offset_min is not None
+
+    @property
+    def has_date(self) -> bool:
+        return bool(self.dates or self.recurrence_rule or self.day_part)
+
+    @property
+    def has_schedule(self) -> bool:
+        return self.has_date or self.has_time
+
+
+def extract_details(phrase: Phrase, today: date) -> Details:
+    """Consume the details of `phrase`. Each step may rely on the masks of the steps before it."""
+    recurrence_rule = extract_recurrence_rule(phrase)
+    stated = extract_dates(phrase, today)
+    dates, last_date = stated.dates, stated.last_date
+
+    reminder_min = durations.extract_reminder_min(phrase)
+    offset_min = durations.extract_offset_min(phrase)
+    start, end = times.extract_times(phrase)
+
+    if dates and not last_date and phrase.consume_first(UNTIL_DATE, Mask.DATE):
+        last_date = dates[0]
+        dates = () if recurrence_rule else (today,)
+    elif dates and (day_count := durations.extract_day_count(phrase)):
+        last_date = dates[0] + timedelta(days=day_count - 1)
+
+    return Details(
+        dates=dates,
+        last_date=last_date,
+        start=start,
+        end=end,
+        day_part=times.extract_day_part(phrase),
+        offset_min=offset_min,
+        duration_min=durations.extract_duration_min(phrase),
+        is_all_day=phrase.consume_first(ALL_DAY) is not None,
+        recurrence_rule=recurrence_rule,
+        reminder_min=reminder_min,
+        priority=extract_priority(phrase),
+    )
+
+
+def extract_priority(phrase: Phrase) -> Priority | None:
+    match = phrase.consume_first(PRIORITY)
+    return next((priority for priority in PRIORITIES if match and match[priority]), None)

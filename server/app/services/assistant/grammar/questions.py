@@ -1,0 +1,94 @@
+"""Decides which question about the user's data a message asks, and for which dates."""
+
+import re
+from dataclasses import dataclass
+from datetime import date, timedelta
+from enum import Enum, auto
+
+from dateutil.relativedelta import relativedelta
+
+from app.services.assistant.grammar.calendar_words import get_week_start
+from app.services.assistant.grammar.details import Details, extract_details
+from app.services.assistant.grammar.phrase import Phrase, compile_rule
+from app.services.assistant.grammar.vocabulary import CALENDAR, FOREIGN_NOUN, TASK_LIST
+
+
+class Topic(Enum):
+    REVIEW = auto()
+    PRIORITIES = auto()
+    FREE_TIME = auto()
+    NEXT_EVENT = auto()
+    SEARCH = auto()
+    TASKS = auto()
+    AGENDA = auto()
+
+
+MAX_DAY_COUNT = 31
+
+TOPIC_PATTERNS = {
+    Topic.REVIEW: (
+        r"how (?:did|was|have|has|am i doing|is (?:my|this) week going|productive)|review|recap"
+        r"|look back|did i (?:get done|do|finish|complete|accomplish|achieve)|summary of last"
+    ),
+    Topic.PRIORITIES: (
+        r"should i (?:do|work|tackle|start|focus)|(?:do|tackle) (?:1st|next)|most (?:important|urgent)"
+        r"|priorit\w+|(?:sort|rank) my|where (?:do|should) i (?:start|begin)"
+    ),
+    Topic.FREE_TIME: r"free|available|availability|gaps?|slots?|busy|(?:have|find|spare) (?:any |some |a )?time",
+    Topic.NEXT_EVENT: r"what is (?:up )?next(?! \w+day| week)|next (?:event|meeting|appointment|thing)(?: \W)?$",
+    Topic.SEARCH: r"(?:when|what time|what day) (?:is|are|do i have|does|am i) (?P<subject>.+)",
+    Topic.TASKS: rf"{TASK_LIST}|overdue|due|(?:need|have) to (?:do|get done)",
+    Topic.AGENDA: (
+        rf"{CALENDAR}|events?|meetings?|appointments?|plans?|planned|scheduled|happening|coming up"
+        r"|going on|left|(?:do i have|have i got|am i doing)|what is on|anything|look(?:s|ing)? like|my (?:day|week)"
+    ),
+}
+TOPIC_RULES = {topic: compile_rule(pattern) for topic, pattern in TOPIC_PATTERNS.items()}
+FOREIGN_TOPIC = compile_rule(FOREIGN_NOUN)
+SEARCH_FILLER = compile_rule(
+    r"when|what|time|day|is|are|do|does|am|i|have|next|due|start|scheduled|\W"
+)
+PERIOD = re.compile(r"(?<!of )\b(?:this|next|last|my|the) (?P<period>weekend|week|month)\b")
+
+
+@dataclass(frozen=True)
+class Question:
+    topic: Topic
+    first_date: date
+    last_date: date
+    details: Details
+    subject: str
+
+    def list_dates(self, today: date) -> list[date]:
+        """Returns at most `MAX_DAY_COUNT` dates; of a range that includes today, those to come."""
+        first_date = today if self.first_date <= today <= self.last_date else self.first_date
+        day_count = min((self.last_date - first_date).days + 1, MAX_DAY_COUNT)
+        return [first_date + timedelta(days=index) for index in range(max(day_count, 1))]
+
+
+def parse_question(source: str, today: date) -> Question | None:
+    """Returns None for a question that the planner's data cannot answer."""
+    phrase = Phrase(source)
+    text = phrase.text
+    topic = next((topic for topic, rule in TOPIC_RULES.items() if rule.search(text)), None)
+    if topic is None or (topic is not Topic.SEARCH and FOREIGN_TOPIC.search(text)):
+        return None
+
+    details = extract_details(phrase, today)
+    phrase.consume_all(SEARCH_FILLER)
+    first_date, last_date = resolve_range(text, details, topic, today)
+    return Question(topic, first_date, last_date, details, phrase.get_remaining_source())
+
+
+def resolve_range(text: str, details: Details, topic: Topic, today: date) -> tuple[date, date]:
+    day = details.dates[0] if details.dates else today
+    period = None if re.search(r"[a-z]{3}day\b(?<!today)", text) else PERIOD.search(text)
+
+    if period and period["period"] == "weekend":
+        saturday = get_week_start(today if "this" in period[0] else day) + timedelta(days=5)
+        return saturday, saturday + timedelta(days=1)
+    if period and period["period"] == "month":
+        return day.replace(day=1), day + relativedelta(day=31)
+    if period or (topic is Topic.REVIEW and not details.dates):
+        return get_week_start(day), get_week_start(day) + timedelta(days=6)
+    return day, details.last_date or max(details.dates, default=day)

@@ -1,0 +1,1 @@
+"""The model that an operator hosts, reached by the chat-completions protocol."""
