@@ -2,12 +2,12 @@
  * Parses one line such as "Renew passport friday 3pm !high #admin". A token is
  * `{ kind, start, end, text, value }`, with `kind` one of priority, tag, repeat and date.
  */
-import { LIMITS } from '../constants/limits';
 import { addDays, addMinutes, toInstant } from './dates';
 import { findDatePhrase } from './quickAddDates';
 import { getNextOccurrenceDate } from './recurrence';
 import { buildRule, createPattern, WORKING_WEEKDAYS } from './recurrencePattern';
 import { DEFAULT_ESTIMATE_MIN } from './tasks';
+import { LIMITS } from '../constants/limits';
 
 const PRIORITY_BY_WORD = { high: 'high', medium: 'medium', med: 'medium', low: 'low' };
 const WEEKDAY_NAMES = [
@@ -33,11 +33,13 @@ const REPEAT_BY_WORD = {
 const PRIORITY_PATTERN = /(^|\s)(!(high|medium|med|low))(?=\s|$)/gi;
 /** A number such as "#42" is a reference, not a tag. */
 const TAG_PATTERN = /(^|\s)(#(?!\d+\b)([^\s#,]*[^\s#,.!?;:]))/g;
+const PHRASE_PIECE_PATTERN = /(^|\s)((\S+(?:\s\S+)*))/g;
 const REPEAT_PATTERN = new RegExp(
   `(^|\\s)(every\\s+(${Object.keys(REPEAT_BY_WORD).join('|')}))(?=\\s|$)`,
   'gi',
 );
 
+/** The groups of `pattern` are the preceding space, the token and the word that holds its value. */
 const findTokens = (text, kind, pattern, readValue) =>
   [...text.matchAll(pattern)].map(({ index, 1: space, 2: tokenText, 3: word }) => {
     const start = index + space.length;
@@ -52,15 +54,19 @@ const maskTokens = (text, tokens) =>
     text,
   );
 
-/** Returns the last date token that the user has not dismissed, as a list of zero or one. */
+/**
+ * Returns the tokens of the last date phrase that the user has not dismissed. A phrase that
+ * masked tokens interrupt, as in "friday !high 3pm", has one token for each piece.
+ */
 const findDateTokens = (text, context, isAccepted) => {
   const phrase = findDatePhrase(text, context);
   if (phrase === null) return [];
 
-  const token = { ...phrase, kind: 'date', text: text.slice(phrase.start, phrase.end) };
-  if (isAccepted(token)) return [token];
+  const phraseText = text.slice(phrase.start, phrase.end).padStart(phrase.end);
+  const tokens = findTokens(phraseText, 'date', PHRASE_PIECE_PATTERN, () => phrase.value);
+  if (tokens.every(isAccepted)) return tokens;
 
-  return findDateTokens(maskTokens(text, [token]), context, isAccepted);
+  return findDateTokens(maskTokens(text, tokens), context, isAccepted);
 };
 
 const tokenizeLine = (text, context, dismissedTexts) => {

@@ -95,6 +95,13 @@ test('tags are lowercase and distinct, and hide the dates inside them', () => {
   });
 });
 
+test('a marker may stand between a date and its time', () => {
+  expect(parseFields('Call friday !high 3pm')).toMatchObject({
+    title: 'Call',
+    blockStart: '2027-01-15T15:00:00.000Z',
+  });
+});
+
 test('the last priority wins', () => {
   expect(parseFields('Plan !high !LOW')).toMatchObject({ title: 'Plan', priority: 'low' });
 });

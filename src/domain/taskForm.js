@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { LIMITS } from '../constants/limits';
 import { countMinutesBetween } from './dates';
 import { pickChangedFields, pickFields } from './objects';
 import { diffSubtasks } from './subtasks';
 import { mergeTags, parseTags } from './tags';
 import { addImpliedChanges, DEFAULT_ESTIMATE_MIN, NO_BLOCK } from './tasks';
+import { LIMITS } from '../constants/limits';
 
 const DEFAULT_FIELDS = {
   title: '',

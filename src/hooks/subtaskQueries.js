@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { getSubtaskProgress } from '../repositories/subtasks';
 import { useLocalQuery } from './useLocalQuery';
+import { getSubtaskProgress } from '../repositories/subtasks';
 
 const NO_PROGRESS = {};
 

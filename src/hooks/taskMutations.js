@@ -1,6 +1,8 @@
 /** The `use<Action>` hooks return a stable function and confirm with a toast that offers Undo. */
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from './useFormatters';
+import { useLocalMutation } from './useLocalMutation';
 import { isTaskDone } from '../domain/tasks';
 import { deleteRecord } from '../repositories/records';
 import {
@@ -13,8 +15,6 @@ import {
 } from '../repositories/taskWrites';
 import { playSuccessHaptic } from '../services/haptics';
 import { showToast } from '../services/toast';
-import { useFormatters } from './useFormatters';
-import { useLocalMutation } from './useLocalMutation';
 
 const useUndoableWrite = (write, getMessage) => {
   const onSuccess = ({ value, undo }) => showToast({ message: getMessage(value), onUndo: undo });

@@ -1,5 +1,9 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
+import { useToday } from './useClock';
+import { useLocalQuery } from './useLocalQuery';
+import { useDatabase } from './useSession';
+import { useTimezone } from './useUser';
 import { getDayRange } from '../domain/dates';
 import { getDayTasks } from '../repositories/priorities';
 import { getRecord } from '../repositories/records';
@@ -11,10 +15,6 @@ import {
   listTaskPage,
 } from '../repositories/tasks';
 import { loadTaskRights } from '../repositories/teams';
-import { useToday } from './useClock';
-import { useLocalQuery } from './useLocalQuery';
-import { useDatabase } from './useSession';
-import { useTimezone } from './useUser';
 
 const NO_TAGS = [];
 

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { parseQuickAdd, removeTokens } from '../domain/quickAdd';
-import { isDayFirstLocale } from '../services/deviceDateOrder';
 import { useNow, useToday } from './useClock';
 import { useTimezone } from './useUser';
+import { parseQuickAdd, removeTokens } from '../domain/quickAdd';
+import { isDayFirstLocale } from '../services/deviceDateOrder';
 
 const EMPTY_DRAFT = { text: '', dismissedTexts: [], isDueToday: true };
 

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { countActiveFilters, getDueRange } from '../domain/taskFilters';
-import { useTaskFilterStore } from '../store/taskFilterStore';
 import { useToday } from './useClock';
 import { useFirstWeekday } from './useFormatters';
+import { countActiveFilters, getDueRange } from '../domain/taskFilters';
+import { useTaskFilterStore } from '../store/taskFilterStore';
 
 const SEARCH_DEBOUNCE_MS = 120;
 

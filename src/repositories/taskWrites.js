@@ -1,4 +1,8 @@
 /** Every write of a task. `context` is `{ now, today, timezone }`. */
+import { createRecord, deleteRecord, getRecord, updateRecord } from './records';
+import { listSubtasks, saveSubtasks } from './subtasks';
+import { listOverdueTasks } from './tasks';
+import { loadTaskRights } from './teams';
 import { toLocalDate } from '../domain/dates';
 import { listChangedFields } from '../domain/objects';
 import {
@@ -7,10 +11,6 @@ import {
   getNextSchedule,
 } from '../domain/taskRecurrence';
 import { addImpliedChanges, isTaskDone, NO_BLOCK } from '../domain/tasks';
-import { createRecord, deleteRecord, getRecord, updateRecord } from './records';
-import { listSubtasks, saveSubtasks } from './subtasks';
-import { listOverdueTasks } from './tasks';
-import { loadTaskRights } from './teams';
 
 const BLANK_TASK = { status: 'todo', dueDate: null, ...NO_BLOCK };
 

@@ -1,9 +1,9 @@
-import { getTimeContext } from '../domain/dates';
-import { getNextOccurrenceId } from '../domain/taskRecurrence';
-import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 import { getRecord, revertEdits, selectRecords } from './records';
 import { listSubtasks } from './subtasks';
 import { createTask, editTask, findNextOccurrence, skipOccurrence } from './taskWrites';
+import { getTimeContext } from '../domain/dates';
+import { getNextOccurrenceId } from '../domain/taskRecurrence';
+import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 
 const CONTEXT = getTimeContext('2027-01-12T09:00:00.000Z', 'UTC');
 const BLOCK = { blockStart: '2027-01-12T10:00:00.000Z', blockEnd: '2027-01-12T11:00:00.000Z' };

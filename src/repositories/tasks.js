@@ -1,8 +1,8 @@
 /** Reads of the task list. `criteria` is the argument of buildTaskCondition. */
-import { addDays } from '../domain/dates';
-import { DONE_GROUP, MAX_TASK_COUNT, NO_DATE_GROUP, OVERDUE_GROUP } from '../domain/taskGroups';
 import { selectRecords } from './records';
 import { buildTaskCondition } from './taskConditions';
+import { addDays } from '../domain/dates';
+import { DONE_GROUP, MAX_TASK_COUNT, NO_DATE_GROUP, OVERDUE_GROUP } from '../domain/taskGroups';
 
 export const TASK_PAGE_SIZE = 60;
 export const FIRST_TASK_CURSOR = { segmentIndex: 0, offset: 0 };

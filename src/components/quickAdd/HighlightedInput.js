@@ -1,11 +1,11 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { getTokenTone } from './tokenTones';
 import { FONTS, SIZES } from '../../constants/theme';
 import { splitByTokens } from '../../domain/quickAdd';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import BareInput from '../common/BareInput';
-import { getTokenTone } from './tokenTones';
 
 /**
  * A growing input that highlights `tokens`. An invisible copy of the text behind it carries the

@@ -2,24 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import HighlightedInput from './HighlightedInput';
+import QuickAddToolbar from './QuickAddToolbar';
+import RecognisedChips from './RecognisedChips';
 import { taskSchema } from '../../domain/taskForm';
 import { useCreateTaskMutation } from '../../hooks/taskMutations';
 import { useQuickAddDraft } from '../../hooks/useQuickAddDraft';
+import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import { playErrorHaptic } from '../../services/haptics';
 import { showToast } from '../../services/toast';
 import AppText from '../common/AppText';
 import FieldError from '../common/FieldError';
 import Sheet from '../common/Sheet';
-import HighlightedInput from './HighlightedInput';
-import QuickAddToolbar from './QuickAddToolbar';
-import RecognisedChips from './RecognisedChips';
 
 /** Creates a task from one line. A line that is left unsent is there at the next opening. */
 const QuickAddSheet = ({ isVisible, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const inputRef = useRef(null);
-  const editorValuesRef = useRef(null);
+  const runAfterSheetCloses = useAfterSheetCloses();
   const draft = useQuickAddDraft();
   const createMutation = useCreateTaskMutation();
   const [showsError, setShowsError] = useState(false);
@@ -39,28 +40,24 @@ const QuickAddSheet = ({ isVisible, onClose }) => {
     else createMutation.mutate({ fields: draft.fields }, { onSuccess: handleCreated });
   };
 
-  const handleMoreDetails = () => {
-    editorValuesRef.current = draft.fields;
+  const handleClose = () => {
+    setShowsError(false);
     onClose();
   };
 
-  // iOS cannot present the editor until the sheet is gone.
-  const handleClosed = () => {
-    const initialValues = editorValuesRef.current;
-    editorValuesRef.current = null;
-    setShowsError(false);
-    if (initialValues === null) return;
+  const handleMoreDetails = () => {
+    const initialValues = draft.fields;
 
+    handleClose();
     draft.clear();
-    navigation.navigate('TaskEditor', { initialValues });
+    runAfterSheetCloses(() => navigation.navigate('TaskEditor', { initialValues }));
   };
 
   return (
     <Sheet
       isVisible={isVisible}
       onOpen={() => inputRef.current?.focus()}
-      onClose={onClose}
-      onClosed={handleClosed}
+      onClose={handleClose}
       footer={
         <QuickAddToolbar draft={draft} onMoreDetails={handleMoreDetails} onSubmit={handleSubmit} />
       }

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import PhraseSuggestions from './PhraseSuggestions';
 import { SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import IconButton from '../common/IconButton';
 import TextAction from '../common/TextAction';
-import PhraseSuggestions from './PhraseSuggestions';
 
 const KIND_ICONS = { date: 'calendar-clear', priority: 'flag', tag: 'pricetag' };
 

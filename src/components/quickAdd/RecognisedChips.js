@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getTokenTone } from './tokenTones';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import { useRuleDescription } from '../../hooks/useRuleDescription';
 import Chip from '../common/Chip';
-import { getTokenTone } from './tokenTones';
 
 const KIND_ICONS = { date: 'calendar-clear', repeat: 'repeat', priority: 'flag', tag: 'pricetag' };
 

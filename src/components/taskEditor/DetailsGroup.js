@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import TagsRow from './TagsRow';
 import { STATUSES } from '../../domain/tasks';
 import { useTaskFormFields } from '../../hooks/useTaskFormFields';
 import FormGroup from '../common/FormGroup';
 import OptionRow from '../common/OptionRow';
 import TaskTeamRows from '../teams/TaskTeamRows';
-import TagsRow from './TagsRow';
 
 const TEAM_FIELD_NAMES = ['teamId', 'assigneeId', 'responsibilityRole'];
 

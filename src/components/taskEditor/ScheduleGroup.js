@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import TimeBlockRow from './TimeBlockRow';
 import { changeDueDate, changeRecurrence } from '../../domain/taskSchedule';
 import { useNow, useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -11,7 +12,6 @@ import FormRow from '../common/FormRow';
 import OptionRow from '../common/OptionRow';
 import ReminderRow from '../common/ReminderRow';
 import RepeatRow from '../recurrence/RepeatRow';
-import TimeBlockRow from './TimeBlockRow';
 
 const FIELD_NAMES = [
   'dueDate',

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
+import SubtaskRow from './SubtaskRow';
 import { RADII, SIZES } from '../../constants/theme';
 import { getAppendPosition, moveSubtask } from '../../domain/subtasks';
 import { useDragState } from '../../hooks/useRowDrag';
@@ -11,7 +12,6 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import FieldError from '../common/FieldError';
 import Icon from '../common/Icon';
-import SubtaskRow from './SubtaskRow';
 
 const hasTitle = (subtask) => subtask.title.trim() !== '';
 

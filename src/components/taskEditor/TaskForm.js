@@ -3,6 +3,11 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import DetailsGroup from './DetailsGroup';
+import PriorityControl from './PriorityControl';
+import ScheduleGroup from './ScheduleGroup';
+import SubtaskList from './SubtaskList';
+import TitleCard from './TitleCard';
 import { diffFormValues, fromFormValues, taskSchema, toFormValues } from '../../domain/taskForm';
 import {
   useCreateTaskMutation,
@@ -13,11 +18,6 @@ import { useTeamDirectory } from '../../hooks/teamQueries';
 import { useLeaveEditor } from '../../hooks/useLeaveEditor';
 import { useTimezone } from '../../hooks/useUser';
 import EditorScreen from '../common/EditorScreen';
-import DetailsGroup from './DetailsGroup';
-import PriorityControl from './PriorityControl';
-import ScheduleGroup from './ScheduleGroup';
-import SubtaskList from './SubtaskList';
-import TitleCard from './TitleCard';
 
 /** Edits `task` and its `subtasks`, or without `task` creates one from `initialValues`. */
 const TaskForm = ({ task, subtasks, initialValues = {} }) => {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import FilterSection from './FilterSection';
 import { SIZES } from '../../constants/theme';
 import { addDays, DAYS_PER_WEEK } from '../../domain/dates';
 import { DUE_PRESETS } from '../../domain/taskFilters';
 import { useToday } from '../../hooks/useClock';
 import DateField from '../common/DateField';
 import SegmentedControl from '../common/SegmentedControl';
-import FilterSection from './FilterSection';
 
 /** Moving one end of the range past the other takes the other along. */
 const DueFilterSection = ({ filters: { duePreset, dueFrom, dueTo }, onChange }) => {

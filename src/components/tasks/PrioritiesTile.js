@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
+import PrioritiesFooter from './PrioritiesFooter';
+import PriorityRow from './PriorityRow';
 import { SIZES } from '../../constants/theme';
 import { selectPriorities } from '../../domain/priorities';
 import { isBlockRunning } from '../../domain/tasks';
@@ -23,8 +25,6 @@ import Skeleton from '../common/Skeleton';
 import Tile from '../common/Tile';
 import TileButton from '../common/TileButton';
 import QuickAddSheet from '../quickAdd/QuickAddSheet';
-import PrioritiesFooter from './PrioritiesFooter';
-import PriorityRow from './PriorityRow';
 
 const NO_DAY_TASKS = { tasks: [], overdueCount: 0, hasAnyTask: false };
 const FOOTER_BUTTON_SIZE = 32;

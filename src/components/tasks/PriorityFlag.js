@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getPriorityStyle } from './priorityStyles';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import { getPriorityStyle } from './priorityStyles';
 
 /** A flag over the short word for `priority`, or beside the full word if `isInline`. */
 const PriorityFlag = ({ priority, isInline = false, style }) => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import TaskTitle from './TaskTitle';
 import { SIZES } from '../../constants/theme';
 import { isTaskDone } from '../../domain/tasks';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -9,7 +10,6 @@ import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Checkbox from '../common/Checkbox';
 import Icon from '../common/Icon';
-import TaskTitle from './TaskTitle';
 
 const PriorityStatus = ({ task, isRunning }) => {
   const { t } = useTranslation();

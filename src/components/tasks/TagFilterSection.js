@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import FilterSection from './FilterSection';
 import { mergeTags } from '../../domain/tags';
 import { useTags } from '../../hooks/taskQueries';
 import Chip from '../common/Chip';
-import FilterSection from './FilterSection';
 
 const INITIAL_TAG_COUNT = 6;
 const ADDITIONAL_TAG_COUNT = 30;

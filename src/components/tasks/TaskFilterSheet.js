@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import DueFilterSection from './DueFilterSection';
+import FilterSection from './FilterSection';
+import { getPriorityStyle } from './priorityStyles';
+import TagFilterSection from './TagFilterSection';
 import { sumNumbers } from '../../domain/numbers';
 import { countActiveFilters } from '../../domain/taskFilters';
 import { DONE_GROUP, MAX_TASK_COUNT } from '../../domain/taskGroups';
@@ -15,10 +19,6 @@ import Chip from '../common/Chip';
 import Sheet from '../common/Sheet';
 import TextAction from '../common/TextAction';
 import TeamFilterSections from '../teams/TeamFilterSections';
-import DueFilterSection from './DueFilterSection';
-import FilterSection from './FilterSection';
-import { getPriorityStyle } from './priorityStyles';
-import TagFilterSection from './TagFilterSection';
 
 const ShowTasksButton = ({ onPress }) => {
   const { t } = useTranslation();

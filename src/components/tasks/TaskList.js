@@ -3,6 +3,10 @@ import { useCallback, useMemo, useRef } from 'react';
 import { LayoutAnimation, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import EmptyTodayRow from './EmptyTodayRow';
+import TaskGroupHeader from './TaskGroupHeader';
+import TaskListPlaceholder from './TaskListPlaceholder';
+import TaskRow from './TaskRow';
 import { SPACING } from '../../constants/theme';
 import { buildListItems, getGroupKey, OVERDUE_GROUP } from '../../domain/taskGroups';
 import { useSubtaskProgress } from '../../hooks/subtaskQueries';
@@ -15,10 +19,6 @@ import { useDelayedReorder } from '../../hooks/useDelayedReorder';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { useTaskCriteria } from '../../hooks/useTaskCriteria';
 import ErrorState from '../common/ErrorState';
-import EmptyTodayRow from './EmptyTodayRow';
-import TaskGroupHeader from './TaskGroupHeader';
-import TaskListPlaceholder from './TaskListPlaceholder';
-import TaskRow from './TaskRow';
 
 const NO_TASKS = [];
 

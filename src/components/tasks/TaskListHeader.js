@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import IconButton from '../common/IconButton';
-import OfflineBanner from '../common/OfflineBanner';
-import TabHeader from '../common/TabHeader';
-import TeamsButton from '../teams/TeamsButton';
 import FilterButton from './FilterButton';
 import QuickFilters from './QuickFilters';
 import TaskSearchBar from './TaskSearchBar';
+import { SPACING } from '../../constants/theme';
+import IconButton from '../common/IconButton';
+import TabHeader from '../common/TabHeader';
+import SyncIndicator from '../sync/SyncIndicator';
+import TeamsButton from '../teams/TeamsButton';
 
 const TaskListHeader = ({ summary, onAdd, onOpenFilters }) => {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ const TaskListHeader = ({ summary, onAdd, onOpenFilters }) => {
           <TeamsButton />
           <IconButton icon="add" variant="solid" label={t('tasks.add')} onPress={onAdd} />
         </TabHeader>
-        <OfflineBanner />
+        <SyncIndicator />
         <View style={styles.searchRow}>
           <TaskSearchBar />
           <FilterButton onPress={onOpenFilters} />

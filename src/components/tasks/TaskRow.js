@@ -2,6 +2,11 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { describeTask, listTaskDetails } from './describeTask';
+import PriorityFlag from './PriorityFlag';
+import SwipeableRow from './SwipeableRow';
+import TaskDetails from './TaskDetails';
+import TaskTitle from './TaskTitle';
 import { MOTION, RADII, SPACING } from '../../constants/theme';
 import { isTaskDone } from '../../domain/tasks';
 import { getMemberName } from '../../domain/teamDirectory';
@@ -11,11 +16,6 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTimezone } from '../../hooks/useUser';
 import Avatar from '../common/Avatar';
 import Checkbox from '../common/Checkbox';
-import { describeTask, listTaskDetails } from './describeTask';
-import PriorityFlag from './PriorityFlag';
-import SwipeableRow from './SwipeableRow';
-import TaskDetails from './TaskDetails';
-import TaskTitle from './TaskTitle';
 
 /** Returns the actions that `rights` allow, by name; each is `{ label, icon, tone, run }`. */
 const buildRowActions = ({ task, rights, handlers, t }) => {
