@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { RRule } from 'rrule';
 
-import recurrenceCases from '../../fixtures/recurrence-cases.json';
 import { addDays } from './dates';
 import {
   endRuleBefore,
@@ -10,6 +9,7 @@ import {
   reanchorRule,
 } from './recurrence';
 import { buildRule, createPattern } from './recurrencePattern';
+import recurrenceCases from '../../fixtures/recurrence-cases.json';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
 

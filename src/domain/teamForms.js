@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { emailSchema } from './accountForms';
 import { LIMITS } from '../constants/limits';
 
 export const INVITATION_ROLES = ['editor', 'member'];
@@ -21,22 +22,9 @@ export const createInvitationSchema = (members) => {
     );
 
   return z.object({
-    email: z
-      .string()
-      .trim()
-      .toLowerCase()
-      .pipe(z.email('teams.errors.emailInvalid'))
+    email: emailSchema
       .refine(isAbsentWithStatus('active'), 'teams.errors.alreadyMember')
       .refine(isAbsentWithStatus('invited'), 'teams.errors.alreadyInvited'),
     role: z.enum(INVITATION_ROLES),
   });
 };
-
-export const emailConfirmationSchema = z.object({
-  confirmationCode: z
-    .string()
-    .transform((code) => code.replace(/[\s-]/g, ''))
-    .pipe(
-      z.string().regex(new RegExp(`^\\d{${LIMITS.mailCodeLength}}$`), 'teams.errors.codeInvalid'),
-    ),
-});

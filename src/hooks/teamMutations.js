@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useLocalMutation } from './useLocalMutation';
 import { isTaskDone } from '../domain/tasks';
 import { updateRecord } from '../repositories/records';
 import { addComment, deleteComment } from '../repositories/taskComments';
@@ -16,9 +16,6 @@ import {
 } from '../repositories/teamRequests';
 import { playSuccessHaptic } from '../services/haptics';
 import { showToast } from '../services/toast';
-import { useLocalMutation } from './useLocalMutation';
-import { useServices } from './useServices';
-import { useSession } from './useSession';
 
 export const useCreateTeamMutation = () => useLocalMutation(createTeam);
 
@@ -59,19 +56,3 @@ export const useToggleSubtaskMutation = () =>
   useLocalMutation((transaction, { id, isDone }) =>
     updateRecord(transaction, 'subtask', id, { isDone: !isDone }),
   );
-
-/** Variables: `{ confirmationCode }`. Stays pending until the invited teams have been pulled. */
-export const useConfirmEmailMutation = () => {
-  const { api } = useServices();
-  const { syncNow } = useSession();
-
-  return useMutation({
-    mutationFn: (body) => api.auth.confirmEmail(body),
-    onSuccess: () => syncNow(),
-  });
-};
-
-export const useResendConfirmationMutation = () => {
-  const { api } = useServices();
-  return useMutation({ mutationFn: () => api.auth.resendConfirmation() });
-};

@@ -1,6 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useNow } from './useClock';
+import { useLocalQuery } from './useLocalQuery';
 import { buildTeamDirectory } from '../domain/teamDirectory';
 import { isTeamReadOnly } from '../domain/teamRights';
 import { getRecord } from '../repositories/records';
@@ -9,8 +11,6 @@ import { listComments } from '../repositories/taskComments';
 import { listTeamRecords } from '../repositories/teams';
 import { countTasksByTeam, getBoard } from '../repositories/teamTasks';
 import { listUnreadTasks } from '../repositories/unreadTeamTasks';
-import { useNow } from './useClock';
-import { useLocalQuery } from './useLocalQuery';
 
 const NO_RECORDS = { teams: [], members: [] };
 

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { markTaskRead } from '../repositories/unreadTeamTasks';
 import { useUnreadTasks } from './teamQueries';
 import { useLocalMutation } from './useLocalMutation';
+import { markTaskRead } from '../repositories/unreadTeamTasks';
 
 /** Keeps the task read while its screen has focus, also when comments arrive meanwhile. */
 export const useMarkTaskRead = (taskId) => {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { parseRule } from '../domain/recurrencePattern';
-import { describePattern } from '../domain/recurrenceText';
 import { useToday } from './useClock';
 import { useFormatters } from './useFormatters';
+import { parseRule } from '../domain/recurrencePattern';
+import { describePattern } from '../domain/recurrenceText';
 
 /** Returns the `context` argument of the functions in domain/recurrenceText. */
 export const useRecurrenceTextContext = () => {

@@ -1,8 +1,5 @@
 import { v5 as uuidv5 } from 'uuid';
 
-import { buildTeamDirectory } from '../domain/teamDirectory';
-import { insertTeam } from '../testing/teamFixtures';
-import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 import { listOldestOutboxRows } from './outbox';
 import {
   createTeam,
@@ -12,6 +9,9 @@ import {
   transferOwnership,
 } from './teamRequests';
 import { listTeamRecords } from './teams';
+import { buildTeamDirectory } from '../domain/teamDirectory';
+import { insertTeam } from '../testing/teamFixtures';
+import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 
 const NOW = '2027-01-12T09:00:00.000Z';
 const NEW_TEAM = { name: 'Book Club', colour: 'orange', memberLimit: 5 };

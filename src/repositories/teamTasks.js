@@ -1,6 +1,6 @@
+import { MY_MEMBER_IDS_SQL } from './teams';
 import { STATUSES } from '../domain/tasks';
 import { EMPTY_TASK_COUNTS } from '../domain/teamBoard';
-import { MY_MEMBER_IDS_SQL } from './teams';
 
 const OPEN_TASK_ORDER = `
   due_date NULLS LAST, CASE priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 ELSE 2 END,

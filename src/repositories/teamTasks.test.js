@@ -1,6 +1,6 @@
+import { countTasksByTeam, getBoard } from './teamTasks';
 import { insertComment, insertTeam, insertTeamTask } from '../testing/teamFixtures';
 import { createTestDatabase } from '../testing/testDatabase';
-import { countTasksByTeam, getBoard } from './teamTasks';
 
 const DELETED_AT = '2027-01-01T00:00:00.000Z';
 

@@ -1,5 +1,5 @@
-import { buildTeamDirectory } from '../domain/teamDirectory';
 import { selectRecords } from './records';
+import { buildTeamDirectory } from '../domain/teamDirectory';
 
 /** The database holds one `user` row: the signed-in user. */
 export const MY_MEMBER_IDS_SQL = `

@@ -1,7 +1,7 @@
-import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
-import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 import { selectRecords } from './records';
 import { loadTaskRights, MY_TASK_CONDITION } from './teams';
+import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
+import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 
 const NOW = '2027-01-12T09:00:00.000Z';
 

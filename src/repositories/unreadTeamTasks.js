@@ -2,11 +2,11 @@
  * Unread assignments and comments. The read marker of a task lists what the user has seen rather
  * than when, because a comment written offline can arrive with a time before the last visit.
  */
-import { addMinutes, MINUTES_PER_DAY } from '../domain/dates';
 import { setLocalState } from './localState';
 import { getRecord } from './records';
 import { listComments } from './taskComments';
 import { MY_MEMBER_IDS_SQL } from './teams';
+import { addMinutes, MINUTES_PER_DAY } from '../domain/dates';
 
 const MARKER_KEY_PREFIX = 'taskReadMarker:';
 

@@ -1,6 +1,6 @@
+import { listUnreadTasks, markTaskRead } from './unreadTeamTasks';
 import { insertComment, insertTeam, insertTeamTask } from '../testing/teamFixtures';
 import { createTestDatabase, insertServerRecord } from '../testing/testDatabase';
-import { listUnreadTasks, markTaskRead } from './unreadTeamTasks';
 
 const NOW = '2027-01-12T09:00:00.000Z';
 const YESTERDAY = '2027-01-11T09:00:00.000Z';

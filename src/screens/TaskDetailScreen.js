@@ -3,9 +3,9 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../components/common/IconButton';
-import OfflineBanner from '../components/common/OfflineBanner';
 import Screen from '../components/common/Screen';
 import StackHeader from '../components/common/StackHeader';
+import SyncIndicator from '../components/sync/SyncIndicator';
 import CommentThread from '../components/taskDetail/CommentThread';
 import SubtaskChecklist from '../components/taskDetail/SubtaskChecklist';
 import TaskStatusSection from '../components/taskDetail/TaskStatusSection';
@@ -53,7 +53,7 @@ const TaskDetailScreen = ({ navigation, route }) => {
         )}
       </StackHeader>
       <CommentThread taskId={taskId} team={team}>
-        <OfflineBanner message={t('teams.offlineMessage')} />
+        <SyncIndicator />
         <ReadOnlyNotice team={team} hasAction />
         <TaskSummaryCard task={task} />
         <TaskStatusSection task={task} rights={rights} isReadOnly={team.isReadOnly} />

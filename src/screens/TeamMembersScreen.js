@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import FormGroup from '../components/common/FormGroup';
 import FormScrollView from '../components/common/FormScrollView';
-import OfflineBanner from '../components/common/OfflineBanner';
 import Screen from '../components/common/Screen';
 import SectionHeader from '../components/common/SectionHeader';
 import StackHeader from '../components/common/StackHeader';
+import SyncIndicator from '../components/sync/SyncIndicator';
 import InvitationCard from '../components/teams/InvitationCard';
 import MemberRow from '../components/teams/MemberRow';
 import MemberSheet from '../components/teams/MemberSheet';
@@ -35,7 +35,7 @@ const TeamMembersScreen = ({ route }) => {
         <TeamMenu team={team} onConfirmationRequest={setConfirmation} />
       </StackHeader>
       <FormScrollView>
-        <OfflineBanner message={t('teams.offlineMessage')} />
+        <SyncIndicator />
         <ReadOnlyNotice team={team} hasAction />
         {rights.canManage && <InvitationCard team={team} />}
         <SectionHeader
@@ -49,13 +49,14 @@ const TeamMembersScreen = ({ route }) => {
               member={member}
               isUser={member === membership}
               isPending={pendingIds.has(member.id)}
-              onManage={rights.canManage && member !== membership ? setManagedMemberId : undefined}
+              onManage={rights.isOwner && member !== membership ? setManagedMemberId : undefined}
             />
           ))}
         </FormGroup>
       </FormScrollView>
       <MemberSheet
         member={members.find((member) => member.id === managedMemberId)}
+        canChangeRole={rights.canManage}
         onConfirmationRequest={setConfirmation}
         onClose={() => setManagedMemberId(null)}
       />

@@ -5,10 +5,10 @@ import EmptyState from '../components/common/EmptyState';
 import ErrorState from '../components/common/ErrorState';
 import FormScrollView from '../components/common/FormScrollView';
 import IconButton from '../components/common/IconButton';
-import OfflineBanner from '../components/common/OfflineBanner';
 import Screen from '../components/common/Screen';
 import Skeleton from '../components/common/Skeleton';
 import StackHeader from '../components/common/StackHeader';
+import SyncIndicator from '../components/sync/SyncIndicator';
 import EmailConfirmationCard from '../components/teams/EmailConfirmationCard';
 import TeamLimitSheet from '../components/teams/TeamLimitSheet';
 import TeamList from '../components/teams/TeamList';
@@ -56,7 +56,7 @@ const TeamsScreen = ({ navigation }) => {
         />
       </StackHeader>
       <FormScrollView>
-        <OfflineBanner message={t('teams.offlineMessage')} />
+        <SyncIndicator />
         <EmailConfirmationCard />
         {renderTeams()}
       </FormScrollView>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { RECORD_TYPES } from '../repositories/recordTypes';
 import { insertServerRecord } from './testDatabase';
+import { RECORD_TYPES } from '../repositories/recordTypes';
 
 export const insertMember = (database, team, fields) =>
   insertServerRecord(database, 'teamMember', {

@@ -3,6 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import BoardCard from './BoardCard';
+import BoardColumn from './BoardColumn';
+import DraggedCard from './DraggedCard';
+import MoveTaskSheet from './MoveTaskSheet';
+import { useBoardDrag } from './useBoardDrag';
+import { useBoardScroll } from './useBoardScroll';
 import { SPACING } from '../../constants/theme';
 import { STATUSES } from '../../domain/tasks';
 import { findAssignee } from '../../domain/teamDirectory';
@@ -11,12 +17,6 @@ import { useMoveTask } from '../../hooks/teamMutations';
 import { useTeamDirectory, useUnreadTasks } from '../../hooks/teamQueries';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import SegmentedControl from '../common/SegmentedControl';
-import BoardCard from './BoardCard';
-import BoardColumn from './BoardColumn';
-import DraggedCard from './DraggedCard';
-import MoveTaskSheet from './MoveTaskSheet';
-import { useBoardDrag } from './useBoardDrag';
-import { useBoardScroll } from './useBoardScroll';
 
 /** Returns `value` as it was when `isFrozen` last became true, and otherwise unchanged. */
 const useFrozenValue = (value, isFrozen) => {

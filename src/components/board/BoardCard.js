@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import BoardCardContent from './BoardCardContent';
 import { RADII } from '../../constants/theme';
 import { STATUSES } from '../../domain/tasks';
 import { getMemberName } from '../../domain/teamDirectory';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import PressableScale from '../common/PressableScale';
-import BoardCardContent from './BoardCardContent';
 
 const describeCard = ({ t, formatRelativeDate }, { task, assignee, unread, isPending }) =>
   [

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import Chip from '../common/Chip';
-import OfflineBanner from '../common/OfflineBanner';
+import SyncIndicator from '../sync/SyncIndicator';
 import ReadOnlyNotice from '../teams/ReadOnlyNotice';
 import TeamAvatars from '../teams/TeamAvatars';
 
@@ -24,7 +24,7 @@ const BoardToolbar = ({ team }) => {
           style={styles.button}
         />
       </View>
-      <OfflineBanner message={t('teams.offlineMessage')} />
+      <SyncIndicator />
       <ReadOnlyNotice team={team} hasAction />
     </View>
   );

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import { MOTION } from '../../constants/theme';
-import { useThemedStyles } from '../../hooks/useThemedStyles';
 import BoardCardContent from './BoardCardContent';
 import { COLUMN_INSET } from './BoardColumn';
+import { MOTION } from '../../constants/theme';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const ROTATION_DEGREES = -4;
 

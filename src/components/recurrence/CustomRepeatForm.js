@@ -2,6 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import MonthPositionPicker from './MonthPositionPicker';
+import RepeatEndField from './RepeatEndField';
+import WeekdayPicker from './WeekdayPicker';
 import { RADII } from '../../constants/theme';
 import {
   FREQUENCIES,
@@ -15,9 +18,6 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import SegmentedControl from '../common/SegmentedControl';
 import Stepper from '../common/Stepper';
-import MonthPositionPicker from './MonthPositionPicker';
-import RepeatEndField from './RepeatEndField';
-import WeekdayPicker from './WeekdayPicker';
 
 /** Edits a draft of `rule` and passes the new rule to `onSubmit`. */
 const CustomRepeatForm = ({ rule, anchorDate, onSubmit }) => {

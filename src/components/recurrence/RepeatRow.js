@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import CustomRepeatForm from './CustomRepeatForm';
 import { listPresetPatterns } from '../../domain/recurrenceChoices';
 import { buildRule } from '../../domain/recurrencePattern';
 import { describePattern } from '../../domain/recurrenceText';
@@ -9,7 +10,6 @@ import { useRecurrenceTextContext, useRuleDescription } from '../../hooks/useRul
 import FormRow from '../common/FormRow';
 import OptionSheet from '../common/OptionSheet';
 import Sheet from '../common/Sheet';
-import CustomRepeatForm from './CustomRepeatForm';
 
 const CUSTOM_VALUE = 'custom';
 

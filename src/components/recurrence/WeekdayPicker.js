@@ -1,53 +1,61 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES } from '../../constants/theme';
-import { DAYS_PER_WEEK } from '../../domain/dates';
+import { listWeekdays } from '../../domain/habitSchedule';
 import { sortWeekdays } from '../../domain/recurrencePattern';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import PressableScale from '../common/PressableScale';
+import { getVariantColors } from '../common/variantColors';
 
-/** Seven toggles in the order of the phone's week. `value` is ascending, and 0 is Sunday. */
+const HIT_SLOP = { top: 6, bottom: 6, left: 2, right: 2 };
+
+/**
+ * Seven weekday circles in the order of the phone's week. `value` is ascending, and 0 is Sunday.
+ * With `onChange` each is a checkbox; without it they are static and tinted.
+ */
 const WeekdayPicker = ({ label, value, tone = 'primary', onChange }) => {
   const palette = usePalette();
   const { firstWeekday, formatWeekday } = useFormatters();
-  const weekdays = Array.from(
-    { length: DAYS_PER_WEEK },
-    (_, index) => (firstWeekday + index) % DAYS_PER_WEEK,
-  );
+  const selectedColors = getVariantColors(palette, onChange ? 'solid' : 'tinted', tone);
+  const idleColors = { background: palette.surfaceMuted, foreground: palette.textSecondary };
+
+  const toggleWeekday = (weekday) =>
+    onChange(
+      value.includes(weekday)
+        ? value.filter((selected) => selected !== weekday)
+        : sortWeekdays([...value, weekday]),
+    );
 
   const renderWeekday = (weekday) => {
     const isSelected = value.includes(weekday);
-    const backgroundColor = isSelected ? palette[tone].accent : palette.surfaceMuted;
-    const toggledValue = isSelected
-      ? value.filter((selected) => selected !== weekday)
-      : sortWeekdays([...value, weekday]);
+    const { background, foreground } = isSelected ? selectedColors : idleColors;
+    const Circle = onChange ? PressableScale : View;
+    const checkboxProps = onChange && {
+      role: 'checkbox',
+      label: formatWeekday(weekday, 'long'),
+      'aria-checked': isSelected,
+      hitSlop: HIT_SLOP,
+      onPress: () => toggleWeekday(weekday),
+    };
 
     return (
-      <PressableScale
+      <Circle
         key={weekday}
-        role="checkbox"
-        label={formatWeekday(weekday, 'long')}
-        aria-checked={isSelected}
-        hitSlop={4}
-        onPress={() => onChange(toggledValue)}
-        style={[styles.weekday, { backgroundColor }]}
+        style={[styles.weekday, { backgroundColor: background }]}
+        {...checkboxProps}
       >
-        <AppText
-          variant="label"
-          color={isSelected ? 'onAccent' : 'text'}
-          maxFontSizeMultiplier={1.4}
-        >
+        <AppText variant="label" color={foreground} maxFontSizeMultiplier={1.4}>
           {formatWeekday(weekday, 'narrow')}
         </AppText>
-      </PressableScale>
+      </Circle>
     );
   };
 
   return (
     <View role="group" aria-label={label} style={styles.picker}>
-      {weekdays.map(renderWeekday)}
+      {listWeekdays(firstWeekday).map(renderWeekday)}
     </View>
   );
 };

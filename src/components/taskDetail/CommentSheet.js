@@ -4,7 +4,7 @@ import { useDeleteCommentMutation } from '../../hooks/teamMutations';
 import { showToast } from '../../services/toast';
 import OptionSheet from '../common/OptionSheet';
 
-/** The actions on one of the user's own comments. It is open while `commentId` is not null. */
+/** A comment's actions, for its author and the team's owner. It is open while `commentId` is not null. */
 const CommentSheet = ({ commentId, onClose }) => {
   const { t } = useTranslation();
   const { mutate: deleteComment } = useDeleteCommentMutation();

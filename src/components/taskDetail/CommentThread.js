@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import CommentComposer from './CommentComposer';
+import CommentRow from './CommentRow';
+import CommentSheet from './CommentSheet';
 import { SPACING } from '../../constants/theme';
 import { findMemberByUserId } from '../../domain/teamDirectory';
 import { usePendingIds } from '../../hooks/syncQueries';
@@ -12,9 +15,6 @@ import { useCommentsQuery, useTeamDirectory } from '../../hooks/teamQueries';
 import AppText from '../common/AppText';
 import ErrorState from '../common/ErrorState';
 import SectionHeader from '../common/SectionHeader';
-import CommentComposer from './CommentComposer';
-import CommentRow from './CommentRow';
-import CommentSheet from './CommentSheet';
 
 const getCommentKey = (comment) => comment.id;
 
@@ -28,7 +28,7 @@ const CommentThread = ({ taskId, team, children }) => {
   const [selectedCommentId, setSelectedCommentId] = useState(null);
   const listRef = useRef(null);
   const isScrollDueRef = useRef(false);
-  const { canComment } = team.rights;
+  const { canComment, canManage } = team.rights;
 
   const handleSend = () => {
     isScrollDueRef.current = true;
@@ -52,7 +52,7 @@ const CommentThread = ({ taskId, team, children }) => {
         author={findMemberByUserId(membersById, { teamId: team.id, userId: comment.authorId })}
         isOwn={isOwn}
         isPending={pendingIds.has(comment.id)}
-        onSelect={isOwn && canComment ? setSelectedCommentId : undefined}
+        onSelect={canManage || (isOwn && canComment) ? setSelectedCommentId : undefined}
       />
     );
   };

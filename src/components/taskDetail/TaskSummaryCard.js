@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import TaskPeople from './TaskPeople';
 import { toLocalDate } from '../../domain/dates';
 import { isTaskDone } from '../../domain/tasks';
 import { useToday } from '../../hooks/useClock';
@@ -11,7 +12,6 @@ import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
 import PriorityBadge from '../teams/PriorityBadge';
-import TaskPeople from './TaskPeople';
 
 const TaskBadges = ({ task }) => {
   const { t } = useTranslation();

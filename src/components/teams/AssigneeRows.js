@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import MemberAvatar from './MemberAvatar';
 import { changeAssignee, RESPONSIBILITY_ROLES } from '../../domain/teamAssignment';
 import { getMemberName, listPeople } from '../../domain/teamDirectory';
 import OptionRow from '../common/OptionRow';
-import MemberAvatar from './MemberAvatar';
 
 /** The assignee among the people of `team`, invitees included, and the assignee's role. */
 const AssigneeRows = ({ team, value, onChange }) => {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import MemberAvatar from './MemberAvatar';
 import { RADII } from '../../constants/theme';
 import { getFirstName, getMemberName } from '../../domain/teamDirectory';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import CheckMark from '../common/CheckMark';
 import PressableScale from '../common/PressableScale';
-import MemberAvatar from './MemberAvatar';
 
 /** One person of the Assignee filter: an avatar over a first name. */
 const AssigneeToggle = ({ member, isUser, isSelected, onPress }) => {

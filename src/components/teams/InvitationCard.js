@@ -3,6 +3,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import RolePicker from './RolePicker';
+import TeamFullNotice from './TeamFullNotice';
 import { createInvitationSchema } from '../../domain/teamForms';
 import { hasReachedMemberLimit } from '../../domain/teamLimits';
 import { useIsOnline } from '../../hooks/syncQueries';
@@ -13,8 +15,6 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import FormTextField from '../common/FormTextField';
-import RolePicker from './RolePicker';
-import TeamFullNotice from './TeamFullNotice';
 
 const InvitationCard = ({ team }) => {
   const { t } = useTranslation();

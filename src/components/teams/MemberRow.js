@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import MemberAvatar from './MemberAvatar';
+import PendingIcon from './PendingIcon';
+import RoleBadge from './RoleBadge';
 import { RADII } from '../../constants/theme';
 import { getMemberName } from '../../domain/teamDirectory';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Icon from '../common/Icon';
-import MemberAvatar from './MemberAvatar';
-import PendingIcon from './PendingIcon';
-import RoleBadge from './RoleBadge';
 
 const MemberStatus = ({ member, isManageable }) => {
   const { t } = useTranslation();

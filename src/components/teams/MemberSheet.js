@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import RolePicker from './RolePicker';
 import { getMemberName } from '../../domain/teamDirectory';
 import { useChangeMemberRoleMutation } from '../../hooks/teamMutations';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
-import RolePicker from './RolePicker';
 
 /** The owner's actions on `member`. It is open while `member` is defined. */
-const MemberSheet = ({ member, onConfirmationRequest, onClose }) => {
+const MemberSheet = ({ member, canChangeRole, onConfirmationRequest, onClose }) => {
   const { t } = useTranslation();
   const { mutate: changeRole } = useChangeMemberRoleMutation();
   const isActive = member?.status === 'active';
@@ -30,7 +30,7 @@ const MemberSheet = ({ member, onConfirmationRequest, onClose }) => {
       subtitle={isActive ? member.inviteEmail : t('teams.members.invited')}
       onClose={onClose}
     >
-      <RolePicker value={member?.role} onChange={handleRoleChange} />
+      {canChangeRole && <RolePicker value={member?.role} onChange={handleRoleChange} />}
       {isActive && (
         <Button
           icon="key-outline"

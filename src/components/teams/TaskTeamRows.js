@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import AssigneeRows from './AssigneeRows';
+import TeamMark from './TeamMark';
 import { changeTeam } from '../../domain/teamAssignment';
 import { useTeamDirectory } from '../../hooks/teamQueries';
 import FormRow from '../common/FormRow';
 import OptionRow from '../common/OptionRow';
-import AssigneeRows from './AssigneeRows';
-import TeamMark from './TeamMark';
 
 /**
  * The task editor's rows for `value`, `{ teamId, assigneeId, responsibilityRole }`. `task` is the

@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import PendingIcon from './PendingIcon';
+import ReadOnlyNotice from './ReadOnlyNotice';
+import RoleBadge from './RoleBadge';
+import TeamAvatars from './TeamAvatars';
+import TeamMark from './TeamMark';
+import TeamProgress from './TeamProgress';
 import { getTotalTaskCount } from '../../domain/teamBoard';
 import { listActiveMembers } from '../../domain/teamDirectory';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -8,12 +14,6 @@ import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
-import PendingIcon from './PendingIcon';
-import ReadOnlyNotice from './ReadOnlyNotice';
-import RoleBadge from './RoleBadge';
-import TeamAvatars from './TeamAvatars';
-import TeamMark from './TeamMark';
-import TeamProgress from './TeamProgress';
 
 const describeMembers = (t, team) => {
   const activeCount = listActiveMembers(team).length;

@@ -8,6 +8,7 @@ import {
   useTransferOwnershipMutation,
 } from '../../hooks/teamMutations';
 import { useLeaveEditor } from '../../hooks/useLeaveEditor';
+import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import ConfirmationSheet from '../common/ConfirmationSheet';
 
 /**
@@ -17,6 +18,7 @@ import ConfirmationSheet from '../common/ConfirmationSheet';
 const TeamConfirmationSheet = ({ team, confirmation, onClose }) => {
   const { t } = useTranslation();
   const leaveScreen = useLeaveEditor();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const { mutate: deleteTeam } = useDeleteTeamMutation();
   const { mutate: removeMember } = useRemoveMemberMutation();
   const { mutate: transferOwnership } = useTransferOwnershipMutation();
@@ -25,15 +27,20 @@ const TeamConfirmationSheet = ({ team, confirmation, onClose }) => {
   const translate = (key) =>
     t(`teams.confirmations.${action}.${key}`, { team: team.name, name: getMemberName(member) });
 
-  const handleConfirm = () => {
+  const performAction = () => {
     const variables = { teamId: team.id, memberId: member.id, ownerMemberId: team.membership.id };
-    onClose();
 
     if (action === 'delete') deleteTeam(variables);
     else if (action === 'transfer') transferOwnership(variables);
     else removeMember(variables);
 
     if (action === 'delete' || action === 'leave') leaveScreen(StackActions.popTo('Teams'));
+  };
+
+  // The action can remove the screen that presents this sheet.
+  const handleConfirm = () => {
+    onClose();
+    runAfterSheetCloses(performAction);
   };
 
   return (

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import AssigneeToggle from './AssigneeToggle';
 import { COLOUR_TONES } from '../../constants/theme';
+import { PERSONAL_TEAM_ID } from '../../domain/taskFilters';
 import { listPeople } from '../../domain/teamDirectory';
 import { useTeamDirectory } from '../../hooks/teamQueries';
-import AppText from '../common/AppText';
 import Chip from '../common/Chip';
-import AssigneeToggle from './AssigneeToggle';
-
-const PERSONAL_TEAM_ID = 'personal';
+import FilterSection from '../tasks/FilterSection';
 
 const includesAny = (selectedIds, ids) => ids.some((id) => selectedIds.includes(id));
 
@@ -16,15 +14,6 @@ const toggleIds = (selectedIds, ids) =>
   includesAny(selectedIds, ids)
     ? selectedIds.filter((id) => !ids.includes(id))
     : [...selectedIds, ...ids];
-
-const FilterSection = ({ title, children }) => (
-  <View role="group" aria-label={title} style={styles.section}>
-    <AppText role="heading" variant="label" color="textSecondary">
-      {title}
-    </AppText>
-    <View style={styles.options}>{children}</View>
-  </View>
-);
 
 /** The Team and Assignee filters. Selecting a person selects their member id in every team. */
 const TeamFilterSections = ({ teamIds, assigneeIds, onChange }) => {
@@ -61,10 +50,5 @@ const TeamFilterSections = ({ teamIds, assigneeIds, onChange }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  section: { gap: 8 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-});
 
 export default TeamFilterSections;

@@ -4,6 +4,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import TeamConfirmationSheet from './TeamConfirmationSheet';
+import TeamMark from './TeamMark';
 import { COLOUR_TONES } from '../../constants/theme';
 import { teamSchema } from '../../domain/teamForms';
 import { getTeamLimits } from '../../domain/teamLimits';
@@ -19,8 +21,6 @@ import EditorScreen from '../common/EditorScreen';
 import FieldError from '../common/FieldError';
 import FormGroup from '../common/FormGroup';
 import FormRow from '../common/FormRow';
-import TeamConfirmationSheet from './TeamConfirmationSheet';
-import TeamMark from './TeamMark';
 
 /** Edits `team`, or creates one if it is undefined. */
 const TeamForm = ({ team }) => {

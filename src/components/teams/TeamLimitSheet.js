@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PREMIUM_TEAM_LIMITS } from '../../domain/teamLimits';
 import { useIsPremium } from '../../hooks/userQueries';
+import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
@@ -11,12 +12,13 @@ import Sheet from '../common/Sheet';
 const TeamLimitSheet = ({ isVisible, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const isPremium = useIsPremium();
   const plan = isPremium ? 'premium' : 'free';
 
   const handleUpgrade = () => {
     onClose();
-    navigation.navigate('Paywall');
+    runAfterSheetCloses(() => navigation.navigate('Paywall'));
   };
 
   return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import TeamCard from './TeamCard';
 import { EMPTY_TASK_COUNTS } from '../../domain/teamBoard';
 import { PREMIUM_TEAM_LIMITS } from '../../domain/teamLimits';
 import { usePendingIds } from '../../hooks/syncQueries';
@@ -8,7 +9,6 @@ import { useTeamTaskCountsQuery, useUnreadTasks } from '../../hooks/teamQueries'
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ErrorState from '../common/ErrorState';
-import TeamCard from './TeamCard';
 
 const TeamList = ({ teams, onCreate }) => {
   const { t } = useTranslation();

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import MemberAvatar from './MemberAvatar';
 import { getMemberName, listActiveMembers } from '../../domain/teamDirectory';
+import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import IconButton from '../common/IconButton';
 import OptionSheet from '../common/OptionSheet';
-import MemberAvatar from './MemberAvatar';
 
 const MENU_ITEMS = [
   { value: 'edit', icon: 'create', requiredRight: 'canManage' },
@@ -18,6 +19,7 @@ const MENU_ITEMS = [
 const TeamMenu = ({ team, onConfirmationRequest }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [transferReason, setTransferReason] = useState(null);
 
@@ -33,8 +35,10 @@ const TeamMenu = ({ team, onConfirmationRequest }) => {
       leading: <MemberAvatar member={member} />,
     }));
 
+  const openEditor = () => navigation.navigate('TeamEditor', { teamId: team.id });
+
   const handleSelect = (action) => {
-    if (action === 'edit') navigation.navigate('TeamEditor', { teamId: team.id });
+    if (action === 'edit') runAfterSheetCloses(openEditor);
     else if (action === 'delete' || !team.rights.isOwner) onConfirmationRequest({ action });
     else setTransferReason(action);
   };

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import StatusDot, { getStatusColor } from './StatusDot';
 import { RADII } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
-import StatusDot, { getStatusColor } from './StatusDot';
 
 const SEGMENT_STATUSES = ['done', 'in_progress', 'todo'];
 

@@ -1,0 +1,241 @@
+const { randomUUID } = require('node:crypto');
+
+const { expect, test } = require('../support/fixtures');
+const {
+  createTeam,
+  findButton,
+  findCard,
+  liftCard,
+  openBoard,
+  openTeams,
+} = require('../support/teams');
+const { getDate } = require('../support/time');
+
+const LONG_TEAM_NAME = 'Neighbourhood garden and tool library committee';
+const LONG_TASK_TITLE = 'Ask the council about the water connection behind the old bicycle shed';
+
+/** The people are fictional. The suffix keeps their addresses unique on a shared server. */
+const createPerson = (createAccount, displayName, options) => {
+  const email = `${displayName.split(' ')[0].toLowerCase()}.${randomUUID().slice(0, 3)}@example.com`;
+  return createAccount({ displayName, email, ...options });
+};
+
+const createWebsiteTeam = async (createAccount, maya) => {
+  const team = await createTeam(maya);
+  const jonas = await createPerson(createAccount, 'Jonas Weber');
+  const priya = await createPerson(createAccount, 'Priya Nair');
+  const leo = await createPerson(createAccount, 'Leo Martins');
+  const mayaId = team.ownerMemberId;
+  const jonasId = await team.invite(jonas.email, 'editor');
+  const priyaId = await team.invite(priya.email, 'editor');
+  const leoId = await team.invite(leo.email);
+  const tomId = await team.invite('tom@example.com');
+
+  const tasks = [];
+  for (const [title, status, priority, dayOffset, assigneeId] of [
+    ['Prepare sprint demo', 'todo', 'medium', 0, mayaId],
+    ['Build pricing page', 'todo', 'high', 1, jonasId],
+    ['Write launch newsletter', 'todo', 'medium', 6, tomId],
+    ['Check old links and redirects', 'todo', 'low', 10, leoId],
+    ['Review homepage copy', 'in_progress', 'high', -1, mayaId],
+    ['Shoot product photos', 'in_progress', 'medium', 2, priyaId],
+    ['Agree on the site map', 'done', 'high', -7, jonasId],
+    ['Run user survey', 'done', 'low', -5, leoId],
+  ]) {
+    tasks.push(
+      await team.addTask({ title, status, priority, assigneeId, dueDate: getDate(dayOffset) }),
+    );
+  }
+  await jonas.createRecord('taskComment', { taskId: tasks[4].id, text: 'New draft is up.' });
+  await maya.createRecord('taskComment', { taskId: tasks[1].id, text: 'Annual plan first.' });
+  return team;
+};
+
+const createBookClub = async (createAccount, maya) => {
+  const sofia = await createPerson(createAccount, 'Sofia Rossi');
+  const team = await createTeam(sofia, { name: 'Book Club', colour: 'orange' });
+  const assigneeId = await team.invite(maya.email);
+  const { id: taskId } = await team.addTask({
+    title: 'Shortlist next month’s books',
+    notes: 'Three options under 350 pages, with at least one that the library has.',
+    status: 'in_progress',
+    dueDate: getDate(9),
+    tags: ['reading'],
+    assigneeId,
+  });
+
+  await team.addTask({ title: 'Book the back room', assigneeId: team.ownerMemberId });
+  await sofia.createRecord('subtask', {
+    taskId,
+    title: 'Ask for ideas',
+    position: 1,
+    isDone: true,
+  });
+  await sofia.createRecord('subtask', { taskId, title: 'Check the library', position: 2 });
+  await sofia.createRecord('taskComment', { taskId, text: 'Could we try something lighter?' });
+  await maya.createRecord('taskComment', {
+    taskId,
+    text: 'Two found so far. More this afternoon.',
+  });
+};
+
+/** Returns a team that is read-only, because it is the second of an owner whose Premium ended. */
+const createExpiredTeam = async (owner, name, arrangeTeam) => {
+  await createTeam(owner, { name: 'Family', colour: 'teal' });
+  const team = await createTeam(owner, { name, colour: 'blue' });
+  await arrangeTeam(team);
+  await owner.request('POST', '/dev/subscription', {
+    plan: 'monthly',
+    status: 'expired',
+    periodEnd: `${getDate(-10)}T00:00:00.000Z`,
+  });
+  return team;
+};
+
+const closeSheet = async (page) => {
+  await findButton(page, 'Close').last().click();
+  await expect(findButton(page, 'Dismiss')).toBeHidden();
+};
+
+test('owner', async ({ createAccount, openPhone, capture }) => {
+  const maya = await createPerson(createAccount, 'Maya Lindqvist', { plan: 'annual' });
+  const daniel = await createPerson(createAccount, 'Daniel Costa', { plan: 'monthly' });
+  await createWebsiteTeam(createAccount, maya);
+  await createBookClub(createAccount, maya);
+  await createExpiredTeam(daniel, 'Lisbon Trip', (team) => team.invite(maya.email));
+  const page = await openPhone({ account: maya });
+
+  await openTeams(page);
+  await capture(page, 'teams-list');
+
+  await findCard(page, 'Website Relaunch').click();
+  await capture(page, 'teams-board');
+
+  const { x, y } = await liftCard(page, 'Build pricing page');
+  await page.mouse.move(x + 120, y + 90, { steps: 6 });
+  await capture(page, 'teams-board-drag');
+  await page.mouse.up();
+
+  await liftCard(page, 'Prepare sprint demo');
+  await page.mouse.up();
+  await capture(page, 'teams-board-move');
+  await closeSheet(page);
+
+  await findButton(page, 'Members').click();
+  await capture(page, 'teams-members');
+
+  await findCard(page, 'Jonas Weber').click();
+  await capture(page, 'teams-member-sheet');
+  await closeSheet(page);
+
+  await findButton(page, 'Team options').click();
+  await capture(page, 'teams-menu');
+  await findButton(page, 'Leave team').click();
+  await capture(page, 'teams-successor');
+  await findButton(page, 'Priya Nair').click();
+  await capture(page, 'teams-transfer');
+});
+
+test('task fields', async ({ createAccount, openPhone, capture }) => {
+  const maya = await createPerson(createAccount, 'Maya Lindqvist');
+  await createWebsiteTeam(createAccount, maya);
+  const page = await openPhone({ account: maya });
+
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  await page.getByRole('checkbox', { name: 'Me', exact: true }).click();
+  await capture(page, 'teams-filters');
+  await page.reload();
+
+  await openBoard(page, 'Website Relaunch');
+  await findCard(page, 'Build pricing page').click();
+  await findButton(page, 'Edit task').click();
+  await findCard(page, 'Role').scrollIntoViewIfNeeded();
+  await capture(page, 'teams-task-rows');
+  await findCard(page, 'Assignee').click();
+  await capture(page, 'teams-assignee');
+  await closeSheet(page);
+
+  await findCard(page, 'Repeat').click();
+  await capture(page, 'repeat-presets');
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await page.getByRole('checkbox', { name: 'Thursday' }).click();
+  await findButton(page, 'Increase Repeat interval').click();
+  await capture(page, 'repeat-weekly');
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await capture(page, 'repeat-monthly');
+});
+
+test('member', async ({ createAccount, openPhone, capture }) => {
+  const maya = await createPerson(createAccount, 'Maya Lindqvist');
+  await createBookClub(createAccount, maya);
+  const page = await openPhone({ account: maya });
+
+  await openBoard(page, 'Book Club');
+  await findCard(page, 'Shortlist next month’s books').click();
+  await capture(page, 'teams-task');
+
+  await findButton(page, 'Back').click();
+  await findCard(page, 'Book the back room').click();
+  await page.context().setOffline(true);
+  await page.getByLabel('Add a comment').fill('It’s free on Thursdays.');
+  await findButton(page, 'Send comment').click();
+  await capture(page, 'teams-task-offline');
+});
+
+test('first team, offline', async ({ account, openPhone, capture }) => {
+  const page = await openPhone({ account });
+
+  await openTeams(page);
+  await capture(page, 'teams-empty');
+
+  await page.context().setOffline(true);
+  await findButton(page, 'Create a team').click();
+  await findButton(page, 'Save').click();
+  await capture(page, 'teams-editor-error');
+  await page.getByLabel('Team name').fill(LONG_TEAM_NAME);
+  await findButton(page, 'Save').click();
+  await capture(page, 'teams-list-offline');
+
+  await findButton(page, 'Create a team').click();
+  await capture(page, 'teams-limit');
+  await closeSheet(page);
+
+  await findCard(page, LONG_TEAM_NAME).click();
+  await capture(page, 'teams-board-empty');
+
+  await findButton(page, 'Members').click();
+  await page.getByLabel('Email address').fill('amara.obi@example.com');
+  await findButton(page, 'Send invite').click();
+  await expect(findCard(page, 'amara.obi@example.com')).toBeVisible();
+  await page.getByLabel('Email address').fill('amara.obi@example.com');
+  await findButton(page, 'Send invite').click();
+  await capture(page, 'teams-members-offline');
+});
+
+test('read-only, then deleted', async ({ createAccount, openPhone, capture }) => {
+  const account = await createAccount({ plan: 'monthly' });
+  const { id: teamId } = await createExpiredTeam(account, LONG_TEAM_NAME, (team) =>
+    team.addTask({ title: LONG_TASK_TITLE, dueDate: getDate(400), assigneeId: team.ownerMemberId }),
+  );
+  const page = await openPhone({ account });
+
+  await openBoard(page, LONG_TEAM_NAME);
+  await capture(page, 'teams-board-read-only');
+  await findCard(page, LONG_TASK_TITLE).click();
+  await capture(page, 'teams-task-read-only');
+
+  await account.request('DELETE', `/teams/${teamId}`);
+  await expect(page.getByText('This task is gone')).toBeVisible();
+  await capture(page, 'teams-task-gone');
+});
+
+test('full team', async ({ createAccount, openPhone, capture }) => {
+  const maya = await createPerson(createAccount, 'Maya Lindqvist');
+  await createWebsiteTeam(createAccount, maya);
+  const page = await openPhone({ account: maya });
+
+  await openBoard(page, 'Website Relaunch');
+  await findButton(page, 'Members').click();
+  await capture(page, 'teams-members-full');
+});

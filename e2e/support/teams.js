@@ -1,0 +1,55 @@
+const { randomUUID } = require('node:crypto');
+
+const LONG_PRESS_MS = 500;
+
+/** Creates a team of `owner`, with the API calls that arrange its members and tasks. */
+const createTeam = async (owner, { name = 'Website Relaunch', colour = 'violet' } = {}) => {
+  const id = randomUUID();
+  await owner.request('POST', '/teams', { id, name, colour });
+
+  /** Returns the member id. An address with a confirmed account joins at once. */
+  const invite = async (email, role = 'member') => {
+    const memberId = randomUUID();
+    await owner.request('POST', `/teams/${id}/members`, { id: memberId, email, role });
+    return memberId;
+  };
+
+  const addTask = (fields) =>
+    owner.createRecord('task', {
+      teamId: id,
+      responsibilityRole: fields.assigneeId ? 'responsible' : null,
+      completedAt: fields.status === 'done' ? new Date().toISOString() : null,
+      ...fields,
+    });
+
+  const members = await owner.listRecords('teamMember');
+  const ownerMemberId = members.find((member) => member.teamId === id).id;
+  return { id, name, ownerMemberId, invite, addTask };
+};
+
+const findButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Finds a team or task card, whose accessible name is its title followed by details. */
+const findCard = (scope, title) => scope.getByRole('button', { name: `${title}, ` });
+
+const findColumn = (page, name) => page.getByRole('group', { name, exact: true });
+
+const openTeams = (page) => page.getByRole('button', { name: /^Teams/ }).click();
+
+const openBoard = async (page, teamName) => {
+  await openTeams(page);
+  await findCard(page, teamName).click();
+};
+
+/** Presses a card until it lifts, and returns the pointer's position. */
+const liftCard = async (page, title) => {
+  const card = findCard(page, title);
+  await card.hover();
+  const { x, y, width, height } = await card.boundingBox();
+
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+module.exports = { createTeam, findButton, findCard, findColumn, liftCard, openBoard, openTeams };
