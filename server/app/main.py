@@ -1,15 +1,16 @@
 """Builds the application from the services that an entry point supplies."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, closing
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from app.database import Database
 from app.error_handlers import ERROR_RESPONSES, JsonBodyLimitMiddleware, register_error_handlers
+from app.jobs import run_scheduler
 from app.realtime import Realtime
-from app.routers import ai, auth, avatars, billing, email_codes, health, sync, teams
+from app.routers import account, ai, auth, avatars, billing, email_codes, health, sync, teams
 from app.services.accounts.apple import AppleKeyProvider
 from app.services.accounts.registration import apply_confirmation_setting
 from app.services.mailer import Mailer
@@ -20,6 +21,7 @@ ROUTERS = [
     health.router,
     auth.router,
     email_codes.router,
+    account.router,
     avatars.router,
     billing.router,
     sync.router,
@@ -30,12 +32,13 @@ ROUTERS = [
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    with app.state.database.begin_write() as session:
-        apply_confirmation_setting(session, settings=app.state.settings)
+    database, settings = app.state.database, app.state.settings
+    with database.begin_write() as session:
+        apply_confirmation_setting(session, settings=settings)
 
     app.state.realtime.start()
-    yield
-    app.state.database.close()
+    with closing(database), run_scheduler(database=database, settings=settings):
+        yield
 
 
 def create_api() -> FastAPI:

@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from app.main import create_app
 from app.migrations import upgrade_database
 from app.services.accounts.apple import create_apple_key_provider
+from dev.demo.seed import DEMO_PASSWORD, seed_database
 from dev.fake_mailer import PrintingMailer
 from dev.routes import create_dev_router
 from dev.settings import DevSettings
@@ -17,12 +18,17 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     mailer = PrintingMailer()
     app = create_app(settings, mailer, create_apple_key_provider(), None)
     app.include_router(create_dev_router(mailer))
+
+    seed_database(app.state.database, settings)
     return app
 
 
 def run_server() -> None:
     settings = DevSettings()
-    uvicorn.run(create_dev_app(settings), host=settings.host, port=settings.port, access_log=False)
+    app = create_dev_app(settings)
+
+    print(f"Fictional demo account: maya@example.com, password {DEMO_PASSWORD}", flush=True)
+    uvicorn.run(app, host=settings.host, port=settings.port, access_log=False)
 
 
 if __name__ == "__main__":

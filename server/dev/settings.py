@@ -1,9 +1,11 @@
 """Development defaults. Environment variables override each of them."""
 
 import secrets
+from datetime import date
 from pathlib import Path
 
 from pydantic import Field, SecretStr
+from tzlocal import get_localzone_name
 
 from app.schemas.base import Timezone
 from app.settings import Settings, StorageSettings
@@ -30,7 +32,9 @@ class DevSettings(DevStorageSettings, Settings):
     # Every interface, so that a phone on the same network can connect.
     host: str = "0.0.0.0"
     port: int = 8000
-    demo_timezone: Timezone | None = None
+    demo_timezone: Timezone = Field(default_factory=lambda: get_localzone_name() or "UTC")
+    # The day that the demo data treats as today.
+    demo_date: date | None = None
 
     jwt_secret: SecretStr = Field(default_factory=load_jwt_secret, min_length=32)
     require_email_confirmation: bool = False

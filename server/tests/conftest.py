@@ -5,7 +5,7 @@ A test module changes a service or setting by overriding `assistant_model` or `s
 
 import shutil
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from fastapi.testclient import TestClient
@@ -18,7 +18,9 @@ from app.models.user import User
 from app.services.accounts.tokens import encode_token
 from app.services.subscriptions import set_subscription
 from app.settings import Settings
+from dev.demo.seed import DEMO_PASSWORD, seed_database
 from dev.fake_mailer import FakeMailer
+from dev.settings import DevSettings
 from tests.fake_apple import FakeApple
 
 # Access tokens are issued at this instant, so they stay valid when a test moves the clock.
@@ -124,3 +126,21 @@ def set_plan(database):
             )
 
     return set_client_plan
+
+
+@pytest.fixture
+def create_demo_client(app, settings, database, anonymous_client):
+    """Seeds the demo data, and returns a factory of clients signed in as "maya", "jonas", ..."""
+    demo_settings = DevSettings(
+        **settings.model_dump(), demo_timezone="Europe/Berlin", demo_date="2027-01-12"
+    )
+    seed_database(database, demo_settings)
+
+    def sign_in_as(person):
+        credentials = {"email": f"{person}@example.com", "password": DEMO_PASSWORD}
+        tokens = anonymous_client.post("/auth/signin", json=credentials).json()
+        client = TestClient(app, headers={"Authorization": f"Bearer {tokens['accessToken']}"})
+        client.user_id, client.email = UUID(tokens["user"]["id"]), credentials["email"]
+        return client
+
+    return sign_in_as

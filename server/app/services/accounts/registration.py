@@ -7,6 +7,7 @@ from app.instants import get_current_instant
 from app.models.user import User
 from app.repositories.users import find_user_by_email, publish_user
 from app.services.accounts.errors import EmailTakenError
+from app.services.team_membership import accept_invitations
 from app.settings import Settings
 
 
@@ -23,6 +24,9 @@ def register_user(session: Session, *, settings: Settings, user: User) -> None:
 def set_confirmation_need(session: Session, *, user: User, is_needed: bool) -> None:
     user.needs_email_confirmation = is_needed
     publish_user(session, user)
+
+    if not is_needed:
+        accept_invitations(session, user=user)
 
 
 def confirm_email(session: Session, *, user: User) -> None:

@@ -1,0 +1,17 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from app.models.sync import FeedEntry
+
+
+def list_fed_ids(
+    session: Session, *, user_id: UUID, record_type: str, after_id: UUID | None, limit: int
+) -> Sequence[UUID]:
+    """Returns, in ascending order, the ids of records that the user can or once could see."""
+    statement = select(FeedEntry.record_id).filter_by(user_id=user_id, record_type=record_type)
+    if after_id:
+        statement = statement.where(FeedEntry.record_id > after_id)
+    return session.scalars(statement.order_by(FeedEntry.record_id).limit(limit)).all()

@@ -1,0 +1,63 @@
+"""Writes an `ExportDocument` page by page, so that memory use does not grow with the account."""
+
+from collections.abc import Iterable, Iterator, Sequence
+from typing import Any
+from uuid import UUID
+
+from pydantic import BaseModel
+
+from app.database import Database
+from app.instants import format_instant, get_current_instant
+from app.repositories.export import list_fed_ids
+from app.services.sync.reader import RecordReader
+from app.services.sync.record_type import RecordType
+from app.services.sync.record_types import RECORD_TYPES
+
+PAGE_SIZE = 1000
+
+Page = Sequence[BaseModel]
+
+
+def read_record_pages(
+    database: Database, *, user_id: UUID, record_type: RecordType[Any]
+) -> Iterator[Page]:
+    after_id = None
+    while True:
+        # One transaction a page, so that a slow download holds no snapshot open.
+        with database.begin_read() as session:
+            ids = list_fed_ids(
+                session,
+                user_id=user_id,
+                record_type=record_type.name,
+                after_id=after_id,
+                limit=PAGE_SIZE,
+            )
+            reader = RecordReader(session)
+            reader.preload_records(record_type, ids)
+            records = [reader.find_visible_record(record_type, id_, user_id=user_id) for id_ in ids]
+
+        yield [record for record in records if record]
+        if len(ids) < PAGE_SIZE:
+            return
+        after_id = ids[-1]
+
+
+def encode_array(name: str, pages: Iterable[Page]) -> Iterator[str]:
+    """Yields the JSON member `"name": [...]`, with one record a line."""
+    yield f'\n"{name}": ['
+    for index, page in enumerate(filter(None, pages)):
+        separator = ",\n  " if index else "\n  "
+        yield separator + ",\n  ".join(record.model_dump_json() for record in page)
+    yield "\n]"
+
+
+def stream_export(database: Database, *, user_id: UUID) -> Iterator[str]:
+    yield f'{{"exportedAt": "{format_instant(get_current_instant())}", "records": {{'
+
+    for record_type in RECORD_TYPES:
+        pages = read_record_pages(database, user_id=user_id, record_type=record_type)
+        yield from encode_array(record_type.name, pages)
+        yield ","
+
+    yield from encode_array("aiUsage", [])
+    yield "\n}}\n"
