@@ -2,9 +2,12 @@
 
 from app.main import create_app
 from app.services.accounts.apple import create_apple_key_provider
+from app.services.assistant.factory import create_assistant_model
 from app.services.mailer import SmtpMailer
 from app.settings import Settings
 
 settings = Settings()
 
-app = create_app(settings, SmtpMailer(settings), create_apple_key_provider(), None)
+app = create_app(
+    settings, SmtpMailer(settings), create_apple_key_provider(), create_assistant_model(settings)
+)

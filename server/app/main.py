@@ -13,6 +13,7 @@ from app.realtime import Realtime
 from app.routers import account, ai, auth, avatars, billing, email_codes, health, sync, teams
 from app.services.accounts.apple import AppleKeyProvider
 from app.services.accounts.registration import apply_confirmation_setting
+from app.services.assistant.model import AssistantModel
 from app.services.mailer import Mailer
 from app.services.rate_limiter import RateLimiter
 from app.settings import Settings
@@ -64,7 +65,7 @@ def create_app(
     settings: Settings,
     mailer: Mailer,
     apple_key_provider: AppleKeyProvider,
-    assistant_model: object,
+    assistant_model: AssistantModel,
 ) -> FastAPI:
     database = Database(settings.database_url)
     realtime = Realtime(settings=settings, database=database)

@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from app.main import create_app
 from app.migrations import upgrade_database
 from app.services.accounts.apple import create_apple_key_provider
+from app.services.assistant.factory import create_assistant_model
 from dev.demo.seed import DEMO_PASSWORD, seed_database
 from dev.fake_mailer import PrintingMailer
 from dev.routes import create_dev_router
@@ -16,7 +17,9 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     upgrade_database(settings.database_url)
 
     mailer = PrintingMailer()
-    app = create_app(settings, mailer, create_apple_key_provider(), None)
+    app = create_app(
+        settings, mailer, create_apple_key_provider(), create_assistant_model(settings)
+    )
     app.include_router(create_dev_router(mailer))
 
     seed_database(app.state.database, settings)

@@ -4,10 +4,14 @@ A test module changes a service or setting by overriding `assistant_model` or `s
 """
 
 import shutil
+import socket
 from datetime import UTC, datetime, timedelta
+from threading import Thread
 from uuid import UUID, uuid4
 
+import httpx
 import pytest
+import uvicorn
 from fastapi.testclient import TestClient
 
 from app.instants import get_current_instant
@@ -19,6 +23,7 @@ from app.services.accounts.tokens import encode_token
 from app.services.subscriptions import set_subscription
 from app.settings import Settings
 from dev.demo.seed import DEMO_PASSWORD, seed_database
+from dev.fake_assistant_model import FakeAssistantModel
 from dev.fake_mailer import FakeMailer
 from dev.settings import DevSettings
 from tests.fake_apple import FakeApple
@@ -59,7 +64,7 @@ def apple():
 
 @pytest.fixture
 def assistant_model():
-    return None
+    return FakeAssistantModel()
 
 
 @pytest.fixture
@@ -76,6 +81,23 @@ def database(app):
 def anonymous_client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def server_url(app, anonymous_client):
+    """Also serves `app` on a loopback port, for tests that need real HTTP or a socket."""
+    listener = socket.create_server(("127.0.0.1", 0))
+    url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
+    thread = Thread(target=server.run, args=([listener],))
+
+    thread.start()
+    # The request waits in the listener's backlog until the server has started.
+    httpx.get(f"{url}/health", timeout=60, trust_env=False)
+    yield url
+
+    server.should_exit = True
+    thread.join()
 
 
 @pytest.fixture

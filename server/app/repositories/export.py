@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from app.models.chat import AiUsage
 from app.models.sync import FeedEntry
 
 
@@ -15,3 +16,8 @@ def list_fed_ids(
     if after_id:
         statement = statement.where(FeedEntry.record_id > after_id)
     return session.scalars(statement.order_by(FeedEntry.record_id).limit(limit)).all()
+
+
+def list_ai_usage(session: Session, *, user_id: UUID) -> Sequence[AiUsage]:
+    statement = select(AiUsage).filter_by(user_id=user_id).order_by(AiUsage.local_date)
+    return session.scalars(statement).all()

@@ -8,7 +8,8 @@ from pydantic import BaseModel
 
 from app.database import Database
 from app.instants import format_instant, get_current_instant
-from app.repositories.export import list_fed_ids
+from app.repositories.export import list_ai_usage, list_fed_ids
+from app.schemas.export import AiUsageRecord
 from app.services.sync.reader import RecordReader
 from app.services.sync.record_type import RecordType
 from app.services.sync.record_types import RECORD_TYPES
@@ -42,6 +43,12 @@ def read_record_pages(
         after_id = ids[-1]
 
 
+def read_ai_usage(database: Database, *, user_id: UUID) -> Page:
+    with database.begin_read() as session:
+        rows = list_ai_usage(session, user_id=user_id)
+        return [AiUsageRecord.model_validate(row) for row in rows]
+
+
 def encode_array(name: str, pages: Iterable[Page]) -> Iterator[str]:
     """Yields the JSON member `"name": [...]`, with one record a line."""
     yield f'\n"{name}": ['
@@ -59,5 +66,5 @@ def stream_export(database: Database, *, user_id: UUID) -> Iterator[str]:
         yield from encode_array(record_type.name, pages)
         yield ","
 
-    yield from encode_array("aiUsage", [])
+    yield from encode_array("aiUsage", [read_ai_usage(database, user_id=user_id)])
     yield "\n}}\n"
