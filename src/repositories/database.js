@@ -1,17 +1,6 @@
 import { getLocalState } from './localState';
 import { applyMigrations } from './migrations';
-
-/** Returns a function that runs asynchronous jobs one at a time, in call order. */
-const createSerialQueue = () => {
-  let lastJob = Promise.resolve();
-
-  return (job) => {
-    const result = lastJob.then(job);
-    // The caller receives the rejection through `result`; the queue only needs to advance.
-    lastJob = result.catch(() => {});
-    return result;
-  };
-};
+import { createSerialQueue } from '../domain/serialQueue';
 
 const createTransaction = ({ connection, userId, generateId, clockOffsetMs }) => ({
   userId,

@@ -45,14 +45,14 @@ const registerChannelsAndCategories = () => {
 const escapeOnAndroid = (text) =>
   Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 
-const toNotifeeNotification = ({ id, kind, title, body, route }) => {
+const toNotifeeNotification = ({ id, kind, title, body, route, fireAt }) => {
   const logWaterAction = { title: getLogWaterTitle(), pressAction: { id: LOG_WATER_ACTION_ID } };
 
   return {
     id,
     title: escapeOnAndroid(title),
     body: escapeOnAndroid(body),
-    data: { route: JSON.stringify(route) },
+    data: { route: JSON.stringify(route), fireAt },
     android: {
       channelId: kind,
       smallIcon: 'notification_icon',
@@ -97,10 +97,7 @@ const display = async (notification) => {
 const listPending = async () => {
   const triggers = await notifee.getTriggerNotifications();
 
-  return triggers.map(({ notification, trigger }) => ({
-    id: notification.id,
-    fireAt: new Date(Number(trigger.timestamp)).toISOString(),
-  }));
+  return triggers.map(({ notification: { id, data } }) => ({ id, fireAt: data.fireAt }));
 };
 
 /** Notifee reads an absent list as "cancel everything", so an empty one never reaches it. */
@@ -110,16 +107,28 @@ const cancel = async (ids) => {
 
 /** `handleEvent({ route, actionId })` must be set at module scope: it can run with no UI. */
 const setEventHandler = (handleEvent) => {
-  const handleNotifeeEvent = async ({ type, detail: { notification, pressAction } }) => {
-    if (type !== EventType.PRESS && type !== EventType.ACTION_PRESS) return;
+  let lastPressedId = null;
 
-    const actionId = type === EventType.ACTION_PRESS ? pressAction.id : null;
-    await handleEvent({ route: JSON.parse(notification.data.route), actionId });
+  const handlePress = async ({ notification, pressAction }) => {
+    // Android reports the press that launched the app both as an event and as the initial one.
+    const pressedId = `${notification.id}:${notification.data.fireAt}`;
+    if (pressedId === lastPressedId) return;
+    lastPressedId = pressedId;
+
+    const actionId = pressAction?.id === LOG_WATER_ACTION_ID ? pressAction.id : null;
     if (actionId !== null) await notifee.cancelDisplayedNotification(notification.id);
+    await handleEvent({ route: JSON.parse(notification.data.route), actionId });
+  };
+
+  const handleNotifeeEvent = async ({ type, detail }) => {
+    if (type === EventType.PRESS || type === EventType.ACTION_PRESS) await handlePress(detail);
   };
 
   notifee.onForegroundEvent(handleNotifeeEvent);
   notifee.onBackgroundEvent(handleNotifeeEvent);
+  if (Platform.OS === 'android') {
+    notifee.getInitialNotification().then((press) => press && handlePress(press));
+  }
 };
 
 export const notifeeNotifications = {

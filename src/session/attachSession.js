@@ -1,8 +1,9 @@
+import { refreshNotificationPermission } from './notificationPermission';
+import { createSessionManager } from './sessionManager';
 import { LOG_WATER_ACTION_ID } from '../constants/notifications';
 import { GLASS_ML } from '../domain/hydration';
 import { logWater } from '../repositories/waterLogs';
 import { useNotificationStore } from '../store/notificationStore';
-import { createSessionManager } from './sessionManager';
 
 /** The system may suspend the process as soon as this resolves, so nothing is left to a timer. */
 const logGlassOfWater = async (session) => {
@@ -19,6 +20,7 @@ const logGlassOfWater = async (session) => {
 export const attachSession = (services) => {
   const sessionManager = createSessionManager(services);
 
+  refreshNotificationPermission(services.notifications);
   services.notifications.setEventHandler(async ({ route, actionId }) => {
     const session = await sessionManager.restoreSession();
     if (session === null) return;

@@ -4,4 +4,10 @@ import { useNotificationStore } from '../store/notificationStore';
 export const refreshNotificationPermission = async (notifications) => {
   const { permission, canUseExactAlarms } = await notifications.getSettings();
   useNotificationStore.setState({ permission, canUseExactAlarms });
+  return { permission, canUseExactAlarms };
 };
+
+export const subscribeToPermissionChange = (listener) =>
+  useNotificationStore.subscribe((state, previousState) => {
+    if (state.permission !== previousState.permission) listener();
+  });

@@ -1,4 +1,5 @@
 import { translateErrorCode } from '../locales';
+import { announceAssignments } from './assignments';
 import { hasCompletedFirstPull } from '../repositories/syncState';
 import { ApiError } from '../services/api/ApiError';
 import { showToast } from '../services/toast';
@@ -17,15 +18,21 @@ const reportStatus = ({ error }) => {
 };
 
 /** Returns a sync engine that reports to the sync store and shows refusals as toasts. */
-export const createSessionSync = async ({ database, api }) => {
+export const createSessionSync = async ({ database, api, pushGateway }) => {
   const firstPullRecordCount = (await hasCompletedFirstPull(database)) ? null : 0;
   useSyncStore.setState({ hasFailed: false, firstPullRecordCount });
+
+  const handlePage = async (page) => {
+    const isFirstPull = useSyncStore.getState().firstPullRecordCount !== null;
+    countFirstPullPage(page);
+    await announceAssignments({ database, pushGateway, records: page.records, isFirstPull });
+  };
 
   return createSyncEngine({
     database,
     api,
     onStatusChange: reportStatus,
-    onPagePulled: countFirstPullPage,
+    onPagePulled: handlePage,
     onChangeRejected: ({ code }) =>
       showToast({ message: translateErrorCode(code), tone: 'danger' }),
   });

@@ -11,7 +11,7 @@ const pullFeed = async (context) => {
 
   while (hasMore && !context.isStopped()) {
     const page = await pullPage(context);
-    context.onPagePulled(page);
+    await context.onPagePulled(page);
     hasMore = page.hasMore;
   }
 };

@@ -2,18 +2,32 @@ import { connectFeedSocket } from './feedSocket';
 import { createHttpClient } from './httpClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
+/** @typedef {{ teamId: string }} TeamPath */
+/** @typedef {TeamPath & { memberId: string }} MemberPath */
+
+/**
+ * @template Request, Response
+ * @typedef {(request: Request) => Promise<Response>} Call
+ */
 
 const createAuthApi = ({ sendRequest, sendPublicRequest }) => {
   const postPublic = (url, data) => sendPublicRequest({ method: 'POST', url, data });
 
   return {
-    signUp: (body) => postPublic('/auth/signup', body),
-    signIn: (body) => postPublic('/auth/signin', body),
-    signInWithApple: (body) => postPublic('/auth/apple', body),
-    requestPasswordReset: (body) => postPublic('/auth/forgot', body),
-    resetPassword: (body) => postPublic('/auth/reset', body),
-    signOut: (body) => postPublic('/auth/signout', body),
-    confirmEmail: (data) => sendRequest({ method: 'POST', url: '/auth/confirm-email', data }),
+    /** @type {Call<Schemas['SignUpRequest'], Schemas['AuthResponse']>} */
+signUp: (body) => postPublic('/auth/signup', body),
+    /** @type {Call<Schemas['SignInRequest'], Schemas['AuthResponse']>} */
+signIn: (body) => postPublic('/auth/signin', body),
+    /** @type {Call<Schemas['AppleSignInRequest'], Schemas['AuthResponse']>} */
+signInWithApple: (body) => postPublic('/auth/apple', body),
+    /** @type {Call<Schemas['ForgotPasswordRequest'], void>} */
+requestPasswordReset: (body) => postPublic('/auth/forgot', body),
+    /** @type {Call<Schemas['ResetPasswordRequest'], Schemas['AuthResponse']>} */
+resetPassword: (body) => postPublic('/auth/reset', body),
+    /** @type {Call<Schemas['RefreshTokenRequest'], void>} */
+signOut: (body) => postPublic('/auth/signout', body),
+    /** @type {Call<Schemas['ConfirmEmailRequest'], Schemas['UserRecord']>} */
+confirmEmail: (data) => sendRequest({ method: 'POST', url: '/auth/confirm-email', data }),
     resendConfirmation: () => sendRequest({ method: 'POST', url: '/auth/resend-confirmation' }),
   };
 };
@@ -34,20 +48,28 @@ const createAccountApi = ({ sendRequest }) => ({
 });
 
 const createSyncApi = ({ sendRequest }) => ({
-  pushChanges: (changes) => sendRequest({ method: 'POST', url: '/sync', data: { changes } }),
-  pullRecords: (since) => sendRequest({ url: '/sync', params: { since } }),
+  /** @type {Call<Schemas['Change'][], Schemas['PushResponse']>} */
+pushChanges: (changes) => sendRequest({ method: 'POST', url: '/sync', data: { changes } }),
+  /** @type {Call<number, Schemas['PullResponse']>} */
+pullRecords: (since) => sendRequest({ url: '/sync', params: { since } }),
 });
 
 const createTeamsApi = ({ sendRequest }) => ({
-  createTeam: (data) => sendRequest({ method: 'POST', url: '/teams', data }),
-  updateTeam: ({ teamId, ...data }) =>
+  /** @type {Call<Schemas['TeamCreateRequest'], Schemas['TeamRecord']>} */
+createTeam: (data) => sendRequest({ method: 'POST', url: '/teams', data }),
+  /** @type {Call<TeamPath & Schemas['TeamUpdateRequest'], Schemas['TeamRecord']>} */
+updateTeam: ({ teamId, ...data }) =>
     sendRequest({ method: 'PATCH', url: `/teams/${teamId}`, data }),
-  deleteTeam: ({ teamId }) => sendRequest({ method: 'DELETE', url: `/teams/${teamId}` }),
-  inviteMember: ({ teamId, ...data }) =>
+  /** @type {Call<TeamPath, void>} */
+deleteTeam: ({ teamId }) => sendRequest({ method: 'DELETE', url: `/teams/${teamId}` }),
+  /** @type {Call<TeamPath & Schemas['InvitationRequest'], Schemas['TeamMemberRecord']>} */
+inviteMember: ({ teamId, ...data }) =>
     sendRequest({ method: 'POST', url: `/teams/${teamId}/members`, data }),
-  updateMember: ({ teamId, memberId, ...data }) =>
+  /** @type {Call<MemberPath & Schemas['RoleChangeRequest'], Schemas['TeamMemberRecord']>} */
+updateMember: ({ teamId, memberId, ...data }) =>
     sendRequest({ method: 'PATCH', url: `/teams/${teamId}/members/${memberId}`, data }),
-  removeMember: ({ teamId, memberId }) =>
+  /** @type {Call<MemberPath, void>} */
+removeMember: ({ teamId, memberId }) =>
     sendRequest({ method: 'DELETE', url: `/teams/${teamId}/members/${memberId}` }),
 });
 
@@ -66,8 +88,10 @@ const createAssistantApi = ({ sendRequest }) => ({
 });
 
 const createBillingApi = ({ sendRequest }) => ({
-  getPlans: () => sendRequest({ url: '/billing/plans' }),
-  getSubscription: () => sendRequest({ url: '/billing/subscription' }),
+  /** @type {Call<void, Schemas['PlanOffer'][]>} */
+getPlans: () => sendRequest({ url: '/billing/plans' }),
+  /** @type {Call<void, Schemas['SubscriptionState']>} */
+getSubscription: () => sendRequest({ url: '/billing/subscription' }),
 });
 
 /**
