@@ -1,23 +1,25 @@
 import { act, render, userEvent, waitFor } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
+import { buildUser, createTestDatabase } from './testDatabase';
+import { createTestServices } from './testServices';
 import App from '../../App';
 import { navigationRef } from '../navigation/navigationRef';
 import { TAB_ROUTES } from '../navigation/routes';
+import { markFirstPullCompleted } from '../repositories/syncState';
 import { attachSession } from '../session/attachSession';
 import { useClockStore } from '../store/clockStore';
 import { useSessionStore } from '../store/sessionStore';
 import { useSyncStore } from '../store/syncStore';
-import { buildUser, createTestDatabase } from './testDatabase';
-import { createTestServices } from './testServices';
 
 /** Tuesday 12 January 2027, 09:41 in the test user's timezone, UTC. */
 export const TEST_NOW = '2027-01-12T09:41:00.000Z';
 export const TEST_TODAY = '2027-01-12';
 export const TEST_PASSWORD = 'correct horse battery';
 
-const storeSignedInUser = async ({ server, services, user, seed }) => {
+const storeSignedInUser = async ({ server, services, user, seed, hasSynced }) => {
   const database = await createTestDatabase({ user, openDatabase: services.openDatabase });
+  if (hasSynced) await database.write(markFirstPullCompleted);
   await seed?.(database);
   await database.close();
   await services.tokenStorage.save({ userId: user.id, ...server.issueTokens(user) });
@@ -42,7 +44,15 @@ export const getCurrentRoute = () => navigationRef.getCurrentRoute();
  * `services` replaces services, and `route` and `params` name the screen to open.
  */
 export const renderApp = async (options = {}) => {
-  const { route, params, seed, routes, now = TEST_NOW, isSignedIn = true } = options;
+  const {
+    route,
+    params,
+    seed,
+    routes,
+    now = TEST_NOW,
+    isSignedIn = true,
+    hasSynced = true,
+  } = options;
   const user = buildUser(options.user);
 
   jest.useFakeTimers({ now: new Date(now) });
@@ -55,7 +65,7 @@ export const renderApp = async (options = {}) => {
   const services = attachSession({ ...baseServices, ...options.services });
   server.addAccount({ user, password: TEST_PASSWORD });
   Object.assign(server.routes, routes);
-  if (isSignedIn) await storeSignedInUser({ server, services, user, seed });
+  if (isSignedIn) await storeSignedInUser({ server, services, user, seed, hasSynced });
 
   render(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
