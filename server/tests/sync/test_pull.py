@@ -1,0 +1,59 @@
+from uuid import uuid4
+
+from app.services.sync.server_writes import create_record, update_record
+from tests.sync_client import (
+    apply_change,
+    build_create,
+    build_delete,
+    build_instant,
+    create_task,
+    get_cursor,
+    pull_page,
+    pull_records,
+    push_changes,
+)
+
+
+def test_pages_hold_every_record_once(client):
+    creates = [build_create("task", {"title": "Report"}) for _ in range(1200)]
+    for start in range(0, len(creates), 400):
+        push_changes(client, *creates[start : start + 400])
+
+    first_page = pull_page(client)
+    second_page = pull_page(client, first_page["nextCursor"])
+
+    records = first_page["records"] + second_page["records"]
+    assert [record["id"] for record in records] == [create["id"] for create in creates]
+    assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
+
+
+def test_empty_poll_keeps_the_cursor(client):
+    create_task(client)
+    cursor = get_cursor(client)
+
+    page = pull_page(client, cursor)
+
+    assert (page["records"], page["nextCursor"], page["hasMore"]) == ([], cursor, False)
+
+
+def test_deleted_record_is_pulled_whole(client):
+    task_id = create_task(client)
+    cursor = get_cursor(client)
+
+    apply_change(client, build_delete("task", task_id))
+
+    task = pull_records(client, cursor)[task_id]
+    assert (task["title"], task["deletedAt"]) == ("Report", build_instant(1))
+
+
+def test_writes_by_server_code_are_pulled(client, database):
+    event_id = uuid4()
+    target = {"user_id": client.user_id, "record_type": "event", "record_id": event_id}
+    fields = {"title": "Lunch", "start": build_instant(0), "end": build_instant(60)}
+
+    with database.begin_write() as session:
+        create_record(session, **target, fields=fields, server_fields={"source": "ai"})
+        update_record(session, **target, fields={"title": "Brunch"})
+
+    event = pull_records(client)[str(event_id)]
+    assert (event["title"], event["source"]) == ("Brunch", "ai")
