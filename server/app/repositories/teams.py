@@ -58,6 +58,13 @@ def list_invitations(session: Session, *, email: str) -> Sequence[TeamMember]:
     return session.scalars(statement).all()
 
 
+def list_member_ids_of_user(session: Session, *, user: User) -> list[UUID]:
+    """Includes cancelled invitations to the user's address; pending ones belong to their team."""
+    is_cancelled = (TeamMember.invite_email == user.email) & (TeamMember.status == "removed")
+    statement = select(TeamMember.id).where((TeamMember.user_id == user.id) | is_cancelled)
+    return list(session.scalars(statement))
+
+
 def list_joined_team_ids(session: Session, *, user_id: UUID) -> Sequence[UUID]:
     return session.scalars(select(TeamMember.team_id).where(is_active_membership(user_id))).all()
 

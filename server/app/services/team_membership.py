@@ -4,11 +4,11 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from app.models.teams import Team, TeamMember
+from app.models.teams import Team
 from app.models.user import User
 from app.repositories.records import select_ids, set_columns
 from app.repositories.tasks import list_created_team_tasks
-from app.repositories.teams import list_invitations
+from app.repositories.teams import list_invitations, list_member_ids_of_user
 from app.services.sync.erasure import erase_records, rewrite_references
 from app.services.sync.publishing import publish_records, publish_team_contents
 from app.services.sync.record_types import TASK, TASK_COMMENT, TEAM_MEMBER
@@ -51,6 +51,6 @@ def remove_user_from_teams(session: Session, *, user_id: UUID) -> None:
     comment_ids = select_ids(session, TASK_COMMENT.model, key_name="author_id", keys=[user_id])
     erase_records(session, TASK_COMMENT, comment_ids)
 
-    member_ids = select_ids(session, TeamMember, key_name="user_id", keys=[user_id])
+    member_ids = list_member_ids_of_user(session, user=session.get_one(User, user_id))
     unassign_tasks(session, member_ids=member_ids)
     erase_records(session, TEAM_MEMBER, member_ids)

@@ -1,22 +1,11 @@
-import pytest
-from sqlalchemy import delete
-
-from app.models.user import User
-from app.services.team_membership import remove_user_from_teams
 from tests.sync_client import create_comment, create_task, get_cursor, pull_records
 
 
-@pytest.fixture
-def delete_account(database):
-    def delete_client_account(client):
-        with database.begin_write() as session:
-            remove_user_from_teams(session, user_id=client.user_id)
-            session.execute(delete(User).where(User.id == client.user_id))
-
-    return delete_client_account
+def delete_account(client):
+    assert client.delete("/account").status_code == 204
 
 
-def test_tasks_of_a_deleted_editor_pass_to_the_owner(owner, team_id, editor, delete_account):
+def test_tasks_of_a_deleted_editor_pass_to_the_owner(owner, team_id, editor):
     task_id = create_task(editor, teamId=team_id, assigneeId=editor.member_id)
     comment_id = create_comment(editor, task_id)
     cursor = get_cursor(owner)
@@ -29,9 +18,7 @@ def test_tasks_of_a_deleted_editor_pass_to_the_owner(owner, team_id, editor, del
     assert (records[comment_id], records[editor.member_id]) == (None, None)
 
 
-def test_new_account_with_the_same_address_inherits_nothing(
-    team_id, editor, delete_account, create_client
-):
+def test_new_account_with_the_same_address_inherits_nothing(team_id, editor, create_client):
     create_task(editor, teamId=team_id, assigneeId=editor.member_id)
     delete_account(editor)
 
@@ -40,7 +27,7 @@ def test_new_account_with_the_same_address_inherits_nothing(
     assert new_client.get(f"/teams/{team_id}/tasks").status_code == 404
 
 
-def test_teams_of_a_deleted_owner_are_removed_from_members(owner, team_id, editor, delete_account):
+def test_teams_of_a_deleted_owner_are_removed_from_members(owner, team_id, editor):
     create_task(editor, teamId=team_id)
     held_ids, cursor = pull_records(editor).keys(), get_cursor(editor)
 

@@ -46,7 +46,9 @@ def test_status_change_on_a_reassigned_task_is_rejected_alone(owner, team_id, me
     apply_change(owner, build_edit("task", task_id, {"assigneeId": owner.member_id}))
 
     completion, creation = push_changes(
-        member, build_edit("task", task_id, {"status": "done"}), build_create("task", {"title": "X"})
+        member,
+        build_edit("task", task_id, {"status": "done"}),
+        build_create("task", {"title": "X"}),
     )
 
     assert (completion["code"], completion["data"]["status"]) == ("forbidden", "todo")

@@ -24,7 +24,7 @@ def confirm_email(database):
 def test_invitation_is_mailed_to_the_normalized_address(owner, team_id, mailer):
     invite_member(owner, team_id, " Nina@Example.com ")
 
-    [mail] = mailer.sent_mails
+    [mail] = mailer.sent_mail
     assert (mail.to, mail.subject) == (EMAIL, "Join Crew in Daytile")
     assert "Olga" in mail.body
 
@@ -60,7 +60,7 @@ def test_repeated_invitation_sends_one_mail(owner, team_id, mailer):
     responses = [post_invitation(owner, team_id, EMAIL, id=member_id) for _ in range(2)]
 
     assert [response.status_code for response in responses] == [201, 201]
-    assert len(mailer.sent_mails) == 1
+    assert len(mailer.sent_mail) == 1
 
 
 def test_address_cannot_take_two_seats(owner, team_id, member):
@@ -88,4 +88,4 @@ def test_invitation_beyond_the_rate_limit_is_neither_stored_nor_mailed(owner, te
     response = post_invitation(owner, team_id, "second@example.com")
 
     assert response.status_code == 429
-    assert (len(list_members(owner, team_id)), len(mailer.sent_mails)) == (2, 1)
+    assert (len(list_members(owner, team_id)), len(mailer.sent_mail)) == (2, 1)

@@ -55,7 +55,9 @@ def test_only_the_oldest_team_stays_writable_after_expiry(owner, team_id, second
 
     assert push_task(owner, team_id)["status"] == "applied"
     assert push_task(owner, second_team_id)["code"] == "team_read_only"
-    assert post_invitation(owner, second_team_id, "x@example.com").json()["code"] == "team_read_only"
+    assert (
+        post_invitation(owner, second_team_id, "x@example.com").json()["code"] == "team_read_only"
+    )
 
 
 def test_read_only_team_keeps_its_tasks(owner, second_team_id, set_plan):
