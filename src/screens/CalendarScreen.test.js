@@ -1,0 +1,83 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildBlock, buildTimes, insertDueTask, insertEvent } from '../testing/calendarFixtures';
+import { advanceTime, renderApp, TEST_TODAY } from '../testing/renderApp';
+import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
+
+const renderDay = (seed, params) =>
+  renderApp({ route: 'Calendar', params: { date: TEST_TODAY, ...params }, seed });
+
+const findBlock = async (name) =>
+  within(await screen.findByTestId('timeline')).findByRole('button', { name });
+
+const runAction = (block, actionName) =>
+  fireEvent(block, 'accessibilityAction', { nativeEvent: { actionName } });
+
+test('a tapped date opens its day, and the agenda then shows that date', async () => {
+  const { user } = await renderApp({
+    route: 'Calendar',
+    seed: (database) => insertEvent(database, buildTimes('11:00', '12:00', '2027-01-20')),
+  });
+
+  await user.press(await screen.findByLabelText('Wednesday, 20 January, has events'));
+  expect(await findBlock('Review, 11:00–12:00, Event')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('radio', { name: 'Month' }));
+  expect(await screen.findByLabelText('Review, 11:00–12:00, Event · 1 hour')).toBeOnTheScreen();
+});
+
+test('the now line follows the clock', async () => {
+  await renderDay();
+  const nowLine = await screen.findByTestId('now-line', { includeHiddenElements: true });
+
+  await advanceTime(60_000);
+
+  expect(nowLine).toHaveTextContent('09:42');
+});
+
+test('a screen-reader action moves a block by 15 minutes', async () => {
+  await renderDay(insertEvent);
+
+  runAction(await findBlock(/^Review/), 'moveLater');
+
+  expect(await findBlock('Review, 11:15–12:15, Event')).toBeOnTheScreen();
+});
+
+test('the block of a task that the user may not edit cannot be moved or resized', async () => {
+  await renderDay(async (database) => {
+    const { team, membership } = await insertTeam(database, { role: 'member' });
+    const fields = { title: 'Audit', assigneeId: membership.id, ...buildBlock('11:00', '12:00') };
+    await insertTeamTask(database, team, fields);
+  });
+
+  const block = await findBlock(/^Audit/);
+
+  expect(block.props.accessibilityActions).toBeUndefined();
+  expect(screen.queryByTestId('resize-handle Audit')).toBeNull();
+});
+
+test('the route opens Plan my day, and Discard leaves the task unscheduled', async () => {
+  const { user } = await renderDay(insertDueTask, { isPlanning: true });
+  expect(await findBlock('Report, 09:45–10:15, Preview')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Discard' }));
+
+  expect(await screen.findByRole('button', { name: 'Schedule Report' })).toBeOnTheScreen();
+});
+
+test('a block that was left out of the plan can be put back', async () => {
+  const { user } = await renderDay(insertDueTask, { isPlanning: true });
+
+  await user.press(await screen.findByRole('button', { name: 'Leave out Report' }));
+  expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
+
+  await user.press(screen.getByRole('button', { name: 'Put back 1 left out' }));
+  expect(screen.getByText('1 task fits your free time')).toBeOnTheScreen();
+});
+
+test('Up next shows a running event as now', async () => {
+  await renderApp({ seed: (database) => insertEvent(database, buildTimes('09:30', '10:00')) });
+
+  expect(await screen.findByRole('button', { name: 'Review, 09:30–10:00' })).toBeOnTheScreen();
+  expect(screen.getByText('Now')).toBeOnTheScreen();
+});
