@@ -6,6 +6,7 @@ import {
   MINUTES_PER_HOUR,
   toInstant,
   toLocalDate,
+  toMinuteOfDay,
 } from './dates';
 import { sumWaterMl } from './hydration';
 
@@ -22,6 +23,13 @@ const listSlotMinutes = ({ wakeHour, sleepHour, waterReminderMin }) => {
     (_, index) => wakeMinute + (index + 1) * waterReminderMin,
   );
 };
+
+/** Leaves out a slot whose wall time DST skips, which would move into another or into the night. */
+const listSlotInstants = (user, date) =>
+  listSlotMinutes(user).flatMap((minute) => {
+    const instant = toInstant(date, minute, user.timezone);
+    return toMinuteOfDay(instant, user.timezone) === minute % MINUTES_PER_DAY ? [instant] : [];
+  });
 
 /** Returns the water reminders of the coming week. `waterLogs` covers yesterday and today. */
 export const listWaterReminders = ({ user, waterLogs, today }) => {
@@ -40,12 +48,9 @@ export const listWaterReminders = ({ user, waterLogs, today }) => {
   };
 
   // Yesterday's waking hours can reach past midnight into today.
-  const fireTimes = listDates(yesterday, DAY_COUNT + 1)
+  return listDates(yesterday, DAY_COUNT + 1)
     .filter((date) => !completedDates.includes(date))
-    .flatMap((date) => listSlotMinutes(user).map((minute) => toInstant(date, minute, timezone)));
-
-  // Two slots share an instant when DST skips the hour of one of them.
-  return [...new Set(fireTimes)]
+    .flatMap((date) => listSlotInstants(user, date))
     .filter((fireAt) => !completedDates.includes(toLocalDate(fireAt, timezone)))
     .filter((fireAt) => !followsRecentLog(fireAt))
     .map((fireAt) => ({ id: `water:${fireAt}`, kind: 'water', fireAt, subject: user }));
