@@ -114,6 +114,7 @@ test('owner', async ({ createAccount, openPhone, capture }) => {
   const { x, y } = await liftCard(page, 'Build pricing page');
   await page.mouse.move(x + 120, y + 90, { steps: 6 });
   await capture(page, 'teams-board-drag');
+  await page.mouse.move(x, y);
   await page.mouse.up();
 
   await liftCard(page, 'Prepare sprint demo');

@@ -1,5 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
+const { TEST_PASSWORD } = require('./accounts');
+
 const LONG_PRESS_MS = 500;
 
 /** Creates a team of `owner`, with the API calls that arrange its members and tasks. */
@@ -52,4 +54,22 @@ const liftCard = async (page, title) => {
   return { x: x + width / 2, y: y + height / 2 };
 };
 
-module.exports = { createTeam, findButton, findCard, findColumn, liftCard, openBoard, openTeams };
+/** Goes from the sign-in screen to Today as a new user. */
+const signUp = async (page, email) => {
+  await findButton(page, 'Create an account').click();
+  await page.getByLabel('Email', { exact: true }).last().fill(email);
+  await page.getByLabel('Password', { exact: true }).last().fill(TEST_PASSWORD);
+  await findButton(page, 'Create account').click();
+  await findButton(page, 'Skip').click();
+};
+
+module.exports = {
+  createTeam,
+  findButton,
+  findCard,
+  findColumn,
+  liftCard,
+  openBoard,
+  openTeams,
+  signUp,
+};

@@ -25,6 +25,12 @@ const describeCard = ({ t, formatRelativeDate }, { task, assignee, unread, isPen
     .filter(Boolean)
     .join(', ');
 
+const useDragGesture = (createDragGesture, { id, status }, isEnabled) =>
+  useMemo(
+    () => createDragGesture(id, status).enabled(isEnabled),
+    [createDragGesture, id, status, isEnabled],
+  );
+
 /** A task on the board. A screen reader moves it through actions named after the other columns. */
 const BoardCard = ({
   isMovable,
@@ -38,10 +44,7 @@ const BoardCard = ({
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const styles = useThemedStyles(createStyles);
-  const gesture = useMemo(
-    () => createDragGesture(task.id, task.status).enabled(isMovable),
-    [createDragGesture, task.id, task.status, isMovable],
-  );
+  const gesture = useDragGesture(createDragGesture, task, isMovable);
 
   const moveActions = STATUSES.filter((status) => isMovable && status !== task.status).map(
     (status) => ({

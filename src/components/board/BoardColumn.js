@@ -74,7 +74,7 @@ const createStyles = (palette) =>
       borderRadius: RADII.card,
       borderWidth: 1,
       borderColor: palette.transparent,
-      backgroundColor: palette.track,
+      backgroundColor: palette.isDark ? palette.surface : palette.track,
     },
     target: { borderColor: palette.primary.fill, backgroundColor: palette.primary.container },
     header: {

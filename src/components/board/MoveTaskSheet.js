@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { STATUSES } from '../../domain/tasks';
 import OptionSheet from '../common/OptionSheet';
-import StatusDot from '../teams/StatusDot';
+import { STATUS_ICONS, STATUS_TONES } from '../teams/statusStyles';
 
 /** Moves `task` to another column without dragging. It is open while `task` is defined. */
 const MoveTaskSheet = ({ task, onMove, onClose }) => {
@@ -10,7 +10,8 @@ const MoveTaskSheet = ({ task, onMove, onClose }) => {
   const options = STATUSES.filter((status) => status !== task?.status).map((status) => ({
     value: status,
     label: t('teams.board.moveTo', { status: t(`tasks.statuses.${status}`) }),
-    leading: <StatusDot status={status} />,
+    icon: STATUS_ICONS[status],
+    tone: STATUS_TONES[status],
   }));
 
   return (

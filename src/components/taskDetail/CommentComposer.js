@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIMITS } from '../../constants/limits';
-import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useAddCommentMutation } from '../../hooks/teamMutations';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import BareInput from '../common/BareInput';
@@ -13,17 +13,22 @@ import FieldError from '../common/FieldError';
 import IconButton from '../common/IconButton';
 
 const BAR_PADDING = 10;
+const INPUT_PADDING = 11;
+const MAX_LINE_COUNT = 5;
 
 /** The field for a new comment. The draft is cleared only after the comment is stored. */
 const CommentComposer = ({ taskId, onSend }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const styles = useThemedStyles(createStyles);
   const addMutation = useAddCommentMutation();
   const [draft, setDraft] = useState('');
   const text = draft.trim();
   const isTooLong = text.length > LIMITS.commentLength;
   const canSend = text !== '' && !isTooLong && !addMutation.isPending;
+  const lineCount = draft === '' ? 1 : MAX_LINE_COUNT;
+  const maxHeight = lineCount * TYPOGRAPHY.body.lineHeight * fontScale + 2 * INPUT_PADDING;
 
   const handleSend = () => {
     onSend();
@@ -40,7 +45,7 @@ const CommentComposer = ({ taskId, onSend }) => {
           placeholder={t('teams.comments.add')}
           value={draft}
           onChangeText={setDraft}
-          style={styles.input}
+          style={[styles.input, { maxHeight }]}
         />
         <IconButton
           icon="arrow-up"
@@ -69,9 +74,8 @@ const createStyles = (palette) =>
     input: {
       flex: 1,
       minHeight: SIZES.touchTarget,
-      maxHeight: 132,
       paddingHorizontal: 16,
-      paddingVertical: 11,
+      paddingVertical: INPUT_PADDING,
       borderRadius: RADII.card,
       backgroundColor: palette.surfaceMuted,
     },

@@ -51,7 +51,9 @@ const TaskPeople = ({ task }) => {
         caption={t(role ? `teams.responsibilities.${role}` : 'teams.fields.assignee')}
         member={assignee}
       />
-      {assignee && assigner && <Person caption={t('teams.task.assignedBy')} member={assigner} />}
+      {assignee && assigner && assigner !== assignee && (
+        <Person caption={t('teams.task.assignedBy')} member={assigner} />
+      )}
     </View>
   );
 };

@@ -7,8 +7,7 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import SectionHeader from '../common/SectionHeader';
 import SegmentedControl from '../common/SegmentedControl';
-
-const STATUS_ICONS = { todo: 'ellipse-outline', in_progress: 'contrast', done: 'checkmark-circle' };
+import { STATUS_ICONS } from '../teams/statusStyles';
 
 /** The status control, and what the user's role may not change. */
 const TaskStatusSection = ({ task, rights, isReadOnly }) => {

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { STATUS_TONES } from './statusStyles';
 import { RADII } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
-
-export const getStatusColor = (palette, status) =>
-  ({ todo: palette.handle, in_progress: palette.warning.fill, done: palette.primary.fill })[status];
 
 const StatusDot = ({ status }) => {
   const palette = usePalette();
 
-  return <View style={[styles.dot, { backgroundColor: getStatusColor(palette, status) }]} />;
+  return <View style={[styles.dot, { backgroundColor: palette[STATUS_TONES[status]].fill }]} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import StatusDot, { getStatusColor } from './StatusDot';
+import StatusDot from './StatusDot';
+import { STATUS_TONES } from './statusStyles';
 import { RADII } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
@@ -17,7 +18,7 @@ const TeamProgress = ({ counts }) => {
 
   const getSegmentStyle = (status) => ({
     flexGrow: counts[status],
-    backgroundColor: status === 'todo' ? palette.track : getStatusColor(palette, status),
+    backgroundColor: status === 'todo' ? palette.handle : palette[STATUS_TONES[status]].fill,
   });
 
   return (

@@ -1,0 +1,337 @@
+const { randomUUID } = require('node:crypto');
+
+const { listMail } = require('./support/accounts');
+const { expect, test } = require('./support/fixtures');
+const {
+  createTeam,
+  findButton,
+  findCard,
+  findColumn,
+  liftCard,
+  openBoard,
+  openTeams,
+  signUp,
+} = require('./support/teams');
+const { getDate } = require('./support/time');
+
+const TASK_TITLE = 'Build pricing page';
+
+/** Returns a team of `owner` with one joined `member` account. */
+const createTeamWithMember = async (owner, createAccount, role = 'member') => {
+  const member = await createAccount({ displayName: 'Leo Martins' });
+  const team = await createTeam(owner);
+
+  return { team, member, memberId: await team.invite(member.email, role) };
+};
+
+const findCardInColumn = (page, column, title = TASK_TITLE) =>
+  findCard(findColumn(page, column), title);
+
+const inviteByEmail = async (page, email) => {
+  await findButton(page, 'Members').click();
+  await page.getByLabel('Email address').fill(email);
+  await page.getByRole('radio', { name: 'Member' }).click();
+  await findButton(page, 'Send invite').click();
+  await expect(findCard(page, email.trim().toLowerCase())).toBeVisible();
+};
+
+const chooseOption = async (page, rowLabel, optionName) => {
+  await findCard(page, rowLabel).click();
+  await page.getByRole('radio', { name: optionName, exact: true }).click();
+};
+
+test('an invitee signs up and sees the team and the task assigned to them', async ({
+  account,
+  apiUrl,
+  openPhone,
+}) => {
+  const email = `${randomUUID()}@example.com`;
+  const team = await createTeam(account);
+  const ownerPage = await openPhone({ account });
+
+  await openBoard(ownerPage, team.name);
+  await inviteByEmail(ownerPage, ` ${email.toUpperCase()} `);
+  await findButton(ownerPage, 'Back').click();
+  await findButton(ownerPage, 'Add task').click();
+  await ownerPage.getByLabel('Title').fill(TASK_TITLE);
+  await chooseOption(ownerPage, 'Assignee', email);
+  await chooseOption(ownerPage, 'Role', 'Reviewer');
+  await findButton(ownerPage, 'Save').click();
+  await expect.poll(() => account.listRecords('task')).toHaveLength(1);
+  expect(await listMail(apiUrl, email)).toMatchObject([
+    { subject: expect.stringContaining(team.name) },
+  ]);
+
+  const inviteePage = await openPhone();
+  await signUp(inviteePage, email);
+  await findButton(inviteePage, 'Teams, 1 unread').click();
+  await expect(findCard(inviteePage, team.name)).toContainText('1 assigned to you');
+  await findCard(inviteePage, team.name).click();
+  await findCard(inviteePage, TASK_TITLE).click();
+  await expect(inviteePage.getByLabel('Reviewer, You')).toBeVisible();
+});
+
+test("a member cannot delete or edit another person's task", async ({
+  account,
+  createAccount,
+  openPhone,
+}) => {
+  const { team, member } = await createTeamWithMember(account, createAccount);
+  const task = await team.addTask({ title: TASK_TITLE, assigneeId: team.ownerMemberId });
+  const page = await openPhone({ account: member });
+
+  await openBoard(page, team.name);
+  await findCard(page, TASK_TITLE).click();
+
+  await expect(page.getByRole('radio', { name: 'Done', exact: true })).toBeDisabled();
+  await expect(page.getByRole('button', { name: /Edit|Delete/ })).toHaveCount(0);
+  const deletion = member.updateRecord('task', task.id, { deletedAt: new Date().toISOString() });
+  await expect(deletion).rejects.toThrow('code=forbidden');
+});
+
+test("a card dragged to the screen's edge reaches Done on a teammate's phone", async ({
+  account,
+  createAccount,
+  openPhone,
+}) => {
+  const { team, member } = await createTeamWithMember(account, createAccount);
+  await team.addTask({ title: TASK_TITLE });
+  const ownerPage = await openPhone({ account, viewport: { width: 320, height: 640 } });
+  const memberPage = await openPhone({ account: member });
+  await openBoard(ownerPage, team.name);
+  await openBoard(memberPage, team.name);
+  await expect(findCardInColumn(memberPage, 'To do')).toBeVisible();
+
+  // At this width Done is off screen until the edge scrolls it into view.
+  const { y } = await liftCard(ownerPage, TASK_TITLE);
+  await ownerPage.mouse.move(312, y, { steps: 8 });
+  await expect(findColumn(ownerPage, 'Done')).toContainText('Drop here');
+  await ownerPage.mouse.up();
+
+  await expect(findCardInColumn(memberPage, 'Done')).toBeAttached();
+});
+
+test('a held card moves through a menu, and Undo moves it back', async ({ account, openPhone }) => {
+  const team = await createTeam(account);
+  await team.addTask({ title: TASK_TITLE });
+  const page = await openPhone({ account });
+  await openBoard(page, team.name);
+
+  await liftCard(page, TASK_TITLE);
+  await page.mouse.up();
+  await findButton(page, 'Move to In progress').click();
+  await expect(findCardInColumn(page, 'In progress')).toBeVisible();
+
+  await expect(findButton(page, 'Dismiss')).toBeHidden();
+  await findButton(page, 'Undo').click();
+  await expect(findCardInColumn(page, 'To do')).toBeVisible();
+});
+
+test('a comment is unread for a teammate until they open the task', async ({
+  account,
+  createAccount,
+  openPhone,
+}) => {
+  const { team, member } = await createTeamWithMember(account, createAccount);
+  await team.addTask({ title: TASK_TITLE });
+  const ownerPage = await openPhone({ account });
+  const memberPage = await openPhone({ account: member });
+  await openBoard(ownerPage, team.name);
+
+  await openBoard(memberPage, team.name);
+  await findCard(memberPage, TASK_TITLE).click();
+  await memberPage.getByLabel('Add a comment').fill('Monthly or annual first?');
+  await findButton(memberPage, 'Send comment').click();
+
+  await expect(findCard(ownerPage, TASK_TITLE)).toHaveAccessibleName(/1 comment, 1 unread$/);
+  await findCard(ownerPage, TASK_TITLE).click();
+  await expect(ownerPage.getByText('Monthly or annual first?')).toBeVisible();
+  await findButton(ownerPage, 'Back').click();
+  await expect(findCard(ownerPage, TASK_TITLE)).toHaveAccessibleName(/1 comment$/);
+});
+
+test('a team, its task and an invitation made offline reach the server', async ({
+  account,
+  openPhone,
+}) => {
+  const page = await openPhone({ account });
+  await openTeams(page);
+  await page.context().setOffline(true);
+
+  await findButton(page, 'Create a team').click();
+  await page.getByLabel('Team name').fill('Book Club');
+  await findButton(page, 'Save').click();
+  await expect(findCard(page, 'Book Club')).toHaveAccessibleName(/Waiting to sync/);
+  await findCard(page, 'Book Club').click();
+  await findButton(page, 'Add task').click();
+  await page.getByLabel('Title').fill('Pick a book');
+  await chooseOption(page, 'Assignee', 'Me');
+  await findButton(page, 'Save').click();
+  await inviteByEmail(page, 'amara@example.com');
+  await page.context().setOffline(false);
+
+  await expect.poll(() => account.listRecords('teamMember')).toHaveLength(2);
+  const [team] = await account.listRecords('team');
+  expect(await account.listRecords('task')).toMatchObject([
+    { title: 'Pick a book', teamId: team.id, assigneeId: expect.any(String) },
+  ]);
+  await expect(findCard(page, 'amara@example.com')).not.toHaveAccessibleName(/Waiting to sync/);
+});
+
+test('a team that the plan no longer allows is undone with a toast', async ({
+  account,
+  openPhone,
+}) => {
+  const page = await openPhone({ account });
+  await openTeams(page);
+  await page.context().setOffline(true);
+  await findButton(page, 'Create a team').click();
+  await page.getByLabel('Team name').fill('Book Club');
+  await findButton(page, 'Save').click();
+  await expect(findCard(page, 'Book Club')).toBeVisible();
+
+  const otherTeam = await createTeam(account);
+  await page.context().setOffline(false);
+
+  await expect(page.getByText(/Your plan .* another team/)).toBeVisible();
+  await expect(findCard(page, otherTeam.name)).toBeVisible();
+  await expect(findCard(page, 'Book Club')).toHaveCount(0);
+});
+
+test('an offline status change on a reassigned task reverts, and later changes sync', async ({
+  account,
+  createAccount,
+  openPhone,
+}) => {
+  const { team, member, memberId } = await createTeamWithMember(account, createAccount);
+  const task = await team.addTask({ title: TASK_TITLE, assigneeId: memberId });
+  const page = await openPhone({ account: member });
+  await openBoard(page, team.name);
+  await findCard(page, TASK_TITLE).click();
+
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'In progress', exact: true }).click();
+  await page.getByLabel('Add a comment').fill('Starting now');
+  await findButton(page, 'Send comment').click();
+  await account.updateRecord('task', task.id, {
+    teamId: team.id,
+    assigneeId: team.ownerMemberId,
+    responsibilityRole: 'responsible',
+  });
+  await page.context().setOffline(false);
+
+  await expect(page.getByText(/so it was undone/)).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'To do', exact: true })).toBeChecked();
+  await expect
+    .poll(() => account.listRecords('taskComment'))
+    .toMatchObject([{ text: 'Starting now' }]);
+});
+
+test('a member completes a recurring task, which creates its next occurrence', async ({
+  account,
+  createAccount,
+  openPhone,
+}) => {
+  const { team, member, memberId } = await createTeamWithMember(account, createAccount);
+  const task = await team.addTask({
+    title: 'Water the plants',
+    assigneeId: memberId,
+    dueDate: getDate(),
+    recurrenceRule: 'FREQ=DAILY',
+    recurrenceTimezone: 'Europe/Berlin',
+  });
+  await account.createRecord('subtask', { taskId: task.id, title: 'Balcony', position: 1 });
+  const page = await openPhone({ account: member });
+
+  await openBoard(page, team.name);
+  await findCard(page, task.title).click();
+  await page.getByRole('checkbox', { name: 'Balcony' }).click();
+  await page.getByRole('radio', { name: 'Done', exact: true }).click();
+
+  await expect.poll(() => account.listRecords('subtask')).toHaveLength(2);
+  const tasks = await account.listRecords('task');
+  expect(tasks.find(({ id }) => id === task.id).status).toBe('done');
+  expect(tasks.find(({ id }) => id !== task.id)).toMatchObject({
+    status: 'todo',
+    dueDate: getDate(1),
+    assigneeId: memberId,
+    ownerId: account.userId,
+  });
+});
+
+test("a removed member's open board closes, and their task stays, unassigned", async ({
+  account,
+  createAccount,
+  openPhone,
+}) => {
+  const { team, member, memberId } = await createTeamWithMember(account, createAccount);
+  await team.addTask({ title: TASK_TITLE, assigneeId: memberId });
+  const ownerPage = await openPhone({ account });
+  const memberPage = await openPhone({ account: member });
+  await openBoard(memberPage, team.name);
+
+  await openBoard(ownerPage, team.name);
+  await findButton(ownerPage, 'Members').click();
+  await findCard(ownerPage, 'Leo Martins').click();
+  await findButton(ownerPage, 'Remove from team').click();
+  await expect(ownerPage.getByText('Remove Leo Martins?')).toBeVisible();
+  await findButton(ownerPage, 'Remove from team').click();
+  await expect(memberPage.getByText('This team is gone')).toBeVisible();
+
+  await findButton(ownerPage, 'Back').click();
+  await findCard(ownerPage, TASK_TITLE).click();
+  await findButton(ownerPage, 'Edit task').click();
+  await ownerPage.getByLabel('Title').fill('Build the pricing page');
+  await findButton(ownerPage, 'Save').click();
+  await expect
+    .poll(() => account.listRecords('task'))
+    .toMatchObject([{ title: 'Build the pricing page', assigneeId: null }]);
+});
+
+test('an owner transfers the team and then leaves it', async ({
+  account,
+  createAccount,
+  openPhone,
+}) => {
+  const { team, member } = await createTeamWithMember(account, createAccount);
+  const page = await openPhone({ account });
+  await openBoard(page, team.name);
+  await findButton(page, 'Members').click();
+
+  await findButton(page, 'Team options').click();
+  await findButton(page, 'Leave team').click();
+  await findButton(page, 'Leo Martins').click();
+  await findButton(page, 'Transfer ownership').click();
+  await expect(page.getByLabel(/^Leo Martins, Owner/)).toBeVisible();
+  await findButton(page, 'Team options').click();
+  await findButton(page, 'Leave team').click();
+  await expect(page.getByText(`Leave “${team.name}”?`)).toBeVisible();
+  await findButton(page, 'Leave team').click();
+
+  await expect(page.getByText('Plan together')).toBeVisible();
+  await expect.poll(() => account.listRecords('team')).toEqual([]);
+  expect(await member.listRecords('team')).toMatchObject([{ ownerId: member.userId }]);
+});
+
+test('a column of 1,000 tasks renders few cards and scrolls to its last one', async ({
+  account,
+  openPhone,
+}) => {
+  const team = await createTeam(account);
+  const tasks = Array.from({ length: 1000 }, (_, index) => ({
+    teamId: team.id,
+    title: `Task ${index + 1}`,
+    dueDate: getDate(index + 1),
+  }));
+  await account.createRecords('task', tasks);
+  const page = await openPhone({ account });
+  await openBoard(page, team.name);
+  await findCard(page, 'Task 1').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(findCard(page, 'Task 1000')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+
+  expect(await findColumn(page, 'To do').getByRole('button').count()).toBeLessThan(40);
+});
