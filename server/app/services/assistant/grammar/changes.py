@@ -22,9 +22,11 @@ SHIFT = compile_rule(
     rf"|(?P<suffixed>{durations.LENGTH}) (?P<after>later|earlier|sooner)"
 )
 TARGET_HOUR = compile_rule(
-    rf"(?:^|(?<=to )|(?<=it )|(?<=that )|(?<=try )|(?<=, ))(?P<time>{times.BARE_TIME}){times.BEFORE_BOUNDARY}"
+    r"(?:^|(?<=to )|(?<=it )|(?<=that )|(?<=try )|(?<=, )|(?<=X ))"
+    rf"(?P<time>{times.BARE_TIME}){times.BEFORE_BOUNDARY}"
 )
-OLD_VALUE = compile_rule(r"from (?:\S+ ){1,4}?(?=to )to|(?:instead of|rather than|, not) .*")
+OLD_VALUE = compile_rule(r"from (?:\S+ ){1,4}?to|(?:instead of|rather than|, not) .*")
+POSTPONED_UNTIL = re.compile(r"\b(?:postpone|delay|defer|push|move|snooze|put off)\b.* (until) ")
 STATUS = compile_rule(
     r"(?P<in_progress>in progress)|done|completed?|finish(?:ed)?|did"
     r"|(?:tick|check|cross|mark|scratch)(?= (?:.* )?off)"
@@ -43,11 +45,13 @@ REMINDER = compile_rule(
     rf"(?P<removal>no |without an? |remove the )?(?:{durations.REMINDER_NOUN}|remind me)"
 )
 CHANGE_WORDS = compile_rule(
-    rf"{COURTESY}|{WISH}|(?:on|in|from|off|off of) (?:my|the) (?:{CALENDAR}|{TASK_LIST})"
-    r"|make|set|mark|flag|change|move|push|shift|bump|bring|switch|update|resched\w+|postpone|delay"
-    r"|defer|try|put|do|give|no|nope|sorry|wait|oops|instead|rather|(?:how|what) about|i meant?|i said"
-    r"|it|that|this|is|are|be|been|has|have|already|should|i|we|the|my|an?|to|for|at|on|as|of|by|with"
-    r"|off|back|until|due|date|time|priority|task|start|starts|better|maybe|only|thanks"
+    rf"{COURTESY}|{WISH}|(?:on|in|from|off|off of) (?:my|the) (?:{CALENDAR}|{TASK_LIST})",
+    r"make|set|mark|flag|change|move|push|shift|bump|bring|switch|update|resched\w+|postpone|delay",
+    r"defer|try|put|do|give|no|nope|sorry|wait|oops|instead|rather",
+    r"(?:how|what) about|i meant?|i said",
+    r"it|that|this|is|are|be|been|has|have|already|should|am|i|we|the|my|an?|snooze|raise|lower",
+    r"to|for|at|on|as|of|by|with|off|back|until|due|date|time|priority|task",
+    r"starts?|better|maybe|only|thanks"
 )
 BACK_REFERENCE = compile_rule(r"it|that|instead")
 AMENDMENT_WORDS = compile_rule(r"add|me|one|1|event")
@@ -103,10 +107,9 @@ def has_back_reference(source: str) -> bool:
 
 def extract_change(phrase: Phrase, today: date) -> Change:
     shift_min = extract_shift_min(phrase)
-    # The connector stays, because it marks the hour that follows it as the target.
-    if old_value := OLD_VALUE.search(phrase.text):
-        kept_length = len(" to") if old_value[0].startswith("from") else 0
-        phrase.consume_span((old_value.start(), old_value.end() - kept_length))
+    phrase.consume_first(OLD_VALUE)
+    if match := POSTPONED_UNTIL.search(phrase.text):
+        phrase.consume_span(match.span(1))
 
     details = extract_details(phrase, today)
     if not details.start and (match := phrase.consume_first(TARGET_HOUR, Mask.TIME)):

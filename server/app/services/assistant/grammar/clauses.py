@@ -4,18 +4,22 @@ import re
 from datetime import date
 
 from app.services.assistant.grammar.details import extract_details
+from app.services.assistant.grammar.errors import InvalidDateError, InvalidTimeError
 from app.services.assistant.grammar.phrase import Phrase
 from app.services.assistant.grammar.titles import extract_title
 
 # Each separator stays at the start of the piece that follows it.
 PIECE_START = re.compile(
-    r"(?=[;\n])|(?=, )|(?<![,;])(?= (?:and|then|also|plus) )|(?:(?<=\w{4}[.!])|(?<=[\d ][ap]m[.!])|(?<=\d[.!]))(?= )",
+    r"(?=[;\n]|, )|(?<![,;])(?= (?:and|then|also|plus) )"
+    r"|(?:(?<=\w{4}[.!])|(?<=[\d ][ap]m[.!])|(?<=\d[.!]))(?= )",
     re.IGNORECASE,
 )
+# Wording that adds to the previous item, although it may have a date or time of its own.
 CONTINUATION = re.compile(
-    r"\W*(?:(?:and|then) )*(?:(?:it|that|which|ends?|ending|finish\w*|lasts?|lasting|until|with|so"
-    r"|because|remind me (?:at|on|about it|of it)|(?:please )?set an? (?:reminder|alert|alarm) (?:for|at))\b"
-    r"|\d\S* ?(?:[ap]m )?(?:with|for|at|in|to)\b)",
+    r"\W*(?:(?:and|then|please) )*"
+    r"(?:it|that|which|ends?|ending|finish(?:es|ing)|lasts?|lasting|until|with|so|because"
+    r"|remind me (?:at|on|about it|of it)|set an? (?:reminder|alert|alarm) (?:for|at)"
+    r"|\d\S* ?(?:[ap]m )?(?:with|for|at|in|to))\b",
     re.IGNORECASE,
 )
 NEW_REQUEST = re.compile(
@@ -40,7 +44,7 @@ def split_clauses(source: str, today: date) -> list[str]:
             clauses.append(undecided + piece)
             facts, undecided = piece_facts, ""
         elif piece_facts == {"title"} and len(piece.split()) > 2 and len(facts) > 1:
-            # "dinner with Tom" may open the next item, as in "... and dinner with Tom and Ann at 8".
+            # The piece may open the next item, as in "... and dinner with Tom and Ann at 8".
             undecided += piece
         else:
             clauses[-1] += undecided + piece
@@ -58,6 +62,11 @@ def starts_item(text: str, facts: set[str], previous_facts: set[str]) -> bool:
 
 def list_facts(piece: str, today: date) -> set[str]:
     phrase = Phrase(piece)
-    details = extract_details(phrase, today)
+    try:
+        details = extract_details(phrase, today)
+    except (InvalidDateError, InvalidTimeError):
+        # The split cut a value in two, as in "three and forty five pm".
+        return set()
+
     facts = {"date": details.has_date, "time": details.has_time, "title": extract_title(phrase)}
     return {name for name, value in facts.items() if value}

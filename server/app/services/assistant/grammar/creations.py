@@ -22,17 +22,19 @@ from app.services.assistant.grammar.vocabulary import (
 
 # The first rule that matches decides the kind. With no match, a time makes it an event.
 KIND_RULES: tuple[tuple[re.Pattern[str], Kind], ...] = (
-    (compile_rule(rf"{TASK_NOUN}|(?:my|the) {TASK_LIST}|tasks"), "task"),
-    (compile_rule(rf"(?:my|the|to|on|in) {CALENDAR}|{ENTRY_NOUN}|block|pencil"), "event"),
-    (compile_rule(r"(?:remind me|reminder|remember|forget)(?: \S+){0,3} to|due|by D+"), "task"),
-    (compile_rule(rf"^(?:\S+ to |add |and )?{ERRAND_VERB}(?! with)"), "task"),
-    (compile_rule(rf"{EVENT_NOUN}|schedule|book"), "event"),
-    (compile_rule(rf"{REMIND}|reminder|(?:need|have) to|must"), "task"),
+    (compile_rule(TASK_NOUN, rf"(?:my|the) {TASK_LIST}|tasks"), "task"),
+    (compile_rule(rf"(?:my|the|to|on|in) {CALENDAR}", ENTRY_NOUN, "block|pencil"), "event"),
+    (compile_rule(r"(?:remind \w+|reminder|remember|forget)(?: \S+){0,3} to|due|by D+"), "task"),
+    (compile_rule(rf"^(?:\S+ to |add |and )?{ERRAND_VERB}(?! with| me)"), "task"),
+    (compile_rule(EVENT_NOUN, r"schedule|book|reserve|save the date|i will be|i am"), "event"),
+    (compile_rule(r"(?:remind \w+|reminded) (?:about|of) .*T+"), "event"),
+    (compile_rule(REMIND, r"reminder|(?:need|have) to|must"), "task"),
 )
-WANTS_REMINDER = compile_rule(rf"{REMIND}|{REMINDER_NOUN}(?<!note)")
+ASKS_FOR_REMINDER = compile_rule(REMIND, REMINDER_NOUN)
 VERB_IS_TASK = compile_rule(
-    r"(?:remind \w+|reminded|reminder|forget)(?: \S+){0,4} to (?!(?:add|put|schedule) .*(?:calendar|list))"
-    r"\w+|^(?:[DT]+ )?(?:make|book|plan|organi[sz]e|put|set) (?:\S+ )?(?:flights?|tickets?|hotel|table|bed|trip)"
+    r"(?:remind \w+|reminded|reminder|forget)(?: \S+){0,4} to "
+    r"(?!(?:add|put|schedule) .*(?:calendar|list))\w+",
+    r"^(?:make|book|plan|organi[sz]e) (?:\S+ )?(?:flights?|tickets?|hotel|table|bed|trip)",
 )
 NAMES_TASK_LIST = compile_rule(rf"{TASK_LIST}")
 LIST_SEPARATOR = re.compile(r"\s*[,;](?: and)?\s+|\s+and\s+(?!.*[,;])")
@@ -66,7 +68,7 @@ def parse_clause(phrase: Phrase, details: Details, now: datetime) -> list[Draft]
         return []
 
     reminder_min = None
-    if WANTS_REMINDER.search(text) and details.has_schedule:
+    if ASKS_FOR_REMINDER.search(text) and details.has_schedule:
         reminder_min = DEFAULT_EVENT_REMINDER_MIN if kind == "event" and details.has_time else 0
 
     title = title or ("Event" if kind == "event" else "Reminder")

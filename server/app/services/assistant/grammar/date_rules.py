@@ -33,7 +33,7 @@ FRIDAY, SATURDAY = 4, 5
 DAY_OFFSETS = {"yesterday": -1, "tomorrow": 1}
 PERIOD_OFFSETS = {"last": -1, "next": 1, "following": 1}
 
-NOT_A_QUANTITY = r"(?! (?:am|pm|oclock|hour|minute))"
+NOT_A_QUANTITY = r"(?! (?:am|pm|oclock|hour|minute|(?:15|[2-5]\d) [ap]m)\b)"
 DAY = rf"(?P<day>[0-3]?\d){ORDINAL_SUFFIX}?"
 ORDINAL_DAY = rf"(?P<day>[0-3]?\d){ORDINAL_SUFFIX}"
 YEAR = (
@@ -47,6 +47,10 @@ AFTER_DAY = (
     r"(?= (?:[^a-z]|at|from|to|and|for|with|in|on|by|please|about|that|as|so|i|is|it|we|until"
     r"|through|around|between|before|instead|called|remind|add|put|my|morning|afternoon|evening"
     r"|noon|of (?:the|this) month)\b| [^a-z]|$)"
+)
+NOT_A_RANK = (
+    r"(?! (?:floor|street|st|avenue|ave|and \w+$|level|hole|page|grade|birthday|anniversary|day of"
+    r"|draft|chapter|round|edition|row|train|flight|try|attempt)\b)"
 )
 
 
@@ -154,7 +158,8 @@ DATE_FORMS: tuple[tuple[str, Resolver], ...] = (
     (r"(?P<year>20\d\d)[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?)", resolve_month_day),
     (
         r"(?:the )?(?P<position>[1-4](?:st|nd|rd|th)(?= \w*day)|last|end|beginning|start)"
-        rf"(?: day| (?P<weekday>{WEEKDAY}))? (?:of|in) (?:(?P<month>{MONTH})|(?:{WHICH} |the )?month)",
+        rf"(?: day| (?P<weekday>{WEEKDAY}))? (?:of|in) "
+        rf"(?:(?P<month>{MONTH})|(?:{WHICH} |the )?month)",
         resolve_day_in_month,
     ),
     (
@@ -202,6 +207,8 @@ DATE_FORMS: tuple[tuple[str, Resolver], ...] = (
         rf"(?:the |(?<=on )|(?<=by )){ORDINAL_DAY}{AFTER_DAY}(?: of the month)?",
         resolve_day_of_month,
     ),
+    (rf"(?<=on )(?<!1 on )(?:the )?{ORDINAL_DAY}{NOT_A_RANK}", resolve_day_of_month),
+    (rf"(?<=on )(?<!1 on )(?:the )?{DAY}(?= at| [,.]|$)", resolve_day_of_month),
     (rf"(?:{WHICH}|(?:over|at|on|for) the) (?P<weekday>weekend)", resolve_weekday),
     (
         rf"(?P<end>(?:the )?end of (?:the )?)?(?:{WHICH} |(?(end)|(?!)))(?P<period>week|month)",

@@ -98,16 +98,16 @@ def extract_range(phrase: Phrase, mentions: list[DateMention], today: date) -> S
     gap = phrase.text[first.end : last.start]
     is_between = gap == " and " and phrase.text[: first.start].endswith("between ")
 
+    prefix = DAY_BEFORE_RANGE.search(phrase.text)
+    if prefix and prefix.start("last") == last.start and 0 < int(prefix["day"]) < last.value.day:
+        phrase.consume_span((prefix.start(), last.end), Mask.DATE)
+        return StatedDates((last.value.replace(day=int(prefix["day"])),), last.value)
+
     if len(mentions) == 2 and (is_between or RANGE_GAP.fullmatch(gap)):
         phrase.consume_span((first.start, first.end), Mask.DATE)
         connector_start = phrase.text.rfind(" ", 0, last.start - 1) + 1
         phrase.consume_span((connector_start, last.end), Mask.DATE)
         return build_range(first.value, last.value, today)
-
-    prefix = DAY_BEFORE_RANGE.search(phrase.text)
-    if prefix and prefix.start("last") == last.start and 0 < int(prefix["day"]) < last.value.day:
-        phrase.consume_span((prefix.start(), last.end), Mask.DATE)
-        return StatedDates((last.value.replace(day=int(prefix["day"])),), last.value)
 
     suffix = DAY_AFTER_RANGE.match(phrase.text, first.end)
     has_day_number = re.search(rf"\d{ORDINAL_SUFFIX}?$", phrase.text[: first.end])

@@ -39,6 +39,7 @@ class Details:
     is_all_day: bool = False
     recurrence_rule: str | None = None
     reminder_min: int | None = None
+    reminder_time: times.ClockTime | None = None
     priority: Priority | None = None
 
     @property
@@ -64,7 +65,8 @@ def extract_details(phrase: Phrase, today: date) -> Details:
     offset_min = durations.extract_offset_min(phrase)
     start, end = times.extract_times(phrase)
 
-    if dates and not last_date and phrase.consume_first(UNTIL_DATE, Mask.DATE):
+    can_have_last_date = dates and not last_date and (recurrence_rule or not start)
+    if can_have_last_date and phrase.consume_first(UNTIL_DATE, Mask.DATE):
         last_date = dates[0]
         dates = () if recurrence_rule else (today,)
     elif dates and (day_count := durations.extract_day_count(phrase)):
@@ -81,6 +83,7 @@ def extract_details(phrase: Phrase, today: date) -> Details:
         is_all_day=phrase.consume_first(ALL_DAY) is not None,
         recurrence_rule=recurrence_rule,
         reminder_min=reminder_min,
+        reminder_time=times.extract_reminder_time(phrase),
         priority=extract_priority(phrase),
     )
 

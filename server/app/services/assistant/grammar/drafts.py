@@ -36,7 +36,7 @@ def apply_details(draft: Draft, details: Details, now: datetime) -> Draft:
     return replace(
         scheduled,
         priority=details.priority or draft.priority,
-        reminder_min=draft.reminder_min if details.reminder_min is None else details.reminder_min,
+        reminder_min=resolve_reminder_min(scheduled, details),
         recurrence_rule=resolve_rule(scheduled, details),
     )
 
@@ -116,6 +116,14 @@ def apply_length(draft: Draft, details: Details, *, previous: Draft) -> Draft:
         duration_min = (last_date - draft.start.date()).days * day_halves.DAY_MIN + 60
 
     return replace(draft, last_date=None if draft.start else last_date, duration_min=duration_min)
+
+
+def resolve_reminder_min(draft: Draft, details: Details) -> int | None:
+    if details.reminder_time and draft.start:
+        lead_min = get_minute_of_day(draft.start) - details.reminder_time.minute_of_day
+        is_ambiguous = details.reminder_time.is_ambiguous
+        return lead_min % (day_halves.HALF_DAY_MIN if is_ambiguous else day_halves.DAY_MIN)
+    return draft.reminder_min if details.reminder_min is None else details.reminder_min
 
 
 def resolve_rule(draft: Draft, details: Details) -> str | None:

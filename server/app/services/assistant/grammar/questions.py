@@ -25,25 +25,32 @@ class Topic(Enum):
 
 MAX_DAY_COUNT = 31
 
-TOPIC_PATTERNS = {
-    Topic.REVIEW: (
-        r"how (?:did|was|have|has|am i doing|is (?:my|this) week going|productive)|review|recap"
-        r"|look back|did i (?:get done|do|finish|complete|accomplish|achieve)|summary of last"
+# In order of precedence.
+TOPIC_RULES = {
+    Topic.REVIEW: compile_rule(
+        r"how (?:did|was|have|has|am i doing|is (?:my|this) week going|productive)",
+        r"did i (?:get done|do|finish|complete|accomplish|achieve)",
+        r"review (?:my|last|this) week|recap|look back|weekly summary|summary of last",
     ),
-    Topic.PRIORITIES: (
-        r"should i (?:do|work|tackle|start|focus)|(?:do|tackle) (?:1st|next)|most (?:important|urgent)"
-        r"|priorit\w+|(?:sort|rank) my|where (?:do|should) i (?:start|begin)"
+    Topic.PRIORITIES: compile_rule(
+        r"should i (?:do|work|tackle|start|begin|focus)|(?:do|tackle) (?:1st|next)",
+        r"most (?:important|urgent)|priorit\w+|(?:sort|rank) my|where do i (?:start|begin)",
     ),
-    Topic.FREE_TIME: r"free|available|availability|gaps?|slots?|busy|(?:have|find|spare) (?:any |some |a )?time",
-    Topic.NEXT_EVENT: r"what is (?:up )?next(?! \w+day| week)|next (?:event|meeting|appointment|thing)(?: \W)?$",
-    Topic.SEARCH: r"(?:when|what time|what day) (?:is|are|do i have|does|am i) (?P<subject>.+)",
-    Topic.TASKS: rf"{TASK_LIST}|overdue|due|(?:need|have) to (?:do|get done)",
-    Topic.AGENDA: (
-        rf"{CALENDAR}|events?|meetings?|appointments?|plans?|planned|scheduled|happening|coming up"
-        r"|going on|left|(?:do i have|have i got|am i doing)|what is on|anything|look(?:s|ing)? like|my (?:day|week)"
+    Topic.FREE_TIME: compile_rule(
+        r"free|available|availability|gaps?|slots?|busy|(?:have|find|spare) (?:any |some |a )?time"
+    ),
+    Topic.NEXT_EVENT: compile_rule(
+        r"what is (?:up )?next(?! \w+day| week)|next (?:event|meeting|appointment|thing)(?: \W)?$"
+    ),
+    Topic.SEARCH: compile_rule(r"(?:when|what time|what day) (?:is|are|do i|does|am i)(?! it\b)"),
+    Topic.TASKS: compile_rule(TASK_LIST, r"overdue|due|(?:need|have) to (?:do|get done)"),
+    Topic.AGENDA: compile_rule(
+        CALENDAR,
+        r"events?|meetings?|appointments?|plans?|planned|scheduled|happening|coming up|going on",
+        r"left|do i have|have i got|am i doing|what is on|anything|look(?:s|ing)? like",
+        r"my (?:day|week)|^(?:and )?(?:what|how) about",
     ),
 }
-TOPIC_RULES = {topic: compile_rule(pattern) for topic, pattern in TOPIC_PATTERNS.items()}
 FOREIGN_TOPIC = compile_rule(FOREIGN_NOUN)
 SEARCH_FILLER = compile_rule(
     r"when|what|time|day|is|are|do|does|am|i|have|next|due|start|scheduled|\W"

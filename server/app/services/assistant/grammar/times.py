@@ -4,78 +4,93 @@ import re
 from dataclasses import dataclass
 
 from app.services.assistant.grammar.errors import InvalidTimeError
-from app.services.assistant.grammar.phrase import Mask, Phrase, compile_rule
+from app.services.assistant.grammar.phrase import Mask, Phrase, compile_rule, join_alternatives
 
 NAMED_HOURS = {"noon": 12, "midday": 12, "midnight": 24}
 FRACTION_MINUTES = {"half": 30, "quarter": 15}
 
-MERIDIEM = r"(?:[ap]m|[ap] m|(?<=\d )p|(?<=:\d\d )a(?! [a-z]))"
+MERIDIEM = join_alternatives(
+    r"[ap] ?m|(?<=\d )p|(?<=:\d\d )a(?! [a-z])", r"in the (?:morning|afternoon|evening)"
+)
 NAMED_TIME = r"(?:12(?::00)?(?: oclock)? )?(?:noon|midday|midnight)"
 HOUR = r"(?:2[0-4]|[01]?\d)"
+MINUTES = r"(?:(?:[:.]| | : | and )[0-5]\d| - (?:15|[2-5]\d))"
+FULL_HOUR = rf"(?:{NAMED_TIME}|{HOUR})(?: oclock)?(?: {MERIDIEM})?"
+# "At ten to three" counts back from an hour, whereas "at ten to eleven" is a range.
+MINUTES_TO = r"(?:(?<=at )(?:5(?! to [67]\b)|10(?! to 1[12]\b))|2[05](?= to (?:\d|1[0-2])\b))"
+
 # Each of these is a time wherever it stands.
-CERTAIN_TIME = (
-    rf"(?:(?:(?:a )?quarter|half|\d\d?(?: minute)?) (?:past|after) (?:{NAMED_TIME}|{HOUR})"
-    rf"(?: oclock)?(?: {MERIDIEM})?"
-    rf"|(?:(?:a )?quarter|\d\d? minute|(?<=at )(?:5|10|20|25)(?= \w+ (?!1[12]\b)|(?<=2\d))) (?:to|until|before|of) "
-    rf"(?:{NAMED_TIME}|{HOUR})(?: oclock)?(?: {MERIDIEM})?"
-    rf"|{NAMED_TIME}"
-    rf"|(?:\d\d?(?:(?:[:.]| | : | and )[0-5]\d)?(?::00)?|\d{{3,4}})(?: oclock)? {MERIDIEM}"
-    rf"|\d\d?:\d\d(?::\d\d)?(?: oclock| hour| h)?|{HOUR}(?: [0-5]\d)? oclock|{HOUR} hundred(?: hour)?)"
+CERTAIN_TIME = join_alternatives(
+    rf"(?:(?:a )?quarter|half|\d\d?(?: minute)?) (?:past|after) {FULL_HOUR}",
+    rf"(?:(?:a )?quarter|\d\d? minute|{MINUTES_TO}) (?:to|until|before|of) {FULL_HOUR}",
+    NAMED_TIME,
+    rf"(?:\d\d?{MINUTES}?|\d{{3,4}})(?: oclock)? {MERIDIEM}",
+    rf"\d\d?:\d\d(?::\d\d)?(?: oclock| hour| h| {MERIDIEM})?",
+    rf"{HOUR}(?: [0-5]\d)? oclock|{HOUR} hundred(?: hour)?",
 )
 # These are times only where the words around them say so.
-BARE_TIME = rf"(?:half {HOUR}|{HOUR}(?:[. ][0-5]\d)?|{HOUR}[0-5]\d(?: hour)?)"
-ANY_TIME = rf"(?:{CERTAIN_TIME}|{BARE_TIME})"
-NOT_A_QUANTITY = (
-    r"(?! (?:%|percent|people|persons?|guests?|dollars?|bucks|euros?|pounds?|day|week|month|year"
-    r"|hour|minute|times|of|degrees|miles?|km|(?:[a-z]+ ){1,2}(?:street|st|avenue|ave|road|rd|drive|lane))\b)"
+BARE_TIME = rf"(?:half {HOUR}|{HOUR}(?:[. ][0-5]\d| - [34][05])?|{HOUR}[0-5]\d(?: hour)?)"
+ANY_TIME = join_alternatives(CERTAIN_TIME, BARE_TIME)
+
+QUANTITY_NOUN = join_alternatives(
+    r"%|percent|people|persons?|guests?|dollars?|bucks|euros?|pounds?|degrees|miles?|km",
+    r"day|week|month|year|hour|minute|times|of",
+    r"(?:(?!(?:at|on|in) )[a-z]+ ){1,2}(?:street|st|avenue|ave|road|rd|drive|lane)",
 )
-BEFORE_BOUNDARY = r"(?= [^a-z\d]| (?:on|in|at|to|with|for|and|please|instead|sharp|about|that)\b|$)"
+NOT_A_QUANTITY = rf"(?! {QUANTITY_NOUN}(?!\S))"
+BEFORE_BOUNDARY = (
+    r"(?= [^a-z\d]| (?:on|in|at|to|with|for|and|please|instead|sharp|about|that|this|tonight)\b|$)"
+)
+AFTER_DATE = r"(?:(?<=D )|(?<=D , )|(?<=morning )|(?<=afternoon )|(?<=evening )|(?<=night ))"
 DAY_PART = r"(?:morning|afternoon|evening|night|tonight)"
 SUFFIX = r"(?: (?:sharp|ish|exactly|on the dot))?"
+END_VERB = r"(?:, |and )*(?:it )?(?:will )?(?:end|finish)(?:s|es|ing)?(?: it)? (?:at|by)"
+END_WORD = rf"(?:to|until|through|-(?! [34][05]\b)|{END_VERB})"
 
-END_WORD = (
-    r"(?:to|until|through|-|(?:, |and )*(?:it )?(?:will )?(?:end|finish)(?:s|es|ing)? (?:at|by))"
-)
 RANGE_RULES = [
-    compile_rule(pattern)
-    for pattern in (
-        rf"between (?P<start>{ANY_TIME}) (?:and|to|-) (?P<end>{ANY_TIME}){NOT_A_QUANTITY}",
-        rf"(?<!at )(?P<start>{ANY_TIME}) {END_WORD} (?P<end>{CERTAIN_TIME})",
-        rf"(?P<start>{CERTAIN_TIME}) {END_WORD} (?P<end>{ANY_TIME}){NOT_A_QUANTITY}",
-        rf"(?:from|(?<=D )|at (?!(?:5|10|20|25) to (?!1[12]\b))) ?(?P<start>{ANY_TIME}) {END_WORD} "
-        rf"(?P<end>{ANY_TIME}){NOT_A_QUANTITY}",
-        rf"(?P<start>{BARE_TIME}) {END_WORD} (?P<end>{BARE_TIME})(?=(?: on)? [DX])",
+    compile_rule(rf"{prefix}(?!{MINUTES_TO} to )(?P<start>{start}) {link} (?P<end>{end}){suffix}")
+    for prefix, start, link, end, suffix in (
+        ("between ", ANY_TIME, "(?:and|to|-)", ANY_TIME, NOT_A_QUANTITY),
+        ("", ANY_TIME, END_WORD, CERTAIN_TIME, ""),
+        ("", CERTAIN_TIME, END_WORD, ANY_TIME, NOT_A_QUANTITY),
+        ("(?:from |at |(?<=D ))", BARE_TIME, END_WORD, BARE_TIME, NOT_A_QUANTITY),
+        ("", BARE_TIME, END_WORD, BARE_TIME, r"(?=(?: on)? [DX]| this | in the )"),
     )
 ]
+# In order of precedence: the words before a time, the time, and what must follow it.
 START_RULES = [
-    compile_rule(rf"{pattern}{SUFFIX}")
-    for pattern in (
-        rf"(?<!until )(?P<time>{CERTAIN_TIME})",
-        rf"(?:at|around|at about) (?P<time>{BARE_TIME}){NOT_A_QUANTITY}",
-        rf"(?P<time>{BARE_TIME})(?= (?:in the |this |at |D+ )?{DAY_PART}| ish)",
-        rf"(?:by|from|before|after|about) (?P<time>{BARE_TIME}){BEFORE_BOUNDARY}",
-        rf"(?:(?<=D )|(?<=D , )|(?<=morning )|(?<=afternoon )|(?<=evening )|(?<=night ))"
-        rf"(?P<time>{BARE_TIME}){BEFORE_BOUNDARY}",
-        rf"(?<!table )(?<!reservation )(?<!dinner )(?<!lunch )for (?P<time>{BARE_TIME}){BEFORE_BOUNDARY}",
-        rf"(?P<time>{HOUR} [0-5]\d){BEFORE_BOUNDARY}(?= D| on D)",
+    compile_rule(rf"{prefix}(?P<time>{time}){suffix}{SUFFIX}")
+    for prefix, time, suffix in (
+        ("(?<!until )", CERTAIN_TIME, ""),
+        ("(?:at|around|at about) ", BARE_TIME, NOT_A_QUANTITY),
+        ("", BARE_TIME, rf"(?= (?:in the|at|D+) {DAY_PART}| ish)"),
+        ("(?:by|from|before|after|about) ", BARE_TIME, BEFORE_BOUNDARY),
+        (AFTER_DATE, BARE_TIME, BEFORE_BOUNDARY),
+        ("(?<!table )(?<!reservation )(?<!dinner )(?<!lunch )for ", BARE_TIME, BEFORE_BOUNDARY),
+        ("", rf"{HOUR} [0-5]\d", r"(?= D| on D| this | tonight)"),
     )
 ]
 END_RULE = compile_rule(
-    rf"(?:until|(?:and )?(?:it )?(?:end|finish)(?:s|es|ing)?(?: it)? at|(?<=[TD] )(?:to|-)) "
+    rf"(?:until|{END_VERB}|(?<=T )(?:to|-)|(?<=D )(?:to|-)(?= {CERTAIN_TIME})) "
     rf"(?P<time>{CERTAIN_TIME}|{BARE_TIME}{BEFORE_BOUNDARY})"
 )
-DAY_PART_RULES = [
-    compile_rule(pattern)
-    for pattern in (
-        rf"(?:later )?(?:this (?P<part>{DAY_PART})|tonight(?:'s)?)",
-        rf"(?:(?:early|late|1st thing) )?(?:in the|at|during the|(?:on |for )?the(?= \w+ of D)) "
-        rf"(?:early |late )?(?P<part>{DAY_PART})(?: of(?= D))?",
-        rf"(?:(?<=[DT] )|(?<=D , ))(?:early |late )?(?P<part>{DAY_PART})",
-    )
-]
+TODAY_PART = compile_rule(rf"(?:later )?(?:this (?P<part>{DAY_PART})|tonight(?:'s)?)")
+DAY_PART_RULES = (
+    TODAY_PART,
+    compile_rule(
+        r"(?:(?:early|late|1st thing) )?(?:in the|at|during the|the(?= \w+ of D)) "
+        rf"(?:early |late )?(?P<part>{DAY_PART})(?: of(?= D))?"
+    ),
+    compile_rule(rf"(?:(?<=[DT] )|(?<=D , ))(?:early |late |in )?(?P<part>{DAY_PART})"),
+    compile_rule(r"(?:for the )?(?P<part>morning|afternoon|evening)(?= (?:at )?T+)"),
+)
+REMINDER_TIME = compile_rule(
+    r"(?:and )?(?:remind me|(?:set |with )?an? (?:reminder|alert|alarm))(?: about it)? (?:at|for) "
+    rf"(?P<time>{CERTAIN_TIME}|{BARE_TIME}{BEFORE_BOUNDARY})"
+)
 
 RELATIVE_TIME = re.compile(r"(?:a )?(\w+)(?: minute)? (past|after|to|until|before|of) (.+)")
-DIGITS = re.compile(r"(\d\d??)(?:(?:[:.]| | : | and )?(\d\d))?(?!\d)")
+DIGITS = re.compile(r"(\d\d??)(?:(?:[:.]| | [:-] | and )?(\d\d))?(?!\d)")
 
 
 @dataclass(frozen=True)
@@ -117,9 +132,9 @@ def parse_digits(text: str) -> ClockTime:
     if not 0 <= hour <= 24 or minute > 59:
         raise InvalidTimeError(f"text={text!r} names no time of day")
 
-    meridiem = re.search(r" ([ap]) ?m?$", text)
+    meridiem = re.search(r" (?:(?P<am>a ?m?|morning)|p ?m?|afternoon|evening)$", text)
     if meridiem and hour <= 12:
-        hour = hour % 12 + (12 if meridiem[1] == "p" else 0)
+        hour = hour % 12 + (0 if meridiem["am"] else 12)
     elif 1 <= hour <= 12 and not text.startswith("0"):
         return ClockTime(hour % 12 * 60 + minute, is_ambiguous=True)
     return ClockTime(hour * 60 + minute, is_ambiguous=False)
@@ -141,9 +156,15 @@ def extract_times(phrase: Phrase) -> tuple[ClockTime | None, ClockTime | None]:
     return start, parse_clock_time(end["time"]) if end else None
 
 
+def extract_reminder_time(phrase: Phrase) -> ClockTime | None:
+    """Consumes the second time in "call at 3, remind me at 2"; the first must be consumed."""
+    match = phrase.consume_first(REMINDER_TIME)
+    return parse_clock_time(match["time"]) if match else None
+
+
 def extract_day_part(phrase: Phrase) -> DayPart | None:
     day_parts = [
-        DayPart(match["part"] or "night", is_today=rule is DAY_PART_RULES[0])
+        DayPart(match["part"] or "night", is_today=rule is TODAY_PART)
         for rule in DAY_PART_RULES
         if (match := phrase.consume_first(rule, Mask.TIME))
     ]

@@ -26,6 +26,7 @@ TOKEN_PATTERN = re.compile(
     | [0-9]+(?:[:./][0-9]+)+              # 3:30, 1.5, 3/4
     | [0-9]+(?:st|nd|rd|th)\b
     | [0-9]+
+    | w/
     | [^\W\d]\w*(?:'\w+)*
     | \n | \S
     """,
@@ -42,6 +43,8 @@ CANONICAL_SPELLINGS = {
     r"tomorrows": "tomorrow's",
     r"todays": "today's",
     r"tonite": "tonight",
+    r"noonish|noontime": "noon",
+    r"w/": "with",
     r"cal+[ae]nd[ae]rs?": "calendar",
     r"remainder|remider|remindr": "reminder",
     r"s[ch]+edual|shedule|scedule|schdule": "schedule",

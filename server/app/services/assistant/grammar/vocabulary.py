@@ -1,56 +1,82 @@
-"""Word classes that intent and title rules share. Each is a regular expression."""
+"""Word classes that several rules share. Each is a regular expression over normalized text."""
 
-ASSISTANT_NAME = r"(?:daytile|assistant|siri|alexa|google|cortana|olly|computer|pda)"
-COURTESY = (
-    rf"(?:hey|hi|hello|ok|okay|oh|um|uh|so|well|yes|yeah|and|also|then|now|just|please|kindly"
-    rf"|actually|good (?:morning|afternoon|evening)|{ASSISTANT_NAME}|[^\w\s<]"
-    r"|(?:can|could|would|will) (?:you|we)(?: mind| be able to)?|do you (?:mind|think you could)"
-    r"|i (?:want|need|would like|would love) (?:for )?you to|i was wondering if you could"
-    r"|is it possible to|go ahead and|do me a favou?r(?: and)?|help me(?: to)?(?! remember))"
+from app.services.assistant.grammar.phrase import join_alternatives
+
+MASKED = r"[DTX]+"
+PUNCTUATION = r"[^\w\s<]"
+
+ASSISTANT_NAME = r"(?:daytile|assistant|siri|alexa|google|cortana|olly|pda)"
+COURTESY = join_alternatives(
+    r"hey|hi|hello|ok|okay|oh|um|uh|so|yes|yeah|and|also|then|now|just|please|kindly|actually",
+    r"do(?= add| put| set| remind| schedule)",
+    r"good (?:morning|afternoon|evening)",
+    r"(?:can|could|would|will) (?:you|we)(?: mind| be able to)?",
+    r"do you (?:mind|think you could)",
+    r"(?:i (?:want|need|would like|would love)(?: for)?|i am asking) you to",
+    r"i (?:was wondering|wonder|would (?:like|appreciate) it) if you (?:could|would|can)",
+    r"is it possible (?:for you )?to|go ahead and|do me a favou?r(?: and)?",
+    r"help me(?: to)?(?! remember)",
+    ASSISTANT_NAME,
+    PUNCTUATION,
 )
-WISH = (
-    r"(?:(?:i|we) (?:really |also |still )?(?:want|need|would like|would love|wish|have|have got)"
-    r" to|(?:i am|we are) going to (?:need|have) to|(?:i|we) (?:must|should|will need to)"
-    r"|(?:need|have|want) to|let us|let me|can i|(?:be|make) sure (?:to|you))"
+WISH = join_alternatives(
+    r"(?:i|we) (?:really |also |still |just )?(?:want|need|would like|would love|wish) to",
+    r"(?:i|we) (?:really |also |still |just )?(?:have|have got|got|will need|will have) to",
+    r"(?:i am|we are) going to (?:need|have) to",
+    r"(?:i|we) (?:must|should)",
+    r"(?:need|have|want|would like) to",
+    r"let us|let me|(?:can|could|may) i",
+    r"(?:be|make) sure (?:to|you|(?:that )?i)",
 )
 
 # Verbs that ask for a record whatever their object is.
 STRONG_VERB = r"(?:add(?:ing)?|schedul(?:e|ing)|pencil|jot|block|note(?= (?:down|that|to)))"
 # Verbs that ask for a record when a date or a planner noun comes with them.
-WEAK_VERB = (
-    r"(?:set(?:ting)?|put(?:ting)?|creat(?:e|ing)|make|book|mark|enter|insert|include|place|plan"
-    r"|arrange|organi[sz]e|save|record|log|note|write(?= (?:down|in|that|it|this))|reserve|slot"
-    r"|register|input|throw|stick|pop|fix(?= (?:up |an? )+(?:meeting|appointment))|new)"
+WEAK_VERB = join_alternatives(
+    r"set(?:ting)?|put(?:ting)?|creat(?:e|ing)|make|mark|enter|insert|include|place|plan|arrange",
+    r"organi[sz]e|save|record|log|note|reserve|slot|register|input|throw|stick|pop|hold|new",
+    r"book(?! (?:club|fair|launch|signing|report|group))",
+    r"write(?= (?:down|in|on|that|it|this|X))",
+    r"(?:fix|get|keep|start|open|find|send)(?= (?:up |me )?an? (?:new )?"
+    r"(?:meeting|appointment|event|reminder|calendar|time|slot))",
+    r"find(?= X| (?:us |me )?(?:some )?time)",
 )
-CREATE_VERB = rf"(?:{STRONG_VERB}|{WEAK_VERB})"
-ERRAND_VERB = (
-    r"(?:buy|call|phone|email|text|pay|renew|pick up|drop off|return|clean|wash|fix|submit|send"
-    r"|write|prepare|review|finish|order|water|feed|take|get|bring|print|file|pack|read|study)"
+CREATE_VERB = join_alternatives(STRONG_VERB, WEAK_VERB)
+CREATED = r"(?:added|scheduled|put|placed|set(?: up)?|marked|created|entered|booked|noted|made)"
+ERRAND_VERB = join_alternatives(
+    r"buy|call|phone|email|text|pay|renew|pick up|drop off|return|clean|wash|fix|submit|send",
+    r"write|prepare|review|finish|water|feed|take|get|bring|print|file|pack|read|study",
 )
-REMIND = (
-    r"(?:(?:remind|alert|notify|ping|nudge|warn) (?:me|us)|remind|reminded|(?:help me )?remember"
-    r"|(?:do not|never|must not|can not|not to)(?: let me)? forget|tell me(?= to )"
-    r"|(?:tell me|let me know)(?= (?:[DT]+ |at |on |in )+to ))"
+REMIND = join_alternatives(
+    r"(?:remind|alert|notify|ping|nudge|warn) (?:me|us)",
+    r"inform me(?= about (?:the|my) )",
+    r"remind|(?:be|get) (?:reminded|notified|alerted)|(?:help me )?remember",
+    r"(?:do not|never|must not|can not|not to)(?: want to| let me)? forget",
+    r"(?:tell me|let me know)(?= (?:(?:[DT]+|at|on|in) )*to )",
 )
 
 CALENDAR = r"(?:calendar|schedule|agenda|diary|planner)"
-TASK_LIST = (
-    r"(?:(?:todo|to do|tasks?|chores?|reminders?|errands?|shopping|grocery) list|todo|to do'?s?"
-    r"|list of (?:\w+ )?(?:things|stuff|tasks|chores|reminders|items|errands|todo|to dos?)"
-    r"(?: (?:i (?:have|need) |that need )?to (?:do|complete|accomplish|remember|(?:get|be) done))?"
-    r"|checklist|list|tasks|chores|reminders)"
+TASK_LIST = join_alternatives(
+    r"(?:todo|to do|tasks?|chores?|reminders?|errands?|shopping|grocery) list",
+    r"list of (?:\w+ )?(?:things|stuff|tasks|chores|reminders|items|errands|housework|todo|to dos?)"
+    r"(?: (?:(?:that )?(?:i )?(?:have|need) )?to (?:do|complete|accomplish|remember|\w+ done))?",
+    r"todo|to do'?s?|checklist|list|tasks|chores|reminders",
 )
-REMINDER_NOUN = r"(?:reminder|alert|notification|alarm|note)"
-TASK_NOUN = r"(?:task|todo|to do(?= :)|chore)"
-ENTRY_NOUN = r"(?:(?:calendar )?(?:event|entry|invite|invitation|item)|calendar)"
-EVENT_NOUN = (
-    r"(?:meetings?|meet|appointment|event|lunch|dinner|breakfast|brunch|coffee|drinks|party"
-    r"|birthday|anniversary|wedding|class|lesson|interview|conference|concert|game|match|practice"
-    r"|flight|trip|vacation|holiday|session|standup|dentist|doctor'?s?|call with|date with)"
+REMINDER_NOUN = r"(?:reminder|alert|notification|alarm)"
+TASK_NOUN = r"(?:task|todo|to do(?= :)|(?<=\ba )to do|chore)"
+ENTRY_NOUN = r"(?:(?:calendar|meeting) (?:invite|invitation)|(?:calendar )?(?:event|entry|item))"
+RECORD_NOUN = join_alternatives(ENTRY_NOUN, TASK_NOUN, r"reminder|notification|meeting|appointment")
+EVENT_NOUN = join_alternatives(
+    r"meeting|meet|appointment|event|interview|conference|session|standup|workshop|call with",
+    r"lunch|dinner|breakfast|brunch|coffee|drinks|party|date with|concert|game|match",
+    r"birthday|anniversary|wedding|graduation|funeral|reunion|class|lesson|practice|exam",
+    r"flight|trip|vacation|holiday|dentist|doctor'?s?",
 )
+
 # Things that other voice assistants control or look up.
-FOREIGN_NOUN = (
-    r"(?:playlists?|songs?|music|radio|podcasts?|volume|lights?|lamps?|thermostat|temperature"
-    r"|weather|forecast|rain|news|timer|alarms?|contacts?|jokes?|recipes?|stocks?|traffic|tweet"
-    r"|time ?zone|uber|taxi|cab|tickets?|hotel|emails?|account|plus)"
+FOREIGN_NOUN = join_alternatives(
+    r"playlists?|songs?|music|radio|podcasts?|volume|lights?|lamps?|thermostat|timer|alarms?",
+    r"weather|temperature|forecast|rain|news|jokes?|recipes?|stocks?|traffic|directions",
+    r"near me|nearby|headlines",
+    r"contacts?|tweet|time ?zone|uber|taxi|cab|tickets?|emails?|account|plus",
 )
