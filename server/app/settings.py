@@ -1,5 +1,6 @@
 """Configuration, read from environment variables of the same name in upper case."""
 
+from email.utils import parseaddr
 from ipaddress import ip_address
 from pathlib import Path
 from typing import Annotated, Literal
@@ -75,6 +76,13 @@ class Settings(StorageSettings):
     assistant_model_name: str = "default"
     assistant_model_api_key: SecretStr | None = None
     assistant_model_timeout_seconds: float = Field(default=20, gt=0)
+
+    @field_validator("mail_from")
+    @classmethod
+    def check_sender(cls, mail_from: str) -> str:
+        if "@" not in parseaddr(mail_from)[1]:
+            raise ValueError("MAIL_FROM must have the form Name <address>")
+        return mail_from
 
     @field_validator("assistant_model_url")
     @classmethod

@@ -74,6 +74,14 @@ def test_mail_reaches_a_loopback_server_without_tls(deliver_mail):
     assert message.get_content().splitlines() == MAIL.body.splitlines()
 
 
+def test_international_domain_needs_no_smtputf8(deliver_mail):
+    mail = Mail(to="ada@bücher.example.com", subject="Hi", body="")
+
+    [message] = deliver_mail(mail, enable_SMTPUTF8=False)
+
+    assert message["To"] == "ada@xn--bcher-kva.example.com"
+
+
 def test_line_break_in_a_subject_adds_no_header(deliver_mail):
     [message] = deliver_mail(Mail(to=MAIL.to, subject="Hi\r\nCc: eve@example.com", body=""))
 

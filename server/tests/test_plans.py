@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from app.services.plans import get_plan
-from tests.accounts.requests import create_team, pull_by_type
+from tests.accounts.requests import create_team_with_invitee, pull_by_type
 from tests.sync_client import get_cursor
 
 PERIOD_END = datetime(2027, 3, 10, tzinfo=UTC)
@@ -49,7 +49,7 @@ def test_pulled_subscription_includes_the_grace_period(client, set_plan):
 
 
 def test_subscription_change_reaches_the_members_of_owned_teams(client, other_client, set_plan):
-    create_team(client, invitee_email=other_client.email)
+    create_team_with_invitee(client, other_client.email)
     cursor = get_cursor(other_client)
 
     set_plan(client)

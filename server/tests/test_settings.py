@@ -1,3 +1,5 @@
+from pathlib import Path
+
 import pytest
 from pydantic import ValidationError
 
@@ -23,6 +25,7 @@ def test_model_url_may_be_https_or_loopback(url):
         {"assistant_model_url": "http://localhost.example.com/v1"},
         {"database_url": "postgresql://localhost/daytile"},
         {"database_url": "sqlite:///:memory:"},
+        {"mail_from": "Daytile"},
         {"mail_rate_limit": "often"},
     ],
     ids=str,
@@ -36,3 +39,9 @@ def test_invalid_setting_is_refused_by_name(overrides):
 
 def test_email_confirmation_is_required_by_default():
     assert build_settings().require_email_confirmation is True
+
+
+def test_deployment_guide_lists_every_setting():
+    guide = (Path(__file__).parents[2] / "docs" / "deployment.md").read_text()
+
+    assert [name for name in Settings.model_fields if f"`{name.upper()}`" not in guide] == []

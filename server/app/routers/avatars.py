@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, UploadFile
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
@@ -12,6 +13,9 @@ from app.services.accounts.avatar_images import encode_avatar
 
 router = APIRouter(tags=["account"])
 
+# Decoding a large image takes tens of megabytes, so uploads take turns.
+DECODE_LIMITER = CapacityLimiter(1)
+
 # A new avatar gets a new URL.
 CACHE_HEADERS = {"Cache-Control": "private, max-age=31536000, immutable"}
 
@@ -23,7 +27,7 @@ async def upload_avatar(
     settings: SettingsDependency,
     user_id: CurrentUserId,
 ) -> UserRecord:
-    content = await run_in_threadpool(encode_avatar, await file.read())
+    content = await to_thread.run_sync(encode_avatar, await file.read(), limiter=DECODE_LIMITER)
     avatar_url = await avatars.write_avatar_file(settings=settings, content=content)
 
     return await run_in_threadpool(

@@ -3,6 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator, StringConstraints
 
 from app.schemas.base import ApiModel, Email, Timezone
+from app.schemas.records import Text
 from app.schemas.users import UserRecord
 
 MAX_DISPLAY_NAME_LENGTH = 80
@@ -20,7 +21,9 @@ NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128)]
 Token = Annotated[str, StringConstraints(min_length=1, max_length=4096)]
 MailedCode = Annotated[str, StringConstraints(max_length=32), AfterValidator(remove_whitespace)]
 # The user cannot edit the name that Apple supplies, so a long one must not fail the sign-in.
-AppleName = Annotated[str, StringConstraints(max_length=500), AfterValidator(truncate_display_name)]
+AppleName = Annotated[
+    Text, StringConstraints(max_length=500), AfterValidator(truncate_display_name)
+]
 
 
 class SignUpRequest(ApiModel):

@@ -8,6 +8,8 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 
+from email_validator import validate_email
+
 from app.settings import Settings, is_loopback_host
 
 SMTP_TIMEOUT_SECONDS = 20
@@ -25,6 +27,11 @@ class Mail:
 class Mailer(Protocol):
     def send(self, mail: Mail) -> None:
         """Blocks, and logs a delivery failure instead of raising: run it as a background task."""
+
+
+def encode_address(address: str) -> str:
+    """Puts an international domain in ASCII form, which needs no SMTPUTF8 support."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
 
 
 class SmtpMailer:
@@ -56,7 +63,7 @@ class SmtpMailer:
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.mail_from
-        message["To"] = mail.to
+        message["To"] = encode_address(mail.to)
         # A subject can hold user text, and a header cannot hold a line break.
         message["Subject"] = " ".join(mail.subject.split())
         message["Date"] = formatdate(usegmt=True)

@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from tests.accounts.requests import (
-    create_team,
+    create_team_with_invitee,
     encode_image,
     pull_by_type,
     upload_avatar,
@@ -72,8 +72,24 @@ def test_file_over_5_mb_is_refused(client):
     assert upload_avatar(client, content).json()["code"] == "image_too_large"
 
 
-def test_small_file_with_too_many_pixels_is_refused(client):
-    content = encode_image(Image.new("1", (5000, 5000)), "PNG")
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+def test_corrupted_file_is_stored_or_refused_without_a_server_error(client):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Artist: "Ada"})
+    content = encode_image(Image.new("RGB", (8, 8)), exif=exif)
+
+    variants = [content[:index] + b"\x05" + content[index + 1 :] for index in range(20, 80)]
+
+    assert {upload_avatar(client, variant).status_code for variant in variants} == {200, 422}
+
+
+def test_12_megapixel_jpeg_is_accepted(client):
+    assert upload_avatar(client, encode_image(Image.new("L", (4032, 3024)))).status_code == 200
+
+
+@pytest.mark.parametrize(("image_format", "width"), [("JPEG", 4097), ("PNG", 2049)])
+def test_small_file_with_too_many_pixels_is_refused(client, image_format, width):
+    content = encode_image(Image.new("L", (width, width)), image_format)
 
     assert upload_avatar(client, content).json()["code"] == "image_too_large"
 
@@ -96,7 +112,7 @@ def test_deleting_the_avatar_removes_its_file(client, settings):
 
 
 def test_new_avatar_reaches_teammates(client, other_client):
-    create_team(client, invitee_email=other_client.email)
+    create_team_with_invitee(client, other_client.email)
     cursor = get_cursor(other_client)
 
     avatar_url = upload_avatar(client, encode_image()).json()["avatarUrl"]

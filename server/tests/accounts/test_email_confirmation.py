@@ -5,7 +5,7 @@ from app.main import create_app
 from tests.accounts.requests import (
     EMAIL,
     build_headers,
-    create_team,
+    create_team_with_invitee,
     pull_by_type,
     read_mailed_code,
     sign_up,
@@ -14,7 +14,7 @@ from tests.accounts.requests import (
 
 @pytest.fixture
 def invitation(client):
-    create_team(client, invitee_email=EMAIL)
+    create_team_with_invitee(client, EMAIL)
 
 
 @pytest.fixture
@@ -41,7 +41,7 @@ def test_confirmation_accepts_the_waiting_invitation(anonymous_client, mailer, h
     response = confirm_email(anonymous_client, headers, read_mailed_code(mailer))
 
     assert response.json()["needsEmailConfirmation"] is False
-    assert list_team_names(anonymous_client, headers) == ["Launch"]
+    assert list_team_names(anonymous_client, headers) == ["Crew"]
 
 
 def test_wrong_code_confirms_nothing(anonymous_client, headers):
@@ -79,7 +79,7 @@ def test_resend_mails_nothing_to_a_confirmed_address(client, mailer):
 
 @pytest.mark.parametrize("setting_overrides", [{"require_email_confirmation": False}])
 def test_sign_up_joins_at_once_where_confirmation_is_not_required(anonymous_client, headers):
-    assert list_team_names(anonymous_client, headers) == ["Launch"]
+    assert list_team_names(anonymous_client, headers) == ["Crew"]
 
 
 def test_restart_without_the_requirement_accepts_waiting_invitations(
@@ -88,4 +88,4 @@ def test_restart_without_the_requirement_accepts_waiting_invitations(
     new_settings = settings.model_copy(update={"require_email_confirmation": False})
 
     with TestClient(create_app(new_settings, mailer, apple, assistant_model)) as client:
-        assert list_team_names(client, headers) == ["Launch"]
+        assert list_team_names(client, headers) == ["Crew"]

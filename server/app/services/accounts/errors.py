@@ -49,4 +49,4 @@ class InvalidImageError(DomainError):
 class ImageTooLargeError(DomainError):
     status_code = 422
     code = "image_too_large"
-    default_message = "Choose a photo of at most 5 MB and 16 megapixels."
+    default_message = "That photo is too large. Choose a smaller one."
