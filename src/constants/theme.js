@@ -13,13 +13,13 @@ const SHARED_COLORS = {
   glassGradient: ['#55CBEC', '#1093B8'],
   glassWave: '#A5E3F5',
   avatars: [
-    { background: '#BFE8CC', text: '#124F2D' },
+    { background: '#BDE8F4', text: '#064E66' },
     { background: '#C9DCFF', text: '#143F8C' },
+    { background: '#FFD0D4', text: '#861D2B' },
     { background: '#FFD8B0', text: '#73300A' },
     { background: '#DCD3FF', text: '#3D2A94' },
-    { background: '#FFD0D4', text: '#861D2B' },
     { background: '#F8E5A3', text: '#5F4100' },
-    { background: '#BDE8F4', text: '#064E66' },
+    { background: '#BFE8CC', text: '#124F2D' },
   ],
 };
 
@@ -44,8 +44,8 @@ export const LIGHT_PALETTE = {
   card: 'rgba(255, 255, 255, 0.9)',
   cardBorder: 'rgba(255, 255, 255, 0.9)',
   inset: 'rgba(255, 255, 255, 0.78)',
-  track: 'rgba(20, 32, 26, 0.07)',
-  handle: 'rgba(20, 32, 26, 0.2)',
+  track: 'rgba(30, 80, 42, 0.08)',
+  handle: 'rgba(24, 56, 34, 0.22)',
   bar: 'rgba(255, 255, 255, 0.8)',
   scrim: 'rgba(11, 25, 17, 0.46)',
   heatMap: ['#EDF3ED', '#FFD3A1', '#F9A04A', '#DB6A08'],

@@ -12,7 +12,10 @@ export const useAccountForm = ({ schema, defaultValues, mutation, onValid = muta
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
 
   const submit = () => {
-    if (!mutation.isPending) form.handleSubmit((values) => onValid(values), playErrorHaptic)();
+    if (mutation.isPending) return;
+
+    mutation.reset();
+    form.handleSubmit((values) => onValid(values), playErrorHaptic)();
   };
 
   return { ...form, submit };

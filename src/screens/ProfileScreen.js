@@ -47,7 +47,12 @@ const ProfileScreen = () => {
           <NameField control={control} onSubmitEditing={handleSave} />
         </Card>
         <FormGroup>
-          <FormRow icon="mail" tone="neutral" label={t('accounts.fields.email')} value={email} />
+          <FormRow
+            icon="mail"
+            tone="neutral"
+            label={t('accounts.fields.email')}
+            description={email}
+          />
         </FormGroup>
         <AppText variant="footnote" color="textSecondary" align="center">
           {t('settings.profile.visibility')}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../components/common/AppText';
 import FormGroup from '../components/common/FormGroup';
 import FormRow from '../components/common/FormRow';
-import OfflineBanner from '../components/common/OfflineBanner';
 import Screen from '../components/common/Screen';
 import ScreenScrollView from '../components/common/ScreenScrollView';
 import StackHeader from '../components/common/StackHeader';
@@ -15,6 +14,7 @@ import NotificationsOffNotice from '../components/settings/NotificationsOffNotic
 import ProfileCard from '../components/settings/ProfileCard';
 import SignOutRow from '../components/settings/SignOutRow';
 import SubscriptionRow from '../components/settings/SubscriptionRow';
+import SyncIndicator from '../components/sync/SyncIndicator';
 import { useExportMutation } from '../hooks/accountMutations';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
@@ -27,7 +27,7 @@ const SettingsScreen = ({ navigation }) => {
     <Screen>
       <StackHeader title={t('settings.title')} />
       <ScreenScrollView>
-        <OfflineBanner />
+        <SyncIndicator />
         <ProfileCard onPress={() => navigation.navigate('Profile')} />
         <NotificationsOffNotice />
         <EmailConfirmationNotice />

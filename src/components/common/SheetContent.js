@@ -21,7 +21,7 @@ const SheetContent = ({
   return (
     <View style={styles.sheet} onAccessibilityEscape={onClose}>
       {Boolean(title) && (
-        <View style={styles.header}>
+        <View style={[styles.header, headerAction === null && styles.plainHeader]}>
           <View style={styles.titles}>
             <AppText role="heading" variant="title2" numberOfLines={3}>
               {title}
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     marginBottom: 8,
     paddingHorizontal: SPACING.sheet,
   },
+  plainHeader: { minHeight: 0, marginTop: 6, marginBottom: 2 },
   titles: { flex: 1 },
   scroll: { flexGrow: 0 },
   content: { gap: 12, paddingHorizontal: SPACING.sheet, paddingVertical: 4 },

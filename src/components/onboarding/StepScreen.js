@@ -51,7 +51,7 @@ const StepScreen = ({ title, message, note, buttons, children }) => {
 const styles = StyleSheet.create({
   content: { gap: 14, paddingBottom: 8 },
   introduction: { gap: 6, paddingHorizontal: 4, paddingTop: 8, paddingBottom: 6 },
-  title: { maxWidth: 270 },
+  title: { maxWidth: 244 },
   footer: { gap: 4, paddingHorizontal: SPACING.screen, paddingTop: 8, paddingBottom: 12 },
   note: {
     flexDirection: 'row',

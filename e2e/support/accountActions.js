@@ -1,0 +1,60 @@
+const { randomUUID } = require('node:crypto');
+
+const { listMail } = require('./accounts');
+
+const generateEmail = () => `${randomUUID()}@example.com`;
+
+/** `exact` keeps "Sign in" from matching "Sign in with Apple". */
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+/** Screens lower in a stack stay in the document, hidden. */
+const fillField = (page, label, text) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+
+const submitSignIn = async (page, { email, password }) => {
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Sign in');
+};
+
+const submitSignUp = async (page, { email, password }) => {
+  await pressButton(page, 'Create an account');
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Create account');
+};
+
+/** Returns the code of the latest mail to `email` whose subject matches `subjectPattern`. */
+const findMailedCode = async (apiUrl, email, subjectPattern) => {
+  const mail = (await listMail(apiUrl, email)).findLast(({ subject }) =>
+    subjectPattern.test(subject),
+  );
+  return mail?.body.match(/\d{4} ?\d{4}/)[0];
+};
+
+const openSettings = async (openPhone, account) => {
+  const page = await openPhone({ account });
+  await page.getByRole('button', { name: /settings/i }).click();
+  return page;
+};
+
+/** Creates a team of `owner` that `member` has joined as an editor. */
+const createTeamWithMember = async ({ owner, member, name, colour = 'violet' }) => {
+  const teamId = randomUUID();
+  const invitation = { id: randomUUID(), email: member.email, role: 'editor' };
+
+  await owner.request('POST', '/teams', { id: teamId, name, colour });
+  await owner.request('POST', `/teams/${teamId}/members`, invitation);
+  return teamId;
+};
+
+module.exports = {
+  createTeamWithMember,
+  fillField,
+  findMailedCode,
+  generateEmail,
+  openSettings,
+  pressButton,
+  submitSignIn,
+  submitSignUp,
+};

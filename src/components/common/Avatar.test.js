@@ -1,0 +1,15 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderComponent } from '../../testing/renderComponent';
+import Avatar from './Avatar';
+
+test.each([
+  ['Maya Lindqvist', 'ML'],
+  [' ada  king lovelace ', 'AL'],
+  ['tom@example.com', 'T'],
+  ['𠮷田', '𠮷'],
+])('the initials of "%s" are %s', (name, expectedInitials) => {
+  renderComponent(<Avatar name={name} />);
+
+  expect(screen.getByText(expectedInitials, { includeHiddenElements: true })).toBeOnTheScreen();
+});
