@@ -11,13 +11,13 @@ UserId = Annotated[UUID, mapped_column(ForeignKey("user.id", ondelete="CASCADE")
 
 
 class JsonText(TypeDecorator[Any]):
-    """Stores a value, which may contain Pydantic models, as the JSON that it has on the wire."""
+    """JSON through the encoder of Pydantic, which is fast and also takes ids and dates."""
 
     impl = String
     cache_ok = True
 
     def process_bind_param(self, value: Any, dialect: Dialect) -> str:
-        return to_json(value, by_alias=True).decode()
+        return to_json(value).decode()
 
     def process_result_value(self, value: str | None, dialect: Dialect) -> Any:
         return None if value is None else from_json(value)

@@ -1,32 +1,33 @@
 """The log of processed changes, which makes a replay harmless."""
 
-from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import Session
 
+from app.models.column_types import UuidText
 from app.models.sync import ProcessedChange
-from app.repositories.records import insert_rows
+from app.repositories.records import execute_statement, expand_parameter, is_among_keys
+
+# The rejection code of each change by `changeId`; None if it was applied.
+Outcomes = dict[str, str | None]
 
 SELECT_OUTCOMES = select(ProcessedChange.change_id, ProcessedChange.rejection_code).where(
     ProcessedChange.user_id == bindparam("user_id"),
-    ProcessedChange.change_id.in_(bindparam("change_ids", expanding=True)),
+    is_among_keys(ProcessedChange.change_id.expression),
+)
+
+INSERT_OUTCOMES = insert(ProcessedChange).from_select(
+    ["user_id", "change_id", "rejection_code"],
+    select(bindparam("user_id", type_=UuidText), *expand_parameter("outcomes").c),
 )
 
 
-def load_outcomes(
-    session: Session, *, user_id: UUID, change_ids: list[str]
-) -> dict[str, str | None]:
-    """Returns the rejection code, or None if applied, of each of `change_ids` seen before."""
-    parameters = {"user_id": user_id, "change_ids": change_ids}
-    rows = session.connection().execute(SELECT_OUTCOMES, parameters)
+def load_outcomes(session: Session, *, user_id: UUID, change_ids: list[str]) -> Outcomes:
+    """Returns the outcomes of those of `change_ids` that the user has pushed before."""
+    rows = execute_statement(session, SELECT_OUTCOMES, {"user_id": user_id, "keys": change_ids})
     return {row.change_id: row.rejection_code for row in rows}
 
 
-def insert_outcomes(session: Session, *, user_id: UUID, outcomes: Mapping[str, str | None]) -> None:
-    rows = [
-        {"user_id": user_id, "change_id": change_id, "rejection_code": rejection_code}
-        for change_id, rejection_code in outcomes.items()
-    ]
-    insert_rows(session, ProcessedChange, rows)
+def insert_outcomes(session: Session, *, user_id: UUID, outcomes: Outcomes) -> None:
+    execute_statement(session, INSERT_OUTCOMES, {"user_id": user_id, "outcomes": outcomes})

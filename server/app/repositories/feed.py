@@ -1,23 +1,17 @@
 """The per-user feed of changed records, which a pull reads by range."""
 
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from time import time_ns
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import Connection, Row, Select, bindparam, exists, func, select, true
 from sqlalchemy.dialects.sqlite import insert
 from sqlalchemy.orm import Session
 
 from app.database import mark_feeds_changed
+from app.models.column_types import UuidText
 from app.models.sync import FeedClock, FeedEntry
-
-
-class FeedKey(NamedTuple):
-    user_id: UUID
-    record_type: str
-    record_id: UUID
-
+from app.repositories.records import execute_statement, expand_parameter
 
 ADVANCE_CLOCK = (
     insert(FeedClock)
@@ -28,49 +22,68 @@ ADVANCE_CLOCK = (
     .returning(FeedClock.synced_at)
 )
 
-UPSERT_ENTRY = insert(FeedEntry).on_conflict_do_update(
-    set_={"synced_at": insert(FeedEntry).excluded.synced_at}
+# `key` is the index in the list. SQLite needs a WHERE between a SELECT and its ON CONFLICT.
+RECORD_IDS = expand_parameter("record_ids")
+NEW_ENTRIES: Select[UUID, str, str, int] = select(
+    bindparam("user_id", type_=UuidText),
+    bindparam("record_type"),
+    RECORD_IDS.c.value,
+    RECORD_IDS.c.key + bindparam("first_timestamp"),
+).where(true())
+
+UPSERT_ENTRIES = (
+    insert(FeedEntry)
+    .from_select(["user_id", "record_type", "record_id", "synced_at"], NEW_ENTRIES)
+    .on_conflict_do_update(set_={"synced_at": insert(FeedEntry).excluded.synced_at})
 )
+
+IS_UNSEEN = (FeedEntry.user_id == bindparam("user_id")) & (FeedEntry.synced_at > bindparam("since"))
+
+SELECT_HAS_ENTRIES = select(exists().where(IS_UNSEEN))
 
 SELECT_ENTRIES = (
     select(FeedEntry.record_type, FeedEntry.record_id, FeedEntry.synced_at)
-    .where(FeedEntry.user_id == bindparam("user_id"), FeedEntry.synced_at > bindparam("since"))
+    .where(IS_UNSEEN)
     .order_by(FeedEntry.synced_at)
     .limit(bindparam("limit"))
 )
 
 
-def allocate_timestamps(session: Session, *, count: int) -> range:
-    """Returns `count` microsecond timestamps, all later than any allocated before."""
+def allocate_timestamps(session: Session, *, count: int) -> int:
+    """Returns the first of `count` consecutive microseconds, later than any allocated before."""
     parameters = {"now": time_ns() // 1000, "count": count}
-    last_timestamp = session.connection().execute(ADVANCE_CLOCK, parameters).scalar_one()
-    return range(last_timestamp - count + 1, last_timestamp + 1)
+    last_timestamp: int = execute_statement(session, ADVANCE_CLOCK, parameters).scalar_one()
+    return last_timestamp - count + 1
 
 
-def upsert_feed_entries(session: Session, keys: Collection[FeedKey]) -> None:
-    if not keys:
+def upsert_feed_entries(
+    session: Session, *, record_type: str, record_ids_by_user: Mapping[UUID, list[UUID]]
+) -> None:
+    entry_count = sum(len(record_ids) for record_ids in record_ids_by_user.values())
+    if entry_count == 0:
         return
 
-    # A user whom the caller has just added must be stored before a feed row refers to them.
-    session.flush()
+    timestamp = allocate_timestamps(session, count=entry_count)
+    parameter_sets = []
+    for user_id, record_ids in record_ids_by_user.items():
+        target = {"user_id": user_id, "record_type": record_type, "record_ids": record_ids}
+        parameter_sets.append(target | {"first_timestamp": timestamp})
+        timestamp += len(record_ids)
 
-    timestamps = allocate_timestamps(session, count=len(keys))
-    rows = [
-        {**key._asdict(), "synced_at": timestamp}
-        for key, timestamp in zip(keys, timestamps, strict=True)
-    ]
-    session.connection().execute(UPSERT_ENTRY, rows)
-    mark_feeds_changed(session, (key.user_id for key in keys))
+    execute_statement(session, UPSERT_ENTRIES, parameter_sets)
+    mark_feeds_changed(session, record_ids_by_user)
 
 
 def add_feed_entries(
     session: Session, *, user_ids: Iterable[UUID], record_type: str, record_ids: Iterable[UUID]
 ) -> None:
     """Makes the next pull of each of `user_ids` return the current state of the records."""
-    record_ids = list(record_ids)
-    for user_id in user_ids:
-        keys = [FeedKey(user_id, record_type, record_id) for record_id in record_ids]
-        upsert_feed_entries(session, keys)
+    record_ids_by_user = dict.fromkeys(user_ids, list(record_ids))
+    upsert_feed_entries(session, record_type=record_type, record_ids_by_user=record_ids_by_user)
+
+
+def has_feed_entries(connection: Connection, *, user_id: UUID, since: int) -> bool:
+    return bool(connection.scalar(SELECT_HAS_ENTRIES, {"user_id": user_id, "since": since}))
 
 
 def list_feed_entries(

@@ -1,37 +1,86 @@
-"""Bulk reads and writes that work on the table of any record type."""
+"""Bulk reads and writes that work on the table of any record type.
 
-from collections.abc import Collection, Iterator, Sequence
+Rows hold ids, instants and dates as wire text, which is how they are stored: Pydantic converts
+them several times faster than the column types do.
+"""
+
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from functools import cache
-from typing import Any, cast
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Table, bindparam, delete, insert, select, update
+from sqlalchemy import (
+    ColumnElement,
+    CursorResult,
+    Date,
+    Executable,
+    Select,
+    String,
+    TableClause,
+    TableValuedAlias,
+    bindparam,
+    column,
+    delete,
+    func,
+    insert,
+    select,
+    table,
+    update,
+)
 from sqlalchemy.orm import Session
 
+from app.instants import format_instant
 from app.models.base import Base
+from app.models.column_types import InstantText, UuidText
+from app.models.columns import JsonText
 
 RowValues = dict[str, Any]
 
-# SQLite limits the number of parameters in one statement.
-MAX_PARAMETER_COUNT = 1000
+WIRE_TEXT_TYPES = (UuidText, InstantText, Date)
 
 
-def get_table(model: type[Base]) -> Table:
-    return cast(Table, model.__table__)
+def expand_parameter(name: str) -> TableValuedAlias:
+    """Returns a list or dict parameter as a table; unlike `IN (?, ?)` it has no size limit."""
+    return func.json_each(bindparam(name, type_=JsonText)).table_valued("key", "value")
 
 
-def split_into_chunks(ids: Collection[UUID]) -> Iterator[list[UUID]]:
-    id_list = list(ids)
-    for start in range(0, len(id_list), MAX_PARAMETER_COUNT):
-        yield id_list[start : start + MAX_PARAMETER_COUNT]
+def is_among_keys(key_column: ColumnElement[Any]) -> ColumnElement[bool]:
+    return key_column.in_(select(expand_parameter("keys").c.value))
+
+
+def execute_statement(
+    session: Session, statement: Executable, parameters: RowValues | Sequence[RowValues]
+) -> CursorResult[Any]:
+    """Skips the ORM's execution layer, but still writes its pending changes first."""
+    session.flush()
+    return session.connection().execute(statement, parameters)
+
+
+@cache
+def build_text_table(model: type[Base]) -> TableClause:
+    columns = [
+        column(source.name, String if isinstance(source.type, WIRE_TEXT_TYPES) else source.type)
+        for source in model.__table__.columns
+    ]
+    return table(model.__tablename__, *columns)
 
 
 @cache
 def build_select(model: type[Base], column_names: tuple[str, ...], key_name: str) -> Select[Any]:
-    table = get_table(model)
-    columns = [table.c[name] for name in column_names]
-    return select(*columns).where(table.c[key_name].in_(bindparam("keys", expanding=True)))
+    columns = build_text_table(model).c
+    return select(*(columns[name] for name in column_names)).where(is_among_keys(columns[key_name]))
+
+
+@cache
+def build_insert(model: type[Base]) -> Executable:
+    return insert(build_text_table(model))
+
+
+@cache
+def build_update(model: type[Base]) -> Executable:
+    text_table = build_text_table(model)
+    return update(text_table).where(text_table.c.id == bindparam("row_id"))
 
 
 def select_rows(
@@ -43,50 +92,44 @@ def select_rows(
     key_name: str = "id",
 ) -> list[RowValues]:
     """Returns `column_names` of each row whose column `key_name` is among `keys`."""
+    if not keys:
+        return []
+
     statement = build_select(model, column_names, key_name)
-    return [
-        dict(zip(column_names, row, strict=True))
-        for chunk in split_into_chunks(keys)
-        for row in session.execute(statement, {"keys": chunk}).all()
-    ]
+    rows = execute_statement(session, statement, {"keys": list(keys)}).all()
+    return [dict(zip(column_names, row, strict=True)) for row in rows]
 
 
 def select_ids(
     session: Session, model: type[Base], *, key_name: str, keys: Collection[UUID]
 ) -> list[UUID]:
     rows = select_rows(session, model, column_names=("id",), key_name=key_name, keys=keys)
-    return [row["id"] for row in rows]
+    return [UUID(row["id"]) for row in rows]
 
 
 def insert_rows(session: Session, model: type[Base], rows: Sequence[RowValues]) -> None:
     if rows:
-        session.execute(insert(get_table(model)), rows)
+        execute_statement(session, build_insert(model), rows)
 
 
-def update_rows(session: Session, model: type[Base], rows: Sequence[RowValues]) -> None:
-    """Updates the columns that each of `rows` names, in the row with its `id`."""
+def update_rows(session: Session, model: type[Base], values_by_id: dict[UUID, RowValues]) -> None:
+    """Every value of `values_by_id` must name the same columns."""
+    rows = [values | {"row_id": str(row_id)} for row_id, values in values_by_id.items()]
     if rows:
-        session.execute(update(model), rows)
-
-
-def set_columns(
-    session: Session, model: type[Base], *, ids: Collection[UUID], values: RowValues
-) -> None:
-    table = get_table(model)
-    for chunk in split_into_chunks(ids):
-        session.execute(update(table).where(table.c.id.in_(chunk)).values(values))
+        execute_statement(session, build_update(model), rows)
 
 
 def delete_rows(session: Session, model: type[Base], *, ids: Collection[UUID]) -> None:
-    table = get_table(model)
-    for chunk in split_into_chunks(ids):
-        session.execute(delete(table).where(table.c.id.in_(chunk)))
+    text_table = build_text_table(model)
+    statement = delete(text_table).where(is_among_keys(text_table.c.id))
+    execute_statement(session, statement, {"keys": list(ids)})
 
 
 def list_expired_ids(
     session: Session, model: type[Base], *, cutoff: datetime, limit: int
 ) -> list[UUID]:
     """Returns the ids of deleted records that nobody has written since `cutoff`."""
-    table = get_table(model)
-    is_expired = table.c.deleted_at.is_not(None) & (table.c.updated_at < cutoff)
-    return list(session.scalars(select(table.c.id).where(is_expired).limit(limit)))
+    columns = build_text_table(model).c
+    is_expired = columns.deleted_at.is_not(None) & (columns.updated_at < format_instant(cutoff))
+    row_ids = session.scalars(select(columns.id).where(is_expired).limit(limit))
+    return [UUID(row_id) for row_id in row_ids]

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from app.models.teams import Team
 from app.models.user import User
-from app.repositories.records import select_ids, set_columns
+from app.repositories.records import select_ids, update_rows
 from app.repositories.tasks import list_created_team_tasks
 from app.repositories.teams import list_invitations, list_member_ids_of_user
 from app.services.sync.erasure import erase_records, rewrite_references
@@ -29,13 +29,10 @@ def accept_invitations(session: Session, *, user: User) -> None:
 
 
 def pass_tasks_to_team_owners(session: Session, *, user_id: UUID) -> None:
-    task_ids_by_owner: dict[UUID, list[UUID]] = {}
-    for task_id, team_owner_id in list_created_team_tasks(session, creator_id=user_id):
-        task_ids_by_owner.setdefault(team_owner_id, []).append(task_id)
-
-    for team_owner_id, task_ids in task_ids_by_owner.items():
-        set_columns(session, TASK.model, ids=task_ids, values={"owner_id": team_owner_id})
-        publish_records(session, TASK, task_ids)
+    rows = list_created_team_tasks(session, creator_id=user_id)
+    values_by_id = {task_id: {"owner_id": str(team_owner_id)} for task_id, team_owner_id in rows}
+    update_rows(session, TASK.model, values_by_id)
+    publish_records(session, TASK, values_by_id.keys())
 
 
 def remove_user_from_teams(session: Session, *, user_id: UUID) -> None:

@@ -13,7 +13,7 @@ from app.repositories.records import (
     delete_rows,
     list_expired_ids,
     select_ids,
-    set_columns,
+    update_rows,
 )
 from app.services.sync.publishing import list_children, publish_records
 from app.services.sync.record_type import RecordType
@@ -36,7 +36,7 @@ def rewrite_references(
     Field versions stay as they are, so an edit that was made offline before still applies.
     """
     ids = select_ids(session, record_type.model, key_name=key_name, keys=keys)
-    set_columns(session, record_type.model, ids=ids, values=values)
+    update_rows(session, record_type.model, dict.fromkeys(ids, values))
     publish_records(session, record_type, ids)
 
 

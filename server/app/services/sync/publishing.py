@@ -1,12 +1,13 @@
 """Feeds records to the users who may see them."""
 
+from collections import defaultdict
 from collections.abc import Collection, Iterator
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from app.repositories.feed import FeedKey, add_feed_entries, upsert_feed_entries
+from app.repositories.feed import add_feed_entries, upsert_feed_entries
 from app.repositories.records import select_ids
 from app.services.sync.reader import RecordReader
 from app.services.sync.record_type import RecordType
@@ -43,13 +44,12 @@ def publish_records(session: Session, record_type: RecordType[Any], ids: Collect
     reader = RecordReader(session)
     reader.preload_records(record_type, ids)
 
-    keys = [
-        FeedKey(user_id, record_type.name, record_id)
-        for record_id in ids
-        if (record := reader.find_record(record_type, record_id))
-        for user_id in reader.get_audience(record_type, record)
-    ]
-    upsert_feed_entries(session, keys)
+    ids_by_user = defaultdict(list)
+    for record_id in ids:
+        record = reader.find_record(record_type, record_id)
+        for user_id in reader.get_audience(record_type, record) if record else ():
+            ids_by_user[user_id].append(record_id)
+    upsert_feed_entries(session, record_type=record_type.name, record_ids_by_user=ids_by_user)
 
 
 def publish_team_contents(session: Session, *, team_id: UUID, user_ids: Collection[UUID]) -> None:

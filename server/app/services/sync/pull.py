@@ -4,8 +4,9 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from app.database import Database
 from app.instants import get_current_instant
-from app.repositories.feed import list_feed_entries
+from app.repositories.feed import has_feed_entries, list_feed_entries
 from app.schemas.sync import PulledRecord, PullResponse
 from app.services.sync.reader import RecordReader, group_ids_by_type
 from app.services.sync.record_types import RECORD_TYPES_BY_NAME
@@ -36,3 +37,13 @@ def pull_records(session: Session, *, user_id: UUID, since: int) -> PullResponse
         has_more=len(entries) > PAGE_SIZE,
         server_time=get_current_instant(),
     )
+
+
+def find_empty_page(database: Database, *, user_id: UUID, since: int) -> PullResponse | None:
+    """Returns the response if nothing has changed. One index lookup, fit for the event loop."""
+    with database.engine.connect() as connection:
+        if has_feed_entries(connection, user_id=user_id, since=since):
+            return None
+
+    now = get_current_instant()
+    return PullResponse(records=[], next_cursor=since, has_more=False, server_time=now)

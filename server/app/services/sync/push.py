@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from app.errors import DomainError, ValidationFailedError
 from app.instants import get_current_instant
-from app.repositories.changes import insert_outcomes, load_outcomes
+from app.repositories.changes import Outcomes, insert_outcomes, load_outcomes
 from app.schemas.sync import ChangeResult, PushResponse
 from app.services.sync.clamping import TimestampClamp
 from app.services.sync.merge import apply_change
@@ -16,9 +16,6 @@ from app.services.sync.parsing import ParsedChange, list_referenced_keys, parse_
 from app.services.sync.reader import group_ids_by_type
 from app.services.sync.writer import RecordWriter
 from app.services.sync.writes import AcceptedChange
-
-# The rejection code of each change by `changeId`; None if it was applied.
-Outcomes = dict[str, str | None]
 
 
 def preload_batch(writer: RecordWriter, batch: list[ParsedChange]) -> None:

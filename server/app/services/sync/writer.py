@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from app.repositories.feed import FeedKey, add_feed_entries, upsert_feed_entries
+from app.repositories.feed import add_feed_entries, upsert_feed_entries
 from app.repositories.records import RowValues, insert_rows, select_ids, select_rows, update_rows
 from app.services.sync.publishing import list_children, publish_member_profile
 from app.services.sync.reader import RecordReader
@@ -38,7 +38,7 @@ class RecordWriter(RecordReader):
         rows = select_rows(
             self.session, record_type.model, column_names=("id", "field_versions"), keys=stored_ids
         )
-        self._versions[record_type].update((row["id"], row["field_versions"]) for row in rows)
+        self._versions[record_type].update((UUID(row["id"]), row["field_versions"]) for row in rows)
 
     def get_versions(self, record_type: RecordType[Any], record_id: UUID) -> FieldVersions:
         if record_id not in self._versions[record_type]:
@@ -85,23 +85,30 @@ class RecordWriter(RecordReader):
     def _store_records(self, record_type: RecordType[Any]) -> None:
         records, versions = self._records[record_type], self._versions[record_type]
         new_rows: list[RowValues] = []
-        changed_rows: list[RowValues] = []
+        changed_rows: dict[UUID, RowValues] = {}
 
         for record_id, write in self._writes[record_type].items():
-            row = vars(records[record_id]) | {"field_versions": versions[record_id]}
-            (new_rows if write.is_insert else changed_rows).append(row)
+            row = records[record_id].model_dump(mode="json", by_alias=False)
+            row["field_versions"] = versions[record_id]
+            if write.is_insert:
+                new_rows.append(row)
+            else:
+                # Assigning the key, even to itself, makes SQLite check every reference to it.
+                del row["id"]
+                changed_rows[record_id] = row
 
         insert_rows(self.session, record_type.model, new_rows)
         update_rows(self.session, record_type.model, changed_rows)
 
     def _feed_records(self, record_type: RecordType[Any]) -> None:
         writes = self._writes[record_type]
-        keys = [
-            FeedKey(user_id, record_type.name, record_id)
-            for record_id, write in writes.items()
-            for user_id in write.recipient_ids
-        ]
-        upsert_feed_entries(self.session, keys)
+        ids_by_user = defaultdict(list)
+        for record_id, write in writes.items():
+            for user_id in write.recipient_ids:
+                ids_by_user[user_id].append(record_id)
+        upsert_feed_entries(
+            self.session, record_type=record_type.name, record_ids_by_user=ids_by_user
+        )
 
         for record_id, write in writes.items():
             if write.has_changed_audience:
