@@ -20,13 +20,18 @@ export const roundGoalValue = (value) => Math.round(value * GOAL_SCALE) / GOAL_S
 export const stepGoalValue = (value, amount, target) =>
   clampNumber(roundGoalValue(value + amount), 0, target);
 
+const listStepFactors = (stepCount) => {
+  if (stepCount < 20) return [1, 2, 5];
+  return stepCount <= 200 ? [1, 5, 10] : [1, 10, 50];
+};
+
 /** Returns the stepper's increments, ascending. The first is that of its + and − buttons. */
 export const listGoalSteps = (target) => {
-  const magnitude = 10 ** Math.max(Math.ceil(Math.log10(target)) - 2, 0);
+  const magnitude = 10 ** Math.max(Math.ceil(Math.log10(target)) - 3, 0);
   const fractionalStep = target < 0.5 ? 0.01 : 0.1;
   const hasFractionalSteps = target < 10 && !Number.isInteger(target);
   const baseStep = hasFractionalSteps ? fractionalStep : magnitude;
-  const factors = target / baseStep < 20 ? [1, 2, 5] : [1, 5, 10];
+  const factors = listStepFactors(target / baseStep);
 
   return factors
     .map((factor) => roundGoalValue(baseStep * factor))
@@ -69,3 +74,7 @@ export const getGoalPace = ({ current, target, deadline }, today) => {
     pace: hasPace ? computePace(remainingAmount, Math.max(remainingDayCount, 1)) : null,
   };
 };
+
+/** Separates the thousands of a formatted number of five or more digits with no-break spaces. */
+export const groupDigits = (text) =>
+  text.replace(/^\d{5,}/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, '\u00a0'));

@@ -1,8 +1,9 @@
 import { useFormatters } from './useFormatters';
+import { groupDigits } from '../domain/goals';
 
-/** Returns a function that formats a value with `unit`, which may be empty: "42.5 km". */
-export const useGoalAmountFormatter = (unit) => {
+/** Returns `formatAmount(value, unit)`, which gives "42.5 km", or "42.5" without a unit. */
+export const useGoalAmountFormatter = () => {
   const { formatNumber } = useFormatters();
 
-  return (value) => `${formatNumber(value)} ${unit}`.trim();
+  return (value, unit = '') => `${groupDigits(formatNumber(value))} ${unit}`.trim();
 };

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import PendingIcon from './PendingIcon';
 import { getGoalPace, getGoalPercent, isGoalCompleted } from '../../domain/goals';
 import { useToday } from '../../hooks/useClock';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useGoalAmountFormatter } from '../../hooks/useGoalAmountFormatter';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -21,16 +20,15 @@ const describeDeadline = (t, dayCount) => {
 /** `isCompact` is the half-width card, whose percentage moves to the second line. */
 const GoalCard = ({ goal, tone, isCompact, isPending, onOpen }) => {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const formatAmount = useGoalAmountFormatter(goal.unit);
+  const formatAmount = useGoalAmountFormatter();
   const { remainingDayCount } = getGoalPace(goal, useToday());
 
   const isCompleted = isGoalCompleted(goal);
-  const current = formatNumber(goal.current);
+  const current = formatAmount(goal.current);
   const target =
     isCompact && isCompleted
-      ? `/${formatNumber(goal.target)}`
-      : ` ${t('goals.ofTarget', { target: formatAmount(goal.target) })}`;
+      ? `/${formatAmount(goal.target)}`
+      : ` ${t('goals.ofTarget', { target: formatAmount(goal.target, goal.unit) })}`;
   const status = isCompleted
     ? t('goals.completed')
     : t('goals.percent', { percent: getGoalPercent(goal) });
@@ -60,7 +58,7 @@ const GoalCard = ({ goal, tone, isCompact, isPending, onOpen }) => {
         {!isCompact && statusElement}
       </View>
 
-      <View style={[styles.row, isCompact && styles.compactRow]}>
+      <View style={[styles.row, styles.amountRow, isCompact && styles.compactRow]}>
         <AppText
           variant="footnote"
           color="textSecondary"
@@ -90,6 +88,7 @@ const GoalCard = ({ goal, tone, isCompact, isPending, onOpen }) => {
 const styles = StyleSheet.create({
   card: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  amountRow: { marginTop: 2 },
   compactRow: { gap: 2, marginTop: 4 },
   text: { flex: 1 },
   bar: { marginTop: 9 },

@@ -24,7 +24,7 @@ const buildDeadlineCell = (t, dayCount) => {
 const GoalPacePanel = ({ goal }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const formatAmount = useGoalAmountFormatter(goal.unit);
+  const formatAmount = useGoalAmountFormatter();
   const { remainingAmount, remainingDayCount, pace } = getGoalPace(goal, useToday());
 
   if (isGoalCompleted(goal)) {
@@ -39,14 +39,17 @@ const GoalPacePanel = ({ goal }) => {
   }
 
   const cells = [
-    { value: formatAmount(remainingAmount), caption: t('goals.pace.remaining') },
+    { value: formatAmount(remainingAmount, goal.unit), caption: t('goals.pace.remaining') },
     remainingDayCount === null
       ? {
           value: t('goals.percent', { percent: getGoalPercent(goal) }),
           caption: t('goals.pace.done'),
         }
       : buildDeadlineCell(t, remainingDayCount),
-    pace && { value: formatAmount(pace.amount), caption: t(`goals.pace.${pace.period}`) },
+    pace && {
+      value: formatAmount(pace.amount, goal.unit),
+      caption: t(`goals.pace.${pace.period}`),
+    },
   ];
 
   return (

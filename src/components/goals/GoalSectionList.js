@@ -16,6 +16,9 @@ import HabitCard from '../habits/HabitCard';
 /** Below this window width, two goal cards do not fit in one row. */
 const MIN_PAIRED_WIDTH = 375;
 
+/** With FlashList's default anchoring, a section inserted at the top would start off screen. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
 
@@ -28,7 +31,7 @@ const CategoryHeader = ({ category, goalCount, habitCount }) => {
       dotTone={category ? getCategoryTone(category) : 'neutral'}
       style={styles.sectionHeader}
     >
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" style={styles.counts}>
         {describeCategoryContent(t, { goalCount, habitCount })}
       </AppText>
     </SectionHeader>
@@ -76,6 +79,7 @@ const GoalSectionList = ({ sections, onOpenGoal, ...listProps }) => {
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       {...listProps}
     />
@@ -85,6 +89,7 @@ const GoalSectionList = ({ sections, onOpenGoal, ...listProps }) => {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.scrollEnd },
   sectionHeader: { marginTop: 2, marginBottom: 4 },
+  counts: { flexShrink: 0 },
   cardRow: { flexDirection: 'row', gap: SPACING.cardGap, paddingBottom: SPACING.cardGap },
 });
 

@@ -16,6 +16,7 @@ import ProgressRing from '../common/ProgressRing';
 import Stepper from '../common/Stepper';
 
 const MAX_RING_SIZE = 190;
+const MAX_CHIP_UNIT_LENGTH = 3;
 const BUTTON_SIZE = 54;
 const RING_CLEARANCE = 2 * (SPACING.sheet + BUTTON_SIZE + 8);
 
@@ -28,13 +29,15 @@ const getInputVariant = (text) => {
 const GoalStepper = ({ goal, tone, text, value, error, onChangeText }) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const formatAmount = useGoalAmountFormatter(goal.unit);
+  const formatAmount = useGoalAmountFormatter();
   const ringSize = Math.min(useWindowDimensions().width - RING_CLEARANCE, MAX_RING_SIZE);
   const inputRef = useRef(null);
 
   const steps = listGoalSteps(goal.target);
   const change = roundGoalValue(value - goal.current);
-  const formatChange = (amount) => `${amount < 0 ? '−' : '+'}${formatAmount(Math.abs(amount))}`;
+  const changeUnit = goal.unit.length <= MAX_CHIP_UNIT_LENGTH ? goal.unit : '';
+  const formatChange = (amount) =>
+    `${amount < 0 ? '−' : '+'}${formatAmount(Math.abs(amount), changeUnit)}`;
 
   const handleStep = (step) => {
     playLightHaptic();
@@ -75,7 +78,7 @@ const GoalStepper = ({ goal, tone, text, value, error, onChangeText }) => {
             maxFontSizeMultiplier={1.2}
             style={styles.target}
           >
-            {t('goals.ofTarget', { target: formatAmount(goal.target) })}
+            {t('goals.ofTarget', { target: formatAmount(goal.target, goal.unit) })}
           </AppText>
           <View style={styles.change}>
             {change !== 0 && <Badge tone={tone} label={formatChange(change)} />}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import WeekdayPicker from './WeekdayPicker';
 import { parseReminderTime } from '../../domain/habitSchedule';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useScheduleDescription } from '../../hooks/useScheduleDescription';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import WeekdayPicker from '../recurrence/WeekdayPicker';
 
 const HabitScheduleCard = ({ habit, onPress }) => {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ const HabitScheduleCard = ({ habit, onPress }) => {
           {value}
         </AppText>
       </View>
-      <WeekdayPicker value={habit.daysOfWeek} />
+      <WeekdayPicker tone="streak" value={habit.daysOfWeek} />
     </Card>
   );
 };

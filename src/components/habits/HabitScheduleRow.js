@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import WeekdayPicker from './WeekdayPicker';
 import { findSchedulePreset, SCHEDULE_PRESETS } from '../../domain/habitSchedule';
 import AppText from '../common/AppText';
 import FieldError from '../common/FieldError';
 import FormRow from '../common/FormRow';
 import SegmentedControl from '../common/SegmentedControl';
+import WeekdayPicker from '../recurrence/WeekdayPicker';
 
 const HabitScheduleRow = ({ control, isExistingHabit }) => {
   const { t } = useTranslation();
@@ -26,7 +26,12 @@ const HabitScheduleRow = ({ control, isExistingHabit }) => {
         value={findSchedulePreset(field.value)}
         onChange={(preset) => field.onChange(SCHEDULE_PRESETS[preset])}
       />
-      <WeekdayPicker value={field.value} onChange={field.onChange} />
+      <WeekdayPicker
+        label={t('habits.editor.days')}
+        tone="streak"
+        value={field.value}
+        onChange={field.onChange}
+      />
       <FieldError message={fieldState.error?.message} />
       {isExistingHabit && fieldState.isDirty && (
         <AppText variant="footnote" color="textSecondary">

@@ -14,7 +14,7 @@ import Skeleton from '../common/Skeleton';
 import Tile from '../common/Tile';
 import TileButton from '../common/TileButton';
 
-const Prompt = ({ icon, message, ...buttonProps }) => {
+const Prompt = ({ icon, message, buttonIcon, ...buttonProps }) => {
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
 
@@ -32,7 +32,7 @@ const Prompt = ({ icon, message, ...buttonProps }) => {
           {message}
         </AppText>
       </View>
-      <TileButton tone="streak" {...buttonProps} />
+      <TileButton icon={buttonIcon} tone="streak" {...buttonProps} />
     </>
   );
 };
@@ -72,6 +72,7 @@ const TileContent = ({ query }) => {
     <Prompt
       icon="flame"
       message={t('habits.tile.empty')}
+      buttonIcon="add"
       label={t('habits.start')}
       onPress={() => navigation.navigate('HabitEditor')}
     />

@@ -10,13 +10,16 @@ const PagingButtons = ({
   hasNext,
   onStep,
   size,
+  variant = 'muted',
+  style,
   children,
 }) => (
-  <View style={styles.row}>
+  <View style={[styles.row, style]}>
     <IconButton
       icon="chevron-back"
       label={previousLabel}
-      variant="muted"
+      variant={variant}
+      tone="neutral"
       size={size}
       isDisabled={!hasPrevious}
       onPress={() => onStep(-1)}
@@ -25,7 +28,8 @@ const PagingButtons = ({
     <IconButton
       icon="chevron-forward"
       label={nextLabel}
-      variant="muted"
+      variant={variant}
+      tone="neutral"
       size={size}
       isDisabled={!hasNext}
       onPress={() => onStep(1)}

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 16,
-    paddingVertical: 23,
+    paddingVertical: 15,
     paddingHorizontal: 19,
   },
   gradient: { position: 'absolute', inset: 0, borderRadius: RADII.card, opacity: 0.7 },

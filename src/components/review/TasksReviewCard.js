@@ -54,14 +54,24 @@ const TasksReviewCard = ({ review }) => {
         <Badge
           tone="focus"
           icon={change.icon}
-          label={t('review.change.versusPrevious', { amount: change.text })}
+          label={
+            count === previousTotals.taskCount
+              ? change.text
+              : t('review.change.versusPrevious', { amount: change.text })
+          }
         />
       </View>
+
+      {count === 0 && (
+        <AppText variant="footnote" color="white">
+          {t('review.tasks.empty')}
+        </AppText>
+      )}
 
       <BarChart
         bars={bars}
         maxValue={maxCount}
-        height={BAR_HEIGHT}
+        height={count === 0 ? 0 : BAR_HEIGHT}
         barWidth={30}
         color={palette.focusAccent}
         captionColor="white"
@@ -83,7 +93,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   total: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
-  chart: { minHeight: BAR_HEIGHT + 20, marginTop: 8 },
+  chart: { marginTop: 8 },
 });
 
 export default TasksReviewCard;

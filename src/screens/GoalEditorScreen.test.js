@@ -1,0 +1,57 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { listGoals } from '../repositories/goals';
+import { getCurrentRoute, renderApp } from '../testing/renderApp';
+import { insertServerRecord } from '../testing/testDatabase';
+
+const GOAL = {
+  id: 'goal',
+  title: 'Run',
+  categoryId: null,
+  current: 38,
+  target: 100,
+  unit: 'km',
+  deadline: null,
+};
+
+const renderEditor = () =>
+  renderApp({
+    route: 'GoalEditor',
+    params: { goalId: GOAL.id },
+    seed: (database) => insertServerRecord(database, 'goal', GOAL),
+  });
+
+const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
+
+const waitForEditorClose = () => waitFor(() => expect(getCurrentRoute().name).toBe('Today'));
+
+test('saving an empty form names each missing field', async () => {
+  const { user } = await renderApp({ route: 'GoalEditor' });
+
+  await pressButton(user, 'Save');
+
+  expect(await screen.findByText('Give your goal a name')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a number')).toBeOnTheScreen();
+});
+
+test('a rename keeps progress that was pulled while the editor was open', async () => {
+  const { user, database } = await renderEditor();
+  await user.type(await screen.findByLabelText('Title'), ' far');
+  await act(() => insertServerRecord(database, 'goal', { ...GOAL, current: 60 }));
+
+  await pressButton(user, 'Save');
+
+  await waitForEditorClose();
+  expect(await listGoals(database)).toMatchObject([{ title: 'Run far', current: 60 }]);
+});
+
+test('Undo restores a deleted goal', async () => {
+  const { user, database } = await renderEditor();
+  await pressButton(user, 'Delete goal');
+  await waitForEditorClose();
+  expect(await listGoals(database)).toEqual([]);
+
+  await pressButton(user, 'Undo');
+
+  expect(await listGoals(database)).toHaveLength(1);
+});
