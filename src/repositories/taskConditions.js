@@ -28,7 +28,7 @@ export const buildTaskCondition = (criteria) => {
     ),
     ...matchAnyValue(`assignee_id IN ${JSON_VALUES}`, criteria.assigneeIds),
     ...matchAnyValue(
-      `EXISTS (SELECT 1 FROM task_tag WHERE task_id = task.id AND tag IN ${JSON_VALUES})`,
+      `id IN (SELECT task_id FROM task_tag WHERE tag IN ${JSON_VALUES})`,
       criteria.tags,
     ),
     ...matchDueRange(criteria.dueRange),

@@ -19,7 +19,7 @@ const EditorPlaceholder = ({ query }) => {
   return (
     <EmptyState
       icon={query.data ? 'lock-closed' : 'trash'}
-      tone="neutral"
+      tone="warning"
       title={t(`tasks.editor.${reason}Title`)}
       message={t(`tasks.editor.${reason}Message`)}
     />

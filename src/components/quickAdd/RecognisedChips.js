@@ -25,7 +25,7 @@ const PartChip = ({ kind, value, label, onRemove }) => {
       icon={KIND_ICONS[kind]}
       trailingIcon="close"
       onPress={onRemove}
-      style={{ borderColor: palette[tone].container }}
+      style={[styles.chip, { borderColor: palette[tone].container }]}
     />
   );
 };
@@ -75,7 +75,8 @@ const RecognisedChips = ({ draft: { fields, findTokens, removePart } }) => {
 };
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 8 },
+  chip: { gap: 4, paddingLeft: 10, paddingRight: 7 },
 });
 
 export default RecognisedChips;

@@ -42,23 +42,41 @@ const EstimateRow = ({ value, onChange }) => {
   );
 };
 
-const ScheduleGroup = () => {
+/** Shows "Today, 12 Jan" for a date with a relative name, and "Fri 15 Jan" for any other. */
+const DueRow = ({ value, onChange }) => {
   const { t } = useTranslation();
+  const { formatDate, formatRelativeDate } = useFormatters();
+  const hasRelativeName = value !== null && formatRelativeDate(value) !== formatDate(value);
+  const textProps = hasRelativeName && {
+    text: t('tasks.editor.dueValue', {
+      day: formatRelativeDate(value),
+      date: formatDate(value, 'dayMonth'),
+    }),
+  };
+
+  return (
+    <FormRow icon="calendar-clear" label={t('tasks.editor.due')}>
+      <DateField
+        label={t('tasks.editor.due')}
+        value={value}
+        onChange={onChange}
+        onClear={() => onChange(null)}
+        {...textProps}
+      />
+    </FormRow>
+  );
+};
+
+const ScheduleGroup = () => {
   const { values, errors, setValues } = useTaskFormFields(FIELD_NAMES);
   const context = { now: useNow(), today: useToday(), timezone: useTimezone() };
 
-  const handleDueDateChange = (dueDate) => setValues(changeDueDate(values, dueDate, context));
-
   return (
     <FormGroup>
-      <FormRow icon="calendar-clear" label={t('tasks.editor.due')}>
-        <DateField
-          label={t('tasks.editor.due')}
-          value={values.dueDate}
-          onChange={handleDueDateChange}
-          onClear={() => handleDueDateChange(null)}
-        />
-      </FormRow>
+      <DueRow
+        value={values.dueDate}
+        onChange={(dueDate) => setValues(changeDueDate(values, dueDate, context))}
+      />
       <TimeBlockRow
         values={values}
         context={context}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +20,11 @@ const TagsRow = () => {
   const styles = useThemedStyles(createStyles);
   const { values, errors, setValues } = useTaskFormFields(FIELD_NAMES);
   const { tags, tagDraft } = values;
-  const suggestions = suggestTags(useTags(), { prefix: tagDraft, excludedTags: tags });
+  const knownTags = useTags();
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const suggestions = hasBeenFocused
+    ? suggestTags(knownTags, { prefix: tagDraft, excludedTags: tags })
+    : [];
 
   const addTags = (text) => setValues({ tags: mergeTags(tags, parseTags(text)), tagDraft: '' });
   const removeTag = (tag) => setValues({ tags: tags.filter((other) => other !== tag) });
@@ -64,6 +69,7 @@ const TagsRow = () => {
         autoCorrect={false}
         enterKeyHint="done"
         hitSlop={5}
+        onFocus={() => setHasBeenFocused(true)}
         onChangeText={handleChangeText}
         onSubmitEditing={() => addTags(tagDraft)}
         style={styles.input}
@@ -76,7 +82,7 @@ const createStyles = (palette) =>
   StyleSheet.create({
     chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginLeft: 42 },
     input: {
-      width: 132,
+      width: 120,
       minHeight: 34,
       paddingHorizontal: 11,
       borderRadius: RADII.valueField,

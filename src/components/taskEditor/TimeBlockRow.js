@@ -51,7 +51,7 @@ const TimeBlockRow = ({ values, context, error, onChange }) => {
         <ValueField
           isPlaceholder
           label={t('tasks.editor.block')}
-          value={t('tasks.editor.addBlock')}
+          value={t('common.picker.addTime')}
           onPress={() => onChange(addBlock(values, context))}
         />
       </FormRow>

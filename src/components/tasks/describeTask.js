@@ -29,12 +29,11 @@ const describeBlock = (task, { today, timezone, formatRelativeDate, formatTimeRa
 };
 
 /**
- * Returns the metadata of a task row as `{ key, icon, text, label, color, canShrink }` entries.
+ * Returns the metadata of a task row as `{ key, icon, text, label, color }` entries.
  * `label` is what a screen reader says in place of `text`.
  */
 export const listTaskDetails = ({ task, progress, teamName, isPending }, context) => {
   const { t } = context;
-  const tagText = task.tags.map((tag) => `#${tag}`).join('  ');
 
   return [
     isPending && { key: 'pending', icon: 'cloud-offline-outline', label: t('tasks.row.pending') },
@@ -52,8 +51,8 @@ export const listTaskDetails = ({ task, progress, teamName, isPending }, context
       label: t('tasks.row.subtasks', progress),
     },
     task.recurrenceRule && { key: 'repeat', icon: 'repeat-outline', label: t('tasks.row.repeats') },
-    teamName && { key: 'team', icon: 'people-outline', text: teamName, canShrink: true },
-    tagText && { key: 'tags', text: tagText, canShrink: true },
+    ...task.tags.map((tag) => ({ key: `#${tag}`, text: `#${tag}` })),
+    teamName && { key: 'team', icon: 'people-outline', text: teamName },
   ].filter(Boolean);
 };
 

@@ -1,5 +1,8 @@
 import { buildRecordTableSql } from './recordTable';
 
+/** The list's indexes end with these, so that a search or filter reads no row that it rejects. */
+const FILTER_COLUMNS = 'status, priority, team_id, assignee_id, search_text';
+
 const INSERT_TAGS = `
   INSERT INTO task_tag (tag, task_id)
   SELECT DISTINCT value, new.id FROM json_each(new.data, '$.tags') WHERE new.deleted_at IS NULL;`;
@@ -30,9 +33,11 @@ export default `
   ALTER TABLE task ADD COLUMN block_order GENERATED ALWAYS AS (coalesce(block_start, 'none'));
   ALTER TABLE task ADD COLUMN priority_order
     GENERATED ALWAYS AS (CASE priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 ELSE 2 END);
-  CREATE INDEX task_open_in_order ON task (due_order, block_order, priority_order, created_at, id)
+
+  CREATE INDEX task_open_in_order
+    ON task (due_order, block_order, priority_order, created_at, id, ${FILTER_COLUMNS})
     WHERE deleted_at IS NULL AND status <> 'done';
-  CREATE INDEX task_done_in_order ON task (completed_at, id)
+  CREATE INDEX task_done_in_order ON task (completed_at, id, due_order, ${FILTER_COLUMNS})
     WHERE deleted_at IS NULL AND status = 'done';
 
   CREATE TABLE task_tag (tag TEXT, task_id TEXT, PRIMARY KEY (tag, task_id)) WITHOUT ROWID;
