@@ -85,9 +85,12 @@ export const useSkipOccurrence = () => {
 export const useMoveOverdueTasks = () => {
   const { t } = useTranslation();
 
-  return useUndoableWrite(moveOverdueTasksToToday, (count) =>
-    t('tasks.toasts.movedToToday', { count }),
-  );
+  // A second tap moves nothing and must not replace the Undo of the first.
+  const onSuccess = ({ value: count, undo }) => {
+    if (count > 0) showToast({ message: t('tasks.toasts.movedToToday', { count }), onUndo: undo });
+  };
+
+  return useLocalMutation(moveOverdueTasksToToday, { onSuccess }).mutate;
 };
 
 export const useCreateTaskMutation = () => useLocalMutation(createTask);
