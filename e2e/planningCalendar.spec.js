@@ -1,4 +1,10 @@
-const { buildEvent, dragVertically, getBlock, openDayView, pickTime } = require('./support/calendar');
+const {
+  buildEvent,
+  dragVertically,
+  getBlock,
+  openDayView,
+  pickTime,
+} = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 const { getDate, getInstant, TIMEZONE } = require('./support/time');
 
@@ -36,8 +42,12 @@ for (const isOffline of [false, true]) {
     await page.context().setOffline(false);
     await expect
       .poll(() => account.listRecords('eventException'))
-      .toMatchObject([{ title: 'Pilates', originalStart: getInstant('11:00'), start: getInstant('12:00') }]);
-    expect(await account.listRecords('event')).toMatchObject([{ title: 'Pilates', start: series.start }]);
+      .toMatchObject([
+        { title: 'Pilates', originalStart: getInstant('11:00'), start: getInstant('12:00') },
+      ]);
+    expect(await account.listRecords('event')).toMatchObject([
+      { title: 'Pilates', start: series.start },
+    ]);
   });
 
   test(`Plan my day writes only on Confirm and one Undo reverts it, ${connection}`, async ({

@@ -46,7 +46,12 @@ const createTypicalDay = async (account) => {
   ]);
   await account.createRecords(
     'subtask',
-    [1, 2, 3, 4].map((position) => ({ taskId: brief.id, title: 'Step', position, isDone: position < 3 })),
+    [1, 2, 3, 4].map((position) => ({
+      taskId: brief.id,
+      title: 'Step',
+      position,
+      isDone: position < 3,
+    })),
   );
 };
 
@@ -121,7 +126,10 @@ test('a crowded day, offline', async ({ account, openPhone, capture }) => {
   await pressButton(page, 'Close');
 
   await page.getByRole('radio', { name: 'Month' }).click();
-  await page.getByRole('button', { name: /^Night train/ }).last().scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /^Night train/ })
+    .last()
+    .scrollIntoViewIfNeeded();
   await capture(page, 'calendar-agenda-crowded');
 });
 
@@ -137,7 +145,10 @@ test('an empty calendar', async ({ account, openPhone, capture }) => {
   await capture(page, 'calendar-plan-empty');
   await pressButton(page, 'Close');
 
-  await page.getByRole('button', { name: /^(?!.*today)\w+day, \d/ }).first().click();
+  await page
+    .getByRole('button', { name: /^(?!.*today)\w+day, \d/ })
+    .first()
+    .click();
   await capture(page, 'calendar-day-empty');
 
   await pressButton(page, 'New event');

@@ -2,7 +2,7 @@ import { MINUTES_PER_DAY } from './dates';
 import { clampNumber } from './numbers';
 
 /** Blocks shorter than this are drawn at this length, so that their title stays readable. */
-export const MIN_DRAWN_MINUTES = 26;
+export const MIN_DRAWN_MINUTES = 20;
 
 /** Clips a segment to the day and extends it to the minimum drawn length. */
 export const getDrawnRange = ({ startMinute, endMinute }) => {

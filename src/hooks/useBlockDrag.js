@@ -2,9 +2,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   scrollTo,
+  useAnimatedScrollHandler,
   useDerivedValue,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -46,9 +46,15 @@ const getCurrentRange = (drag, scrollY) => {
  * Moves and resizes timeline blocks on the UI thread. `draggedRange` is a shared value; React state
  * changes only on lift and drop. The block stays `lifted` until `onDrop(block, range)` resolves.
  */
-export const useBlockDrag = ({ scrollRef, viewport, onDrop }) => {
-  const [lifted, setLifted] = useState(null);
-  const scrollY = useScrollOffset(scrollRef);
+export const useBlockDrag = ({ blocks, scrollRef, viewport, onDrop }) => {
+  const [lift, setLift] = useState(null);
+  // A sync can remove the block mid-drag, and its gesture then ends without a callback.
+  const lifted = blocks.some(({ key }) => key === lift?.block.key) ? lift : null;
+
+  const scrollY = useSharedValue(0);
+  const scrollHandler = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollY.set(contentOffset.y),
+  );
   const drag = useSharedValue(null);
   const draggedRange = useDerivedValue(
     () => drag.get() && getCurrentRange(drag.get(), scrollY.get()),
@@ -70,12 +76,12 @@ export const useBlockDrag = ({ scrollRef, viewport, onDrop }) => {
 
       const handleLift = () => {
         playMediumHaptic();
-        setLifted({ block, mode });
+        setLift({ block, mode });
       };
 
       const handleRelease = async (droppedRange) => {
         await dropBlock(block, droppedRange);
-        setLifted((current) => (current?.block === block ? null : current));
+        setLift((current) => (current?.block === block ? null : current));
       };
 
       return Gesture.Pan()
@@ -105,5 +111,5 @@ export const useBlockDrag = ({ scrollRef, viewport, onDrop }) => {
     [drag, scrollY, dropBlock],
   );
 
-  return { lifted, draggedRange, createGesture, dropBlock };
+  return { lifted, draggedRange, scrollHandler, createGesture, dropBlock };
 };

@@ -1,8 +1,8 @@
+import { getDaySchedule, listMarkedDates } from './calendarDays';
+import { listPlanCandidates } from './taskScheduling';
 import { buildBlock, insertDueTask, insertEvent, toTestInstant } from '../testing/calendarFixtures';
 import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
 import { createTestDatabase } from '../testing/testDatabase';
-import { getDaySchedule, listMarkedDates } from './calendarDays';
-import { listPlanCandidates } from './taskScheduling';
 
 const QUARTER = { firstDate: '2027-01-01', lastDate: '2027-03-31', timezone: 'UTC' };
 
@@ -20,9 +20,14 @@ test('an event over midnight has a segment and a dot on both days, of one record
     end: toTestInstant('02:00', '2027-03-10'),
   });
 
-  expect((await getSchedule('2027-03-09')).segments).toMatchObject([{ eventId, startMinute: 1380 }]);
+  expect((await getSchedule('2027-03-09')).segments).toMatchObject([
+    { eventId, startMinute: 1380 },
+  ]);
   expect((await getSchedule('2027-03-10')).segments).toMatchObject([{ eventId, endMinute: 120 }]);
-  expect((await listMarkedDates(database, QUARTER)).eventDates).toEqual(['2027-03-09', '2027-03-10']);
+  expect((await listMarkedDates(database, QUARTER)).eventDates).toEqual([
+    '2027-03-09',
+    '2027-03-10',
+  ]);
 });
 
 test.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])(
@@ -40,7 +45,10 @@ test.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])(
 test('a task has a dot on its due date and on the date of its block', async () => {
   await insertDueTask(database, buildBlock('09:00', '10:00', '2027-01-08'));
 
-  expect((await listMarkedDates(database, QUARTER)).taskDates).toEqual(['2027-01-08', '2027-01-12']);
+  expect((await listMarkedDates(database, QUARTER)).taskDates).toEqual([
+    '2027-01-08',
+    '2027-01-12',
+  ]);
 });
 
 test('a task with its block on its due date is listed once', async () => {
@@ -83,6 +91,8 @@ test('no calendar query scans a table of events or tasks', async () => {
   await getDaySchedule(source, { date: '2027-01-12', timezone: 'UTC' });
   await listPlanCandidates(source, { date: '2027-01-12', now: toTestInstant('09:00') });
 
-  const scans = planSteps.map(({ detail }) => detail).filter((step) => /^SCAN (event|task)/.test(step));
+  const scans = planSteps
+    .map(({ detail }) => detail)
+    .filter((step) => /^SCAN (event|task)/.test(step));
   expect(new Set(scans)).toEqual(new Set(['SCAN event USING INDEX event_recurring']));
 });

@@ -1,9 +1,15 @@
-import { getTimeContext } from '../domain/dates';
-import { buildBlock, buildTimes, insertDueTask, insertEvent, toTestInstant } from '../testing/calendarFixtures';
-import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
-import { createTestDatabase } from '../testing/testDatabase';
 import { deleteRecord, getRecord } from './records';
 import { listPlanCandidates, savePlan, scheduleInFreeSlot } from './taskScheduling';
+import { getTimeContext } from '../domain/dates';
+import {
+  buildBlock,
+  buildTimes,
+  insertDueTask,
+  insertEvent,
+  toTestInstant,
+} from '../testing/calendarFixtures';
+import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
+import { createTestDatabase } from '../testing/testDatabase';
 
 const CONTEXT = getTimeContext(toTestInstant('09:41'), 'UTC');
 

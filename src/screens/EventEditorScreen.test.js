@@ -1,7 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRecord, updateRecord } from '../repositories/records';
-import { buildTimes, insertEvent, listOccurrencesOn, toTestInstant } from '../testing/calendarFixtures';
+import {
+  buildTimes,
+  insertEvent,
+  listOccurrencesOn,
+  toTestInstant,
+} from '../testing/calendarFixtures';
 import { getCurrentRoute, renderApp } from '../testing/renderApp';
 
 const EVENT_ID = '22222222-2222-4222-8222-222222222222';
@@ -76,7 +81,10 @@ test('Undo restores a deleted event', async () => {
 });
 
 test('deleting one occurrence keeps the next', async () => {
-  const { user, database } = await renderEditor({ recurrenceRule: 'FREQ=DAILY', recurrenceTimezone: 'UTC' });
+  const { user, database } = await renderEditor({
+    recurrenceRule: 'FREQ=DAILY',
+    recurrenceTimezone: 'UTC',
+  });
 
   await user.press(screen.getByRole('button', { name: 'Delete event' }));
   await closeWith(user, 'This event');

@@ -1,5 +1,5 @@
-import { listEventOccurrences } from '../repositories/events';
 import { insertRecord } from './testDatabase';
+import { listEventOccurrences } from '../repositories/events';
 
 const DEFAULT_DATE = '2027-01-12';
 

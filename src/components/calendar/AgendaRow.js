@@ -4,12 +4,12 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import ItemBar from './ItemBar';
 import { describeEvent, describeTask } from './itemText';
-import TaskItemCheckbox from './TaskItemCheckbox';
 import { isTaskDone } from '../../domain/tasks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
+import Checkbox from '../common/Checkbox';
 import Icon from '../common/Icon';
 
 const ROW_PADDING = 14;
@@ -77,7 +77,15 @@ const AgendaRow = ({ item, date, hasDivider, onOpen, onToggle }) => {
           {!item.task && <Icon name="calendar-clear-outline" size={18} color="event" />}
         </View>
       </Pressable>
-      {item.task && <TaskItemCheckbox item={item} onToggle={onToggle} style={styles.checkbox} />}
+      {item.task && (
+        <Checkbox
+          label={format.t('calendar.completeTask', { title: item.title })}
+          isChecked={isDone}
+          isDisabled={!item.canChangeStatus}
+          onChange={() => onToggle(item.task)}
+          style={styles.checkbox}
+        />
+      )}
     </View>
   );
 };

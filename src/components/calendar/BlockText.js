@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { isNarrowFrame } from './blockFrame';
 import { joinDetails } from './itemText';
 import { TIMELINE_MAX_FONT_SCALE } from '../../constants/timeline';
 import AppText from '../common/AppText';
@@ -9,21 +10,20 @@ export const TWO_LINE_HEIGHT = 43;
 
 const THREE_LINE_HEIGHT = 58;
 const MIN_INLINE_TIME_WIDTH = 240;
-const MIN_TIME_WIDTH = 90;
 const TEXT_PROPS = { maxFontSizeMultiplier: TIMELINE_MAX_FONT_SCALE, numberOfLines: 1 };
 
 /** A block's `title`, `time` and `detail`, as far as its `frame` has room. */
 const BlockText = ({ title, time, detail, frame, titleColor, timeColor, isDone }) => {
   const isOneLine = frame.height < TWO_LINE_HEIGHT;
-  const hasTime = frame.width >= (isOneLine ? MIN_INLINE_TIME_WIDTH : MIN_TIME_WIDTH);
-  const isNarrow = frame.width < MIN_INLINE_TIME_WIDTH;
-  const canWrap = isNarrow && frame.height >= (hasTime ? THREE_LINE_HEIGHT : TWO_LINE_HEIGHT);
+  const hasTime = isOneLine ? frame.width >= MIN_INLINE_TIME_WIDTH : !isNarrowFrame(frame);
+  const sharesWidth = frame.width < MIN_INLINE_TIME_WIDTH;
+  const canWrap = sharesWidth && frame.height >= (hasTime ? THREE_LINE_HEIGHT : TWO_LINE_HEIGHT);
 
   return (
     <View style={[styles.text, isOneLine && styles.oneLine]}>
       <AppText
         {...TEXT_PROPS}
-        variant={isNarrow ? 'label' : 'buttonCompact'}
+        variant={sharesWidth ? 'label' : 'buttonCompact'}
         color={isDone ? 'textSecondary' : titleColor}
         numberOfLines={canWrap ? 2 : 1}
         style={[styles.title, isOneLine && styles.inlineTitle, isDone && styles.done]}

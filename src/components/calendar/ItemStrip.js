@@ -22,6 +22,7 @@ const ItemStrip = ({ label, children }) => (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
       contentContainerStyle={styles.items}
     >
       {children}
@@ -32,6 +33,7 @@ const ItemStrip = ({ label, children }) => (
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', alignItems: 'center' },
   label: { width: BLOCK_LEFT, paddingLeft: 14 },
+  scroll: { flex: 1 },
   items: { flexGrow: 1, gap: BLOCK_GAP, paddingVertical: 4, paddingRight: BLOCK_RIGHT },
 });
 

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADII.valueField,
   },
-  title: { maxWidth: 200 },
+  title: { maxWidth: 170 },
 });
 
 export default StripItem;

@@ -16,7 +16,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import ProposalBlock from '../planning/ProposalBlock';
 
 /** The space above the minute that the timeline scrolls to. */
-const SCROLL_MARGIN = 60;
+const SCROLL_MARGIN = 54;
 const END_PADDING = 64;
 
 /**
@@ -34,11 +34,6 @@ const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...hand
   const scrollRef = useAnimatedRef();
   const hasScrolledRef = useRef(false);
   const viewport = useSharedValue({ height: 0, maxScrollY: 0 });
-  const { lifted, draggedRange, createGesture, dropBlock } = useBlockDrag({
-    scrollRef,
-    viewport,
-    onDrop,
-  });
 
   const canDrag = Boolean(onDrop);
   const contentHeight = getMinuteOffset(MINUTES_PER_DAY) + END_PADDING + bottomInset;
@@ -46,6 +41,12 @@ const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...hand
     const items = segments.map(addItemState);
     return layOutBlocks(canDrag ? items : items.map((item) => ({ ...item, canEdit: false })));
   }, [segments, addItemState, canDrag]);
+  const { lifted, draggedRange, scrollHandler, createGesture, dropBlock } = useBlockDrag({
+    blocks,
+    scrollRef,
+    viewport,
+    onDrop,
+  });
 
   const scrollToMinute = (minute, animated = true) =>
     scrollRef.current?.scrollTo({
@@ -96,6 +97,7 @@ const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...hand
       scrollEventThrottle={16}
       style={styles.timeline}
       contentContainerStyle={{ height: contentHeight }}
+      onScroll={scrollHandler}
       onLayout={handleLayout}
       onContentSizeChange={handleContentSizeChange}
     >

@@ -1,24 +1,19 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { getBlockFrame, getBlockHitSlop, getContentHeight } from './blockFrame';
-import BlockText, { TWO_LINE_HEIGHT } from './BlockText';
-import ItemBar from './ItemBar';
+import BlockCheckbox from './BlockCheckbox';
+import BlockContent from './BlockContent';
+import { getBlockFrame, getBlockHitSlop } from './blockFrame';
 import { describeOtherDays, describeProgress, joinDetails } from './itemText';
 import ResizeHandle from './ResizeHandle';
-import TaskItemCheckbox from './TaskItemCheckbox';
 import { getDraggedRange, SNAP_MINUTES } from '../../domain/blockDrag';
 import { MINUTES_PER_DAY } from '../../domain/dates';
-import { isTaskDone } from '../../domain/tasks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
-import Icon from '../common/Icon';
 
-const CHECKBOX_SIZE = 18;
-/** A narrower block gives all of its width to the title. */
-const MIN_CONTROLS_WIDTH = 84;
+const MIN_CHECKBOX_WIDTH = 52;
 
 const SCREEN_READER_DRAGS = {
   moveEarlier: ['move', -SNAP_MINUTES],
@@ -56,14 +51,8 @@ const TimelineBlock = ({ block, date, timelineWidth, isLifted, createGesture, ..
   const label = [block.title, time, t(`calendar.details.${block.type}`), detail]
     .filter(Boolean)
     .join(', ');
-  const hasControls = frame.width >= MIN_CONTROLS_WIDTH;
-  const hasCheckbox = hasControls && Boolean(block.task);
+  const hasCheckbox = Boolean(block.task) && frame.width >= MIN_CHECKBOX_WIDTH;
   const hasHandle = block.canEdit && block.endMinute <= MINUTES_PER_DAY;
-  const contentHeight = getContentHeight(frame);
-  const checkboxFrame = {
-    top: frame.top + (contentHeight - CHECKBOX_SIZE) / 2,
-    left: frame.left + 10,
-  };
   const pressProps = { disabled: isLifted, onPress: () => onOpen(block) };
 
   return (
@@ -82,30 +71,14 @@ const TimelineBlock = ({ block, date, timelineWidth, isLifted, createGesture, ..
           {...pressProps}
           {...(block.canEdit && getScreenReaderProps({ block, onDrop, t }))}
         >
-          <View
-            style={[
-              styles.content,
-              { height: contentHeight },
-              frame.height < TWO_LINE_HEIGHT && styles.oneLineContent,
-              hasCheckbox && styles.afterCheckbox,
-              !hasControls && styles.narrowContent,
-            ]}
-          >
-            {hasControls && !block.task && (
-              <ItemBar color={tone.fill} style={{ marginVertical: contentHeight / 5 }} />
-            )}
-            <BlockText
-              title={block.title}
-              time={time}
-              detail={detail}
-              frame={frame}
-              timeColor={tone.accent}
-              isDone={Boolean(block.task) && isTaskDone(block.task)}
-            />
-            {hasControls && block.isPending && (
-              <Icon name="cloud-offline-outline" size={14} color="textSecondary" />
-            )}
-          </View>
+          <BlockContent
+            block={block}
+            frame={frame}
+            tone={tone}
+            time={time}
+            detail={detail}
+            hasCheckbox={hasCheckbox}
+          />
         </Pressable>
       </GestureDetector>
       {hasHandle && (
@@ -118,12 +91,7 @@ const TimelineBlock = ({ block, date, timelineWidth, isLifted, createGesture, ..
         />
       )}
       {hasCheckbox && !isLifted && (
-        <TaskItemCheckbox
-          item={block}
-          size={CHECKBOX_SIZE}
-          onToggle={onToggle}
-          style={[styles.checkbox, checkboxFrame]}
-        />
+        <BlockCheckbox block={block} frame={frame} onToggle={onToggle} />
       )}
     </>
   );
@@ -132,11 +100,6 @@ const TimelineBlock = ({ block, date, timelineWidth, isLifted, createGesture, ..
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
   hidden: { opacity: 0 },
-  content: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 12, paddingRight: 8 },
-  oneLineContent: { paddingRight: 20 },
-  afterCheckbox: { paddingLeft: CHECKBOX_SIZE + 18 },
-  narrowContent: { paddingLeft: 6, paddingRight: 4 },
-  checkbox: { position: 'absolute' },
 });
 
 export default memo(TimelineBlock);

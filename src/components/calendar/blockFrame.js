@@ -13,6 +13,8 @@ const VERTICAL_INSET = 1;
 /** Taller blocks show their text at the top, where the block starts. */
 const MAX_CENTRED_HEIGHT = 58;
 
+const NARROW_WIDTH = 110;
+
 export const getVerticalFrame = ({ topMinute, bottomMinute }) => {
   'worklet';
   return {
@@ -32,16 +34,23 @@ export const getBlockFrame = (block, timelineWidth) => {
     height,
     left: BLOCK_LEFT + block.columnIndex * columnWidth,
     width: columnWidth - BLOCK_GAP,
-    borderRadius: height < SIZES.chip ? RADII.iconBox : RADII.timeBlock,
+    borderRadius: Math.min(height / 3, RADII.timeBlock),
   };
 };
 
 /** Returns the height of the row that holds a block's text. */
 export const getContentHeight = (frame) => Math.min(frame.height, MAX_CENTRED_HEIGHT);
 
-/** Extends a short block to the height of a touch target. */
-export const getBlockHitSlop = (frame) => {
-  const inset = Math.max((SIZES.touchTarget - frame.height) / 2, 0);
+/** A narrow block drops its decoration, to give its width to the title. */
+export const isNarrowFrame = (frame) => frame.width < NARROW_WIDTH;
 
-  return { top: inset, bottom: inset };
-};
+/** Returns the width of the checkbox area before a task's title. */
+export const getLeadingWidth = (frame) => (isNarrowFrame(frame) ? 22 : 36);
+
+/**
+ * Extends a short block to the height of a touch target. It extends only downwards, where the
+ * next block is drawn over it, so that it never takes a tap that was meant for a neighbour.
+ */
+export const getBlockHitSlop = (frame) => ({
+  bottom: Math.max(SIZES.touchTarget - frame.height, 0),
+});

@@ -21,6 +21,7 @@ const EventNotesCard = ({ control }) => {
         multiline
         label={t('events.notes')}
         placeholder={t('events.notesPlaceholder')}
+        scrollEnabled={false}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

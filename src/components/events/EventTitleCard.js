@@ -39,8 +39,9 @@ const EventTitleCard = ({ control, isNew }) => {
           label={t('events.title')}
           placeholder={t('events.titlePlaceholder')}
           variant="title2"
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
+          blurOnSubmit
+          scrollEnabled={false}
           value={value}
           onChangeText={(text) => onChange(text.replace(/\n/g, ' '))}
           onBlur={onBlur}

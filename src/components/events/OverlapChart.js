@@ -12,6 +12,7 @@ import { getVariantColors } from '../common/variantColors';
 
 const LANE_HEIGHT = 33;
 const TICK_WIDTH = 44;
+const MIN_LABELLED_PERCENT = 18;
 
 const toPercent = (minute, range) =>
   clampNumber(((minute - range.startMinute) / (range.endMinute - range.startMinute)) * 100, 0, 100);
@@ -21,6 +22,7 @@ const Bar = ({ bar, range }) => {
   const styles = useThemedStyles(createStyles);
   const tone = bar.task ? 'primary' : 'event';
   const colors = getVariantColors(usePalette(), bar.isDraft ? 'solid' : 'tinted', tone);
+  const widthPercent = toPercent(bar.bottomMinute, range) - toPercent(bar.topMinute, range);
   const barStyle = {
     top: bar.laneIndex * LANE_HEIGHT + 4,
     left: `${toPercent(bar.topMinute, range)}%`,
@@ -30,14 +32,16 @@ const Bar = ({ bar, range }) => {
 
   return (
     <View style={[styles.bar, barStyle]}>
-      <AppText
-        variant="micro"
-        color={colors.foreground}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1}
-      >
-        {bar.isDraft ? t('events.overlap.thisEvent') : bar.title}
-      </AppText>
+      {widthPercent >= MIN_LABELLED_PERCENT && (
+        <AppText
+          variant="micro"
+          color={colors.foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+        >
+          {bar.isDraft ? t('events.overlap.thisEvent') : bar.title}
+        </AppText>
+      )}
     </View>
   );
 };
@@ -83,7 +87,7 @@ const createStyles = (palette) =>
       alignItems: 'center',
       justifyContent: 'center',
       marginHorizontal: 1,
-      paddingHorizontal: 4,
+      paddingHorizontal: 2,
       borderRadius: 8,
     },
   });

@@ -120,7 +120,7 @@ const createStyles = (palette) =>
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
     flexible: { flex: 1 },
-    unplaced: { flexGrow: 0, maxHeight: 46 },
+    unplaced: { flexGrow: 0, maxHeight: 64 },
     unplacedContent: { flexDirection: 'row', gap: 6, paddingHorizontal: 2 },
     unplacedIcon: { marginTop: 1 },
     options: {

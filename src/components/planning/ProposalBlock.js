@@ -4,10 +4,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { getBlockFrame, getContentHeight } from '../calendar/blockFrame';
+import { getBlockFrame, getBlockHitSlop, getContentHeight } from '../calendar/blockFrame';
 import BlockText from '../calendar/BlockText';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
+
+const MIN_ICON_WIDTH = 160;
 
 /** A block that Plan my day suggests. A tap opens its task, where the estimate can be changed. */
 const ProposalBlock = ({ block, timelineWidth, onOpen, onDismiss }) => {
@@ -28,7 +30,7 @@ const ProposalBlock = ({ block, timelineWidth, onOpen, onDismiss }) => {
           onPress={() => onOpen(block)}
           style={({ pressed }) => [styles.task, pressed && styles.pressed]}
         >
-          <Icon name="sparkles" size={15} color="ai" />
+          {frame.width >= MIN_ICON_WIDTH && <Icon name="sparkles" size={15} color="ai" />}
           <BlockText
             title={block.title}
             time={time}
@@ -42,6 +44,8 @@ const ProposalBlock = ({ block, timelineWidth, onOpen, onDismiss }) => {
           variant="plain"
           tone="neutral"
           size={32}
+          hitSlop={{ left: 6, right: 6, ...getBlockHitSlop(frame) }}
+          style={styles.dismiss}
           label={t('planning.drop', { title: block.title })}
           onPress={() => onDismiss(block.task)}
         />
@@ -67,6 +71,7 @@ const createStyles = (palette) =>
       gap: 8,
       paddingLeft: 10,
     },
+    dismiss: { height: '100%' },
     pressed: { opacity: 0.7 },
   });
 
