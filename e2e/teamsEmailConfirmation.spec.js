@@ -9,7 +9,7 @@ test('an invitee sees the team only after entering the mailed code', async ({
   apiUrl,
   openPhone,
 }) => {
-  const email = 'tom@example.com';
+  const email = 'invitee@example.com';
   const team = await createTeam(account);
   await team.addTask({ title: 'Build pricing page', assigneeId: await team.invite(email) });
   const page = await openPhone();

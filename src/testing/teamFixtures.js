@@ -59,3 +59,7 @@ export const insertComment = (database, task, fields) =>
     text: 'Looks good to me',
     ...fields,
   });
+
+/** Fixed ids, for a route's params, which are needed before the records are stored. */
+export const TEAM_ID = '22222222-2222-4222-8222-222222222222';
+export const TEAM_TASK_ID = '33333333-3333-4333-8333-333333333333';
