@@ -15,6 +15,7 @@ import {
   toLocalDate,
   toMinuteOfDay,
 } from './dates';
+import { sortWeekdays } from './habitSchedule';
 import {
   LAST_POSITION,
   buildRule,
@@ -23,7 +24,6 @@ import {
   getWeekdayOrdinal,
   isInLastWeekOfMonth,
   parseRule,
-  sortWeekdays,
 } from './recurrencePattern';
 
 /** With a TZID, rrule's results depend on the device's zone, so wall time is passed as UTC. */

@@ -1,6 +1,7 @@
 import { RRule } from 'rrule';
 
 import { DAYS_PER_WEEK, countDaysInMonth, getWeekday } from './dates';
+import { sortWeekdays } from './habitSchedule';
 
 /**
  * The choices of the Repeat field, from which a rule is built.
@@ -21,8 +22,6 @@ export const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 export const SHORTEST_MONTH_DAY_COUNT = 28;
 const FEBRUARY = 2;
-
-export const sortWeekdays = (weekdays) => [...weekdays].sort((first, second) => first - second);
 
 /** Returns which of the month's Mondays, Tuesdays, ... `date` is; a fifth counts as the last. */
 export const getWeekdayOrdinal = (date) => {

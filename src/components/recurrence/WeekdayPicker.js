@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES } from '../../constants/theme';
-import { listWeekdays } from '../../domain/habitSchedule';
-import { sortWeekdays } from '../../domain/recurrencePattern';
+import { listWeekdays, sortWeekdays } from '../../domain/habitSchedule';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
