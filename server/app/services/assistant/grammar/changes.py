@@ -31,6 +31,11 @@ STATUS = compile_rule(
     r"(?P<in_progress>in progress)|done|completed?|finish(?:ed)?|did"
     r"|(?:tick|check|cross|mark|scratch)(?= (?:.* )?off)"
 )
+SCHEDULE_OR_PRIORITY = compile_rule(
+    r"(?:move|push|shift|bump|change) .* (?:to|until|back|forward|by)(?! done| complete| in prog)",
+    r"resched\w+|postpone|delay|defer|snooze|(?:de)?priorit\w+|urgent$",
+)
+RECENT_TIME = compile_rule(r"today|yesterday|earlier|last night|this (?:morning|afternoon|evening)")
 PRIORITY_VERB = compile_rule(
     r"(?P<low>deprioriti[sz]e|lower|to low)|(?P<medium>to (?:medium|normal))"
     r"|(?P<high>prioriti[sz]e|raise|to high)"
@@ -51,7 +56,7 @@ CHANGE_WORDS = compile_rule(
     r"(?:how|what) about|i meant?|i said",
     r"it|that|this|is|are|be|been|has|have|already|should|am|i|we|the|my|an?|snooze|raise|lower",
     r"to|for|at|on|as|of|by|with|off|back|until|due|date|time|priority|task",
-    r"starts?|better|maybe|only|thanks"
+    r"starts?|better|maybe|only|thanks",
 )
 BACK_REFERENCE = compile_rule(r"it|that|instead")
 AMENDMENT_WORDS = compile_rule(r"add|me|one|1|event")
@@ -76,10 +81,15 @@ class Change:
 
 def parse_task_change(source: str, today: date) -> Change:
     phrase = Phrase(source)
-    change = extract_change(phrase, today)
+    status = None if SCHEDULE_OR_PRIORITY.search(phrase.text) else phrase.consume_first(STATUS)
 
-    if change.is_empty and (match := phrase.consume_first(STATUS)):
-        change = replace(change, status="in_progress" if match["in_progress"] else "done")
+    if status:
+        # Other dates stay, because they belong to the title, as in "Friday newsletter".
+        phrase.consume_all(RECENT_TIME)
+        change = Change(status="in_progress" if status["in_progress"] else "done")
+    else:
+        change = extract_change(phrase, today)
+
     phrase.consume_all(CHANGE_WORDS)
     return replace(change, subject=phrase.get_remaining_source())
 

@@ -40,7 +40,7 @@ YEAR = (
     r"(?:(?: ,| of| in| -)? (?P<year>20\d\d|20 [2-9]\d|2 thousand(?: and)? \d\d|(?:next|this) year)"
     rf"{NOT_A_QUANTITY})?"
 )
-WEEKDAY_PREFIX = rf"(?:(?:this |next |coming )*(?P<weekday>{WEEKDAY})(?: ,)? )?"
+WEEKDAY_PREFIX = rf"(?:(?:this |next |coming ){{0,2}}(?P<weekday>{WEEKDAY})(?: ,)? )?"
 WHICH = r"(?:the )?(?P<which>this coming|this|next|last|coming|upcoming|following)"
 # What may follow an ordinal that is a day, as opposed to "the 3rd floor".
 AFTER_DAY = (

@@ -42,7 +42,7 @@ BEFORE_BOUNDARY = (
     r"(?= [^a-z\d]| (?:on|in|at|to|with|for|and|please|instead|sharp|about|that|this|tonight)\b|$)"
 )
 AFTER_DATE = r"(?:(?<=D )|(?<=D , )|(?<=morning )|(?<=afternoon )|(?<=evening )|(?<=night ))"
-DAY_PART = r"(?:morning|afternoon|evening|night|tonight)"
+DAY_PART = r"(?:morning|afternoon|evening|night)"
 SUFFIX = r"(?: (?:sharp|ish|exactly|on the dot))?"
 END_VERB = r"(?:, |and )*(?:it )?(?:will )?(?:end|finish)(?:s|es|ing)?(?: it)? (?:at|by)"
 END_WORD = rf"(?:to|until|through|-(?! [34][05]\b)|{END_VERB})"
