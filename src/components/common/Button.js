@@ -41,6 +41,7 @@ const Button = ({
           variant={isCompact ? 'buttonCompact' : 'button'}
           color={foreground}
           align="center"
+          maxFontSizeMultiplier={isCompact ? 1.4 : 2}
           style={styles.label}
         >
           {label}

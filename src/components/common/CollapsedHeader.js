@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from './AppText';
 import BarBackground from './BarBackground';
-import { MOTION, SPACING } from '../../constants/theme';
+import { FADE_IN } from './fadeIn';
+import { SPACING } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-
-const FADE_IN = FadeIn.duration(MOTION.fadeMs);
 
 /**
  * The blurred bar that replaces a `TabHeader` which has scrolled away. Render it as the last child

@@ -1,19 +1,22 @@
 import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import AppText from './AppText';
+import { FADE_IN } from './fadeIn';
 import Icon from './Icon';
-import { MOTION } from '../../constants/theme';
 import { ErrorViewsContext } from '../../hooks/useScrollToError';
-
-const FADE_IN = FadeIn.duration(MOTION.fadeMs);
 
 const ErrorMessage = ({ message, style }) => {
   const { t, i18n } = useTranslation();
   const viewRef = useRef(null);
   const errorViews = useContext(ErrorViewsContext);
+  const text = i18n.exists(message) ? t(message) : message;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
 
   useEffect(() => {
     const view = viewRef.current;
@@ -23,16 +26,10 @@ const ErrorMessage = ({ message, style }) => {
 
   return (
     <View ref={viewRef} collapsable={false} style={style}>
-      <Animated.View
-        accessible
-        role="alert"
-        aria-live="polite"
-        entering={FADE_IN}
-        style={styles.row}
-      >
+      <Animated.View accessible role="alert" entering={FADE_IN} style={styles.row}>
         <Icon name="alert-circle" size={16} color="danger" style={styles.icon} />
         <AppText variant="label" color="danger" style={styles.message}>
-          {i18n.exists(message) ? t(message) : message}
+          {text}
         </AppText>
       </Animated.View>
     </View>

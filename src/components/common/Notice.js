@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    rowGap: 6,
     padding: 9,
     borderRadius: RADII.toast,
   },

@@ -5,8 +5,8 @@ import { countWakingHours, HOURS_PER_DAY, isWakingHour, wrapHour } from '../../d
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
-const MIN_BAR_HEIGHT = 14;
-const MAX_BAR_HEIGHT = 84;
+const MIN_BAR_HEIGHT = 12;
+const MAX_BAR_HEIGHT = 64;
 
 /** The waking hours rise and set like the sun. */
 const getBarHeight = (hour, wakingHours) => {

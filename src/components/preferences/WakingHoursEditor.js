@@ -33,7 +33,12 @@ const HourStepper = ({ icon, tone, label, hour, onChange }) => {
             {label}
           </AppText>
         </View>
-        <AppText variant="title1" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="title1"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+        >
           {formatMinuteOfDay(hour * MINUTES_PER_HOUR)}
         </AppText>
       </Stepper>
@@ -73,8 +78,8 @@ const WakingHoursEditor = ({ preferences, onChange }) => {
 
 const styles = StyleSheet.create({
   card: { gap: 6, padding: SPACING.tileInset },
-  summary: { gap: 12, padding: 12, paddingTop: 20 },
-  row: { paddingHorizontal: 14, paddingVertical: 14 },
+  summary: { gap: 8, padding: 12, paddingBottom: 6 },
+  row: { paddingVertical: 10 },
   stepper: { flex: 1 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

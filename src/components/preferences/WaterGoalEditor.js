@@ -40,6 +40,7 @@ const WaterGoalEditor = ({ preferences: { waterGoalMl }, onChange }) => {
           tone="water"
           value={waterGoalMl}
           step={STEP_ML}
+          buttonSize={48}
           {...LIMITS.waterGoalMl}
           onChange={changeGoal}
           style={styles.stepper}
