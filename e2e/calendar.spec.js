@@ -56,7 +56,7 @@ test('a block held at the edge scrolls the timeline', async ({ account, openPhon
   const page = await openPhone({ account, now: getInstant('06:30') });
   await openDayView(page);
 
-  await startDrag(page, getBlock(page, 'Run'), 430);
+  await startDrag(page, getBlock(page, 'Run'), 490);
   await expect(page.getByText(/^2\d:\d\d–.* later$/)).toBeVisible();
   await page.mouse.up();
 
@@ -96,11 +96,13 @@ test('a swipe changes the month, and Today returns', async ({ account, openPhone
   const page = await openPhone({ account, now: '2027-01-12T08:41:00.000Z' });
   await openCalendar(page);
 
-  await page.getByRole('button', { name: 'Friday, 15 January' }).hover();
+  const dateCell = page.getByRole('button', { name: 'Friday, 15 January' });
+  await dateCell.hover();
+  const { y, height } = await dateCell.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(60, 300, { steps: 8 });
+  await page.mouse.move(60, y + height / 2, { steps: 8 });
   await page.mouse.up();
-  await expect(page.getByRole('heading', { name: 'February 2027' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'February 2027', exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: 'Back to today' }).click();
   await expect(page.getByRole('heading', { name: 'January 2027' })).toBeVisible();

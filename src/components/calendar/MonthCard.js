@@ -80,9 +80,9 @@ const MonthCard = ({ selectedDate, onSelect, onSelectToday }) => {
       <WeekdayInitials dates={weeks[0]} />
       <View style={styles.clip}>
         <SwipePager onStep={handleStep}>
-          {weeks.map((dates, index) => (
+          {weeks.map((dates) => (
             <WeekRow
-              key={index}
+              key={`${monthStart} ${dates[0]}`}
               dates={dates}
               monthStart={monthStart}
               selectedDate={selectedDate}

@@ -12,7 +12,7 @@ const WeekRow = ({ dates, monthStart, selectedDate, markedDates, onSelect }) => 
   const { formatDate, formatWeekday } = useFormatters();
   const today = useToday();
 
-  const renderCell = (date, index) => {
+  const renderCell = (date) => {
     const isToday = date === today;
     const hasEvents = markedDates?.eventDates.includes(date);
     const hasTasks = markedDates?.taskDates.includes(date);
@@ -23,10 +23,9 @@ const WeekRow = ({ dates, monthStart, selectedDate, markedDates, onSelect }) => 
       hasTasks && t('calendar.dayMarks.tasks'),
     ];
 
-    // Keyed by position, so that a change of month or week updates the cells in place.
     return (
       <DateCell
-        key={index}
+        key={date}
         date={date}
         label={labelParts.filter(Boolean).join(', ')}
         weekday={monthStart ? undefined : formatWeekday(getWeekday(date))}
