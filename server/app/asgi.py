@@ -1,5 +1,7 @@
 """The production entry point: `uvicorn app.asgi:app`."""
 
+import gc
+
 from app.main import create_app
 from app.services.accounts.apple import create_apple_key_provider
 from app.services.assistant.factory import create_assistant_model
@@ -11,3 +13,6 @@ settings = Settings()
 app = create_app(
     settings, SmtpMailer(settings), create_apple_key_provider(), create_assistant_model(settings)
 )
+
+# Otherwise each full collection, which a large sync triggers, scans every loaded module again.
+gc.freeze()

@@ -21,6 +21,8 @@ def create_sqlite_engine(database_url: str, *, enforce_foreign_keys: bool = True
         database_url,
         pool_size=10,
         max_overflow=-1,
+        # The connection that wrote last is the only one whose page cache is still valid.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={"timeout": BUSY_TIMEOUT_SECONDS},
     )

@@ -51,12 +51,12 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_current_user_id(
-    credentials: BearerCredentials, database: DatabaseDependency, settings: SettingsDependency
-) -> UUID:
+async def get_current_user_id(request: Request, credentials: BearerCredentials) -> UUID:
     if credentials is None:
         raise InvalidTokenError
 
+    # Read from the state, because each further dependency adds to every request.
+    database, settings = request.app.state.database, request.app.state.settings
     identity = authenticate_token(database, settings=settings, access_token=credentials.credentials)
     return identity.user_id
 

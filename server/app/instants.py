@@ -1,11 +1,13 @@
 """Instants have millisecond precision and one text form, in the database and on the wire."""
 
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 
 def truncate_instant(instant: datetime) -> datetime:
     """Returns `instant` in UTC without its sub-millisecond part."""
-    return instant.astimezone(UTC).replace(microsecond=instant.microsecond // 1000 * 1000)
+    utc_instant = instant.astimezone(UTC)
+    remainder = utc_instant.microsecond % 1000
+    return utc_instant - timedelta(microseconds=remainder) if remainder else utc_instant
 
 
 def get_current_instant() -> datetime:
@@ -14,4 +16,5 @@ def get_current_instant() -> datetime:
 
 def format_instant(instant: datetime) -> str:
     """Returns `YYYY-MM-DDTHH:mm:ss.sssZ`, whose text order is its time order."""
-    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    utc_instant = instant.astimezone(UTC)
+    return f"{utc_instant.date().isoformat()}T{utc_instant.time().isoformat('milliseconds')}Z"

@@ -18,14 +18,15 @@ from app.services.mailer import Mailer
 from app.services.rate_limiter import RateLimiter
 from app.settings import Settings
 
+# Routes are matched in this order, so the most frequent come first.
 ROUTERS = [
+    sync.router,
     health.router,
     auth.router,
     email_codes.router,
     account.router,
     avatars.router,
     billing.router,
-    sync.router,
     teams.router,
     ai.router,
 ]

@@ -20,6 +20,8 @@ def test_request_without_a_token_gets_401(anonymous_client):
 
 
 def test_access_token_expires_after_15_minutes(anonymous_client, tokens, time_machine):
+    assert is_signed_in(anonymous_client, tokens)
+
     time_machine.shift(timedelta(minutes=15, seconds=1))
 
     assert not is_signed_in(anonymous_client, tokens)
