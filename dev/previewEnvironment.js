@@ -27,5 +27,8 @@ export const adapters = {
   tokenStorage: createFakeTokenStorage(window.localStorage),
 };
 
+// A multiline input grows with its text on a phone, and only with this rule in a browser.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
 /** Browser tests and the console read what the fakes recorded from here. */
 window.daytileFakes = adapters;

@@ -38,11 +38,26 @@ const openApp = async (
 const getNotifications = (page) =>
   page.evaluate(() => window.daytileFakes.notifications.getState());
 
-/** Changes the system permission, then returns to the app as a user would from system settings. */
-const setNotificationPermission = (page, permission) =>
+const setVisibility = (page, visibilityState) =>
   page.evaluate((value) => {
-    window.daytileFakes.notifications.setState({ permission: value });
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
-  }, permission);
+  }, visibilityState);
 
-module.exports = { getNotifications, openApp, setNotificationPermission };
+const sendToBackground = (page) => setVisibility(page, 'hidden');
+
+const returnToForeground = (page) => setVisibility(page, 'visible');
+
+/** Changes the system permission, then returns to the app as a user would from system settings. */
+const setNotificationPermission = async (page, permission) => {
+  await page.evaluate((state) => window.daytileFakes.notifications.setState(state), { permission });
+  await returnToForeground(page);
+};
+
+module.exports = {
+  getNotifications,
+  openApp,
+  returnToForeground,
+  sendToBackground,
+  setNotificationPermission,
+};

@@ -1,7 +1,8 @@
 /** A reminder is `{ id, kind, fireAt, subject }`; `subject` is the record that it is about. */
 import { addMinutes, listDates, MINUTES_PER_HOUR, toInstant, toLocalDate } from './dates';
 import { getEndTime } from './focus';
-import { isScheduledOn } from './habitSchedule';
+import { isScheduledOn, parseReminderTime } from './habitSchedule';
+import { compareStrings } from './text';
 import { listWaterReminders } from './waterReminders';
 
 /** Android keeps at most 50 pending notifications, and iOS 64. */
@@ -11,12 +12,12 @@ export const MAX_REMINDER_COUNT = 50;
 const RESERVED_APPOINTMENT_COUNT = 25;
 
 const HABIT_DAY_COUNT = 14;
-const ALL_DAY_REMINDER_MINUTE = 9 * MINUTES_PER_HOUR;
 
-const compareFireTimes = (first, second) => {
-  if (first.fireAt === second.fireAt) return first.id < second.id ? -1 : 1;
-  return first.fireAt < second.fireAt ? -1 : 1;
-};
+/** An all-day event counts its reminder offset from this minute of its first day. */
+export const ALL_DAY_REMINDER_MINUTE = 9 * MINUTES_PER_HOUR;
+
+const compareFireTimes = (first, second) =>
+  compareStrings(first.fireAt, second.fireAt) || compareStrings(first.id, second.id);
 
 const listFocusReminders = ({ focusSessions }) =>
   focusSessions
@@ -50,7 +51,7 @@ const listTaskReminders = ({ tasks }) =>
   }));
 
 const listRemindersOfHabit = (habit, { habitChecks, today, user }) => {
-  const [hour, minute] = habit.reminderTime.split(':').map(Number);
+  const minuteOfDay = parseReminderTime(habit.reminderTime);
   const isChecked = (date) =>
     habitChecks.some((check) => check.habitId === habit.id && check.date === date);
 
@@ -59,7 +60,7 @@ const listRemindersOfHabit = (habit, { habitChecks, today, user }) => {
     .map((date) => ({
       id: `habit:${habit.id}:${date}`,
       kind: 'habit',
-      fireAt: toInstant(date, hour * MINUTES_PER_HOUR + minute, user.timezone),
+      fireAt: toInstant(date, minuteOfDay, user.timezone),
       subject: habit,
     }));
 };

@@ -12,3 +12,6 @@ export const normalizeSearchText = (text) =>
     .replace(COMBINING_MARK_PATTERN, '')
     .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter])
     .replaceAll('’', "'");
+
+/** Orders by code unit, which for dates and instants is chronological. */
+export const compareStrings = (first, second) => Number(first > second) - Number(first < second);

@@ -7,10 +7,10 @@ import { useSyncStore } from '../store/syncStore';
 import { createSyncEngine } from '../sync/syncEngine';
 
 const countFirstPullPage = ({ records, hasMore }) =>
-  useSyncStore.setState(({ firstPullRecordCount }) => {
-    const isInProgress = firstPullRecordCount !== null && hasMore;
-    return { firstPullRecordCount: isInProgress ? firstPullRecordCount + records.length : null };
-  });
+  useSyncStore.setState(({ firstPullRecordCount }) => ({
+    hasFailed: false,
+    firstPullRecordCount: hasMore ? firstPullRecordCount + records.length : null,
+  }));
 
 const reportStatus = ({ error }) => {
   useSyncStore.setState({ hasFailed: error !== null });
@@ -24,7 +24,7 @@ export const createSessionSync = async ({ database, api, pushGateway }) => {
 
   const handlePage = async (page) => {
     const isFirstPull = useSyncStore.getState().firstPullRecordCount !== null;
-    countFirstPullPage(page);
+    if (isFirstPull) countFirstPullPage(page);
     await announceAssignments({ database, pushGateway, records: page.records, isFirstPull });
   };
 
