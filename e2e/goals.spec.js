@@ -1,5 +1,6 @@
+const { pressButton } = require('./support/accountActions');
 const { expect, test } = require('./support/fixtures');
-const { clickButton, openGoalsTab } = require('./support/habits');
+const { openGoalsTab } = require('./support/habits');
 
 const RUN_GOAL = { title: 'Run', target: 100, current: 38, unit: 'km' };
 
@@ -13,14 +14,14 @@ test('a first goal and its category are created offline and then sync', async ({
   await openGoalsTab(page);
   await page.context().setOffline(true);
 
-  await clickButton(page, 'Set a goal');
+  await pressButton(page, 'Set a goal');
   await fillField(page, 'Title', 'Run a marathon');
   await fillField(page, 'Target', '42,2');
   await fillField(page, 'Unit', 'km');
-  await clickButton(page, 'New category');
+  await pressButton(page, 'New category');
   await fillField(page, 'Name', 'Health');
-  await clickButton(page, 'Save category');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save category');
+  await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Health' })).toBeVisible();
 
   await page.context().setOffline(false);
@@ -37,9 +38,9 @@ test('the stepper stops at the target and the goal shows Completed', async ({
   const page = await openPhone({ account });
   await openGoalsTab(page);
 
-  await clickButton(page, 'Run, 94.5 of 100 km, 95%');
-  await clickButton(page, '+10 km');
-  await clickButton(page, 'Save progress');
+  await pressButton(page, 'Run, 94.5 of 100 km, 95%');
+  await pressButton(page, '+10 km');
+  await pressButton(page, 'Save progress');
 
   await expect(page.getByRole('button', { name: 'Run, 100 of 100 km, Completed' })).toBeVisible();
   await expect.poll(() => account.listRecords('goal')).toMatchObject([{ current: 100 }]);
@@ -52,12 +53,12 @@ test('a rename keeps progress that another device saved while the editor was ope
   const goal = await account.createRecord('goal', RUN_GOAL);
   const page = await openPhone({ account });
   await openGoalsTab(page);
-  await clickButton(page, 'Run, 38 of 100 km, 38%');
-  await clickButton(page, 'Edit goal');
+  await pressButton(page, 'Run, 38 of 100 km, 38%');
+  await pressButton(page, 'Edit goal');
   await fillField(page, 'Title', 'Run in January');
 
   await account.updateRecord('goal', goal.id, { target: 100, current: 50 });
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Run in January, 50 of 100 km' })).toBeVisible();
 });
@@ -68,11 +69,11 @@ test('the goals of a deleted category move to Uncategorised', async ({ account, 
   const page = await openPhone({ account });
   await openGoalsTab(page);
 
-  await clickButton(page, 'Add a goal or habit');
-  await clickButton(page, 'Categories');
-  await clickButton(page, 'Health');
-  await clickButton(page, 'Delete category');
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Add a goal or habit');
+  await pressButton(page, 'Categories');
+  await pressButton(page, 'Health');
+  await pressButton(page, 'Delete category');
+  await pressButton(page, 'Back');
 
   await expect(page.getByRole('heading', { name: 'Uncategorised' })).toBeVisible();
   await expect.poll(() => account.listRecords('category')).toEqual([]);

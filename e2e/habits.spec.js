@@ -1,11 +1,6 @@
+const { pressButton } = require('./support/accountActions');
 const { expect, test } = require('./support/fixtures');
-const {
-  clickButton,
-  createHabit,
-  listDates,
-  MONDAY_TO_FRIDAY,
-  openGoalsTab,
-} = require('./support/habits');
+const { createHabit, listDates, MONDAY_TO_FRIDAY, openGoalsTab } = require('./support/habits');
 const { getInstant } = require('./support/time');
 
 // DST starts in the phone's timezone on the Sunday between these two days.
@@ -53,11 +48,11 @@ test('a new user starts a habit from Today and checks in offline', async ({
   openPhone,
 }) => {
   const page = await openPhone({ account });
-  await clickButton(page, 'Start a habit');
+  await pressButton(page, 'Start a habit');
   await page.context().setOffline(true);
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Stretch');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
   await getCheckIn(page, 'Stretch').click();
   await expect(getTileRow(page, 'Stretch', 1)).toBeVisible();
 
@@ -99,7 +94,7 @@ test('a day skipped in the heat map repairs the streak on another phone', async 
   await expect(getTileRow(otherPage, 'Read', 1)).toBeVisible();
 
   await getTileRow(page, 'Read', 1).click();
-  await clickButton(page, 'Saturday, 28 March, missed');
+  await pressButton(page, 'Saturday, 28 March, missed');
   await page.getByRole('radio', { name: 'Skipped' }).click();
 
   await expect(page.getByRole('button', { name: 'Saturday, 28 March, skipped' })).toBeVisible();
@@ -114,11 +109,11 @@ test('deleting a habit returns to the list, and Undo restores its streak', async
   const page = await openPhone({ account, now: getInstant('09:00', MONDAY) });
   await openGoalsTab(page);
 
-  await clickButton(page, 'Read, Every day');
-  await clickButton(page, 'Edit habit');
-  await clickButton(page, 'Delete habit');
+  await pressButton(page, 'Read, Every day');
+  await pressButton(page, 'Edit habit');
+  await pressButton(page, 'Delete habit');
   await expect(page.getByText('What are you working towards?')).toBeVisible();
-  await clickButton(page, 'Undo');
+  await pressButton(page, 'Undo');
 
   await expectStreak(page, 3, 3);
 });

@@ -1,5 +1,6 @@
+const { pressButton } = require('./support/accountActions');
 const { expect, test } = require('./support/fixtures');
-const { clickButton, createHabit, listDates } = require('./support/habits');
+const { createHabit, listDates } = require('./support/habits');
 const { getInstant } = require('./support/time');
 
 const NOW = getInstant('09:00', '2026-03-17');
@@ -37,7 +38,7 @@ test('the tile on Today opens last week against the week before', async ({
 }) => {
   const page = await openPhone({ account, now: NOW });
 
-  await clickButton(page, 'Last week in review, 3 tasks done · 25 min focus');
+  await pressButton(page, 'Last week in review, 3 tasks done · 25 min focus');
 
   await expect(getChart(page, '3 tasks done. Up 2 on the previous week.')).toBeVisible();
   await expect(getChart(page, 'Focus time 25 min in 1 session.')).toBeVisible();
@@ -56,11 +57,11 @@ test('offline, the review shows other weeks and changes that have not synced', a
   await page.getByRole('checkbox', { name: 'Check in: Read' }).click();
   await tile.click();
 
-  await clickButton(page, 'Next week');
+  await pressButton(page, 'Next week');
   await expect(getChart(page, 'Read: Monday missed, Tuesday done')).toBeVisible();
 
-  await clickButton(page, 'Pick a week');
+  await pressButton(page, 'Pick a week');
   await page.getByLabel('Date (YYYY-MM-DD)').fill('2026-03-05');
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
   await expect(getChart(page, '1 task done. Up 1 on the previous week.')).toBeVisible();
 });

@@ -33,6 +33,4 @@ const createHabit = async (account, options) => {
 
 const openGoalsTab = (page) => page.getByRole('tab', { name: 'Goals' }).click();
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-module.exports = { clickButton, createHabit, listDates, MONDAY_TO_FRIDAY, openGoalsTab };
+module.exports = { createHabit, listDates, MONDAY_TO_FRIDAY, openGoalsTab };

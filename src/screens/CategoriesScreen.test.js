@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listCategories } from '../repositories/categories';
+import { pressLabel } from '../testing/pressLabel';
 import { renderApp } from '../testing/renderApp';
 import { insertServerRecord } from '../testing/testDatabase';
 
@@ -10,8 +11,6 @@ const renderCategories = () =>
     seed: (database) =>
       insertServerRecord(database, 'category', { name: 'Health', colour: 'green' }),
   });
-
-const pressLabel = async (user, label) => user.press(await screen.findByLabelText(label));
 
 test('a category can be renamed and recoloured', async () => {
   const { user, database } = await renderCategories();

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listGoals } from '../repositories/goals';
+import { pressLabel } from '../testing/pressLabel';
 import { getCurrentRoute, renderApp } from '../testing/renderApp';
 import { insertServerRecord } from '../testing/testDatabase';
 
@@ -21,14 +22,12 @@ const renderEditor = () =>
     seed: (database) => insertServerRecord(database, 'goal', GOAL),
   });
 
-const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
-
 const waitForEditorClose = () => waitFor(() => expect(getCurrentRoute().name).toBe('Today'));
 
 test('saving an empty form names each missing field', async () => {
   const { user } = await renderApp({ route: 'GoalEditor' });
 
-  await pressButton(user, 'Save');
+  await pressLabel(user, 'Save');
 
   expect(await screen.findByText('Give your goal a name')).toBeOnTheScreen();
   expect(screen.getByText('Enter a number')).toBeOnTheScreen();
@@ -39,7 +38,7 @@ test('a rename keeps progress that was pulled while the editor was open', async 
   await user.type(await screen.findByLabelText('Title'), ' far');
   await act(() => insertServerRecord(database, 'goal', { ...GOAL, current: 60 }));
 
-  await pressButton(user, 'Save');
+  await pressLabel(user, 'Save');
 
   await waitForEditorClose();
   expect(await listGoals(database)).toMatchObject([{ title: 'Run far', current: 60 }]);
@@ -47,11 +46,11 @@ test('a rename keeps progress that was pulled while the editor was open', async 
 
 test('Undo restores a deleted goal', async () => {
   const { user, database } = await renderEditor();
-  await pressButton(user, 'Delete goal');
+  await pressLabel(user, 'Delete goal');
   await waitForEditorClose();
   expect(await listGoals(database)).toEqual([]);
 
-  await pressButton(user, 'Undo');
+  await pressLabel(user, 'Undo');
 
   expect(await listGoals(database)).toHaveLength(1);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { insertServerHabit } from '../testing/habitFactories';
+import { pressLabel } from '../testing/pressLabel';
 import { renderApp } from '../testing/renderApp';
 
 const HABIT_ID = '22222222-2222-4222-8222-222222222222';
@@ -11,8 +12,6 @@ const renderDetail = (fields) =>
     params: { habitId: HABIT_ID },
     seed: (database) => insertServerHabit(database, { id: HABIT_ID, ...fields }),
   });
-
-const pressLabel = async (user, label) => user.press(await screen.findByLabelText(label));
 
 test('correcting a missed day joins two streaks', async () => {
   const { user } = await renderDetail({ doneDates: ['2027-01-09', '2027-01-11'] });

@@ -2,12 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { listHabits } from '../repositories/habits';
 import { insertServerHabit } from '../testing/habitFactories';
+import { pressLabel } from '../testing/pressLabel';
 import { getCurrentRoute, renderApp, TEST_TODAY } from '../testing/renderApp';
 
 const HABIT_ID = '22222222-2222-4222-8222-222222222222';
-
-const pressControl = async (user, role, name) =>
-  user.press(await screen.findByRole(role, { name }));
 
 const renderEditor = (fields) =>
   renderApp({
@@ -17,7 +15,7 @@ const renderEditor = (fields) =>
   });
 
 const saveHabit = async ({ user, database }) => {
-  await pressControl(user, 'button', 'Save');
+  await pressLabel(user, 'Save');
   await waitFor(() => expect(getCurrentRoute().name).toBe('Today'));
   return (await listHabits(database))[0];
 };
@@ -26,8 +24,8 @@ test('a new habit starts today on the chosen weekdays', async () => {
   const app = await renderApp({ route: 'HabitEditor' });
 
   await app.user.type(screen.getByLabelText('Title'), ' Swim ');
-  await pressControl(app.user, 'radio', 'Weekends');
-  await pressControl(app.user, 'checkbox', 'Wednesday');
+  await pressLabel(app.user, 'Weekends');
+  await pressLabel(app.user, 'Wednesday');
 
   expect(await saveHabit(app)).toMatchObject({
     title: 'Swim',
@@ -38,8 +36,8 @@ test('a new habit starts today on the chosen weekdays', async () => {
 test('a habit needs at least one weekday', async () => {
   const { user } = await renderEditor({ daysOfWeek: [1] });
 
-  await pressControl(user, 'checkbox', 'Monday');
-  await pressControl(user, 'button', 'Save');
+  await pressLabel(user, 'Monday');
+  await pressLabel(user, 'Save');
 
   expect(await screen.findByText('Pick at least one day')).toBeOnTheScreen();
 });
@@ -47,8 +45,8 @@ test('a habit needs at least one weekday', async () => {
 test('a picked reminder time is saved as HH:MM', async () => {
   const app = await renderEditor();
 
-  await pressControl(app.user, 'button', 'Reminder, Add time');
-  await pressControl(app.user, 'button', 'Done');
+  await pressLabel(app.user, 'Reminder, Add time');
+  await pressLabel(app.user, 'Done');
 
   expect((await saveHabit(app)).reminderTime).toBe('09:00');
 });
@@ -56,7 +54,7 @@ test('a picked reminder time is saved as HH:MM', async () => {
 test('a reminder can be cleared', async () => {
   const app = await renderEditor({ reminderTime: '00:00' });
 
-  await pressControl(app.user, 'button', 'Clear Reminder');
+  await pressLabel(app.user, 'Clear Reminder');
 
   expect((await saveHabit(app)).reminderTime).toBeNull();
 });
