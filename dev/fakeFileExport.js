@@ -6,4 +6,7 @@ export const fakeFileExport = {
     link.download = fileName;
     link.click();
   },
+
+  // A download leaves no file in the app.
+  deleteFiles: () => {},
 };

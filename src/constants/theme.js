@@ -190,6 +190,9 @@ export const SIZES = {
 /** Above this font scale, side-by-side content stacks in one column. */
 export const LARGE_FONT_SCALE = 1.3;
 
+/** Below this window width, headers and tiles use their tighter layout. */
+export const NARROW_SCREEN_WIDTH = 360;
+
 export const MOTION = {
   pressMs: 100,
   pressScale: 0.97,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../testing/renderComponent';
 import Avatar from './Avatar';
+import { renderComponent } from '../../testing/renderComponent';
 
 test.each([
   ['Maya Lindqvist', 'ML'],

@@ -7,7 +7,13 @@ import IconBox from './IconBox';
 /** A centred icon, title, sentence and button, for a list with nothing to show. */
 const EmptyState = ({ icon, tone, title, message, actionLabel, actionIcon, onAction, style }) => (
   <View style={[styles.container, style]}>
-    <IconBox icon={icon} tone={tone} size={56} style={styles.icon} />
+    <IconBox
+      icon={icon}
+      tone={tone}
+      variant={tone === 'neutral' ? 'muted' : 'tinted'}
+      size={56}
+      style={styles.icon}
+    />
     <AppText role="heading" variant="title2" align="center">
       {title}
     </AppText>

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { renderComponent } from '../../testing/renderComponent';
 import ErrorBoundary from './ErrorBoundary';
+import { renderComponent } from '../../testing/renderComponent';
 
 test('a render error shows a way back that remounts the children', async () => {
   // React logs every error that a boundary catches.

@@ -104,7 +104,7 @@ const createStyles = (palette) =>
       rowGap: 2,
     },
     labels: { maxWidth: '100%' },
-    wrappingLabels: { flex: 1 },
+    wrappingLabels: { flex: 1, paddingVertical: 3 },
     trailing: {
       flexDirection: 'row',
       alignItems: 'center',

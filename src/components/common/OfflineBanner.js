@@ -7,13 +7,13 @@ import { RADII } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/syncQueries';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
-/** "You're offline" over `message`. Renders nothing while online, unless `isForced`. */
-const OfflineBanner = ({ message, isForced = false, style }) => {
+/** "You're offline" over `message`. Renders nothing while online. */
+const OfflineBanner = ({ message, style }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
 
-  if (isOnline && !isForced) return null;
+  if (isOnline) return null;
 
   return (
     <View accessible role="alert" aria-live="polite" style={[styles.banner, style]}>

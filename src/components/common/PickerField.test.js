@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../testing/renderComponent';
 import DatePicker from './DatePicker';
 import TimeField from './TimeField';
+import { renderComponent } from '../../testing/renderComponent';
 
 const pickValue = async (user, text) => {
   await user.paste(screen.getByLabelText(/^(Date|Time) \(/), text);

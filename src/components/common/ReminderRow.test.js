@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderComponent } from '../../testing/renderComponent';
 import ReminderRow from './ReminderRow';
+import { renderComponent } from '../../testing/renderComponent';
 
 test.each([
   [null, false, 'None'],

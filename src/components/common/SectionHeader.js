@@ -16,7 +16,7 @@ const SectionHeader = ({ title, count, color, dotTone, style, children }) => {
       <AppText variant="label" color="textSecondary" style={styles.count}>
         {count}
       </AppText>
-      {children}
+      <View>{children}</View>
     </View>
   );
 };
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   },
   dot: { width: 12, height: 12, borderRadius: 4 },
   title: { flexShrink: 1 },
-  count: { flexGrow: 1, marginTop: 2 },
+  count: { flexGrow: 1, flexShrink: 0, marginTop: 2 },
 });
 
 export default SectionHeader;

@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Text } from 'react-native';
 
-import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
-import { renderComponent } from '../../testing/renderComponent';
 import Button from './Button';
 import Sheet from './Sheet';
+import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
+import { renderComponent } from '../../testing/renderComponent';
 
 const finishClosing = () => act(() => jest.advanceTimersByTimeAsync(300));
 

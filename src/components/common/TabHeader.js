@@ -2,27 +2,37 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import { SIZES } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 /** The header of a tab: `label` over `title`, then children (buttons). It has no screen margin. */
-const TabHeader = ({ label, title, titleVariant = 'title1', style, children }) => (
-  <View style={[styles.header, style]}>
-    <View style={styles.titles}>
-      <AppText variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {label}
-      </AppText>
-      <AppText
-        role="heading"
-        variant={titleVariant}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
-      >
-        {title}
-      </AppText>
+const TabHeader = ({ label, title, titleVariant, style, children }) => {
+  const defaultVariant = useIsNarrowScreen() ? 'greeting' : 'title1';
+
+  return (
+    <View style={[styles.header, style]}>
+      <View style={styles.titles}>
+        <AppText
+          variant="label"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
+          {label}
+        </AppText>
+        <AppText
+          role="heading"
+          variant={titleVariant ?? defaultVariant}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+        >
+          {title}
+        </AppText>
+      </View>
+      {children}
     </View>
-    {children}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   header: {

@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import AppText from './AppText';
 import Card from './Card';
 import FocusGradient from './FocusGradient';
-import Icon from './Icon';
+import TileHeader from './TileHeader';
 import { RADII, SPACING } from '../../constants/theme';
 
 /**
@@ -16,23 +15,7 @@ const Tile = ({ tone, icon, iconColor, title, status, style, children, ...cardPr
   return (
     <Card tone={tone} style={[styles.tile, isFocus && styles.focusTile, style]} {...cardProps}>
       {isFocus && <FocusGradient style={styles.gradient} />}
-
-      <View style={styles.header}>
-        <Icon name={icon} size={16} color={iconColor ?? tone} />
-        <AppText role="heading" variant="tileTitle" color={isFocus ? 'white' : 'text'}>
-          {title}
-        </AppText>
-        <View style={styles.status}>
-          {typeof status === 'string' ? (
-            <AppText variant="caption" color={tone ?? 'textSecondary'} numberOfLines={1}>
-              {status}
-            </AppText>
-          ) : (
-            status
-          )}
-        </View>
-      </View>
-
+      <TileHeader tone={tone} icon={icon} iconColor={iconColor} title={title} status={status} />
       {children}
     </Card>
   );
@@ -42,21 +25,6 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: SPACING.tileInset - 1 },
   focusTile: { padding: SPACING.tileInset, borderWidth: 0 },
   gradient: { borderRadius: RADII.card },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: 32,
-    marginBottom: 5,
-    paddingHorizontal: SPACING.tile - SPACING.tileInset,
-  },
-  status: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 6,
-  },
 });
 
 export default Tile;

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import ToastHost from './ToastHost';
 import { MOTION } from '../../constants/theme';
 import { showToast } from '../../services/toast';
 import { renderComponent } from '../../testing/renderComponent';
-import ToastHost from './ToastHost';
 
 const Hosts = ({ hasModal }) => (
   <>

@@ -2,8 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { renderComponent } from '../../testing/renderComponent';
 import NativeDateTimePicker from './NativeDateTimePicker';
+import { renderComponent } from '../../testing/renderComponent';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -1,0 +1,49 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import { SPACING } from '../../constants/theme';
+
+const HEADER_HEIGHT = 32;
+
+/** A text `status` that does not fit wraps to a clipped second line, in place of an ellipsis. */
+const TileHeader = ({ tone, icon, iconColor, title, status }) => {
+  const { fontScale } = useWindowDimensions();
+  const lineStyle = { height: HEADER_HEIGHT * Math.max(fontScale, 1) };
+  const isStatusText = typeof status === 'string';
+
+  return (
+    <View style={[styles.header, isStatusText && styles.clipping, lineStyle]}>
+      <View style={[styles.group, lineStyle]}>
+        <Icon name={icon} size={16} color={iconColor ?? tone} />
+        <AppText role="heading" variant="tileTitle" color={tone === 'focus' ? 'white' : 'text'}>
+          {title}
+        </AppText>
+      </View>
+
+      {isStatusText ? (
+        <AppText variant="caption" color={tone ?? 'textSecondary'}>
+          {status}
+        </AppText>
+      ) : (
+        <View style={[styles.group, styles.status]}>{status}</View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+    marginBottom: 5,
+    paddingHorizontal: SPACING.tile - SPACING.tileInset,
+  },
+  clipping: { flexWrap: 'wrap', overflow: 'hidden' },
+  group: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  status: { flex: 1, justifyContent: 'flex-end' },
+});
+
+export default TileHeader;

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+import { NARROW_SCREEN_WIDTH } from '../constants/theme';
+
+/** Returns true on the smallest phones, where decoration gives its width to text. */
+export const useIsNarrowScreen = () => useWindowDimensions().width < NARROW_SCREEN_WIDTH;
