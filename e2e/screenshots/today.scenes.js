@@ -7,7 +7,6 @@ const NOW = getInstant('09:41');
 const LONG_TITLE = 'Prepare the quarterly report for the regional sustainability committee';
 
 const scrollToEnd = async (page) => {
-  await page.getByText('Your weekly review').scrollIntoViewIfNeeded();
   await page.mouse.move(160, 300);
   await page.mouse.wheel(0, 2000);
 };
