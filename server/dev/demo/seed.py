@@ -21,6 +21,7 @@ from dev.demo.writer import DemoWriter
 from dev.settings import DevSettings
 
 DEMO_PASSWORD = "daytile-demo"
+ACCOUNT_AGE_DAYS = 120
 
 DISPLAY_NAMES = {
     "maya": "Maya Lindqvist",
@@ -46,7 +47,7 @@ def add_users(session: Session, settings: DevSettings) -> dict[str, DemoWriter]:
             password_hash=password_hash,
             display_name=display_name,
             timezone=timezone,
-            onboarded_at=now,
+            onboarded_at=datetime.fromisoformat(clock.format_instant(-ACCOUNT_AGE_DAYS, "09:00")),
         )
         register_user(session, settings=settings, user=user)
         writers[person] = DemoWriter(user_id=user.id, clock=clock)
