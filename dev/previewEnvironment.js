@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 
-import { openSqliteDatabase } from '../src/services/sqliteDatabase';
 import { createFakeAppleAuth } from './fakeAppleAuth';
 import { fakeAvatarPicker } from './fakeAvatarPicker';
 import FakeDateTimePicker from './FakeDateTimePicker';
@@ -9,6 +8,7 @@ import { createFakeNotifications } from './fakeNotifications';
 import { createFakePush } from './fakePush';
 import { createFakeTokenStorage } from './fakeTokenStorage';
 import { getServerUrl } from './serverUrl';
+import { openSqliteDatabase } from '../src/services/sqliteDatabase';
 
 const { hostname, search } = window.location;
 
@@ -27,8 +27,9 @@ export const adapters = {
   tokenStorage: createFakeTokenStorage(window.localStorage),
 };
 
-// A multiline input grows with its text on a phone, and only with this rule in a browser.
-document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+// Inputs as on a phone: a multiline one grows with its text, and none has a focus outline.
+const INPUT_CSS = 'textarea { field-sizing: content; } input, textarea { outline: none; }';
+document.head.insertAdjacentHTML('beforeend', `<style>${INPUT_CSS}</style>`);
 
 /** Browser tests and the console read what the fakes recorded from here. */
 window.daytileFakes = adapters;

@@ -5,7 +5,7 @@ const findChromium = () =>
 
 const launchOptions = {
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
 };
 
 module.exports = { launchOptions };

@@ -1,12 +1,12 @@
-import { useSessionStore } from '../store/sessionStore';
 import { openUserSession } from './userSession';
+import { useSessionStore } from '../store/sessionStore';
 
 /**
  * Owns the one user session of the process. The app and the notification handlers share it, so
  * that the database is opened once whichever of them starts first.
  */
 export const createSessionManager = (services) => {
-  const { api, tokenStorage } = services;
+  const { api, fileExport, tokenStorage } = services;
   let restoration = null;
 
   const getSession = () => useSessionStore.getState().session;
@@ -50,6 +50,7 @@ export const createSessionManager = (services) => {
     try {
       await tokenStorage.clear();
       await session.close();
+      await fileExport.deleteFiles();
       if (!hasExpired) await session.database.deleteFile();
     } finally {
       useSessionStore.setState({ status: 'signedOut', hasExpired });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createDatabaseOpener } from './sqlJsDatabase';
 import { createFakeAppleAuth } from '../../dev/fakeAppleAuth';
 import { createFakeAuthApi } from '../../dev/fakeAuthApi';
 import { createFakeBilling } from '../../dev/fakeBilling';
@@ -8,7 +9,6 @@ import { createFakeNotifications } from '../../dev/fakeNotifications';
 import { createFakePush } from '../../dev/fakePush';
 import { createFakeTokenStorage } from '../../dev/fakeTokenStorage';
 import { createApi } from '../services/api/createApi';
-import { createDatabaseOpener } from './sqlJsDatabase';
 
 /** The feed is empty, and a push is never answered, so that a test can inspect the outbox. */
 const SYNC_ROUTES = {
@@ -35,7 +35,7 @@ export const createTestServices = () => {
     avatarPicker: {},
     billing: createFakeBilling(api),
     DateTimePicker: FakeDateTimePicker,
-    fileExport: { shareJson: jest.fn() },
+    fileExport: { shareJson: jest.fn(), deleteFiles: jest.fn() },
     generateId: randomUUID,
     notifications: createFakeNotifications(),
     openDatabase: createDatabaseOpener(),

@@ -7,8 +7,6 @@ import { showToast } from '../../services/toast';
 import IconButton from '../common/IconButton';
 import TileButton from '../common/TileButton';
 
-const RESET_BUTTON_SIZE = 40;
-
 const MAIN_ACTIONS = {
   idle: { action: 'start', icon: 'play' },
   running: { action: 'pause', icon: 'pause' },
@@ -49,7 +47,6 @@ const FocusControls = ({ session }) => {
         variant="tinted"
         tone="focus"
         color="white"
-        size={RESET_BUTTON_SIZE}
         isDisabled={session === null}
         onPress={handleReset}
       />

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import WaterGlass from './WaterGlass';
 import { LIMITS } from '../../constants/limits';
 import { RADII, SIZES } from '../../constants/theme';
 import { getFillFraction, getWaterPercent } from '../../domain/hydration';
+import { parseDecimal } from '../../domain/numbers';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import BareInput from '../common/BareInput';
 import FieldError from '../common/FieldError';
 import Stepper from '../common/Stepper';
-import WaterGlass from './WaterGlass';
 
 const STEP_ML = 50;
 const DIGIT_WIDTH = 22;
@@ -34,7 +35,7 @@ const WaterAmountEditor = ({ text, amountMl, totalMl, goalMl, onChangeText }) =>
       <View style={styles.controls}>
         <Stepper
           label={t('water.sheet.stepperLabel')}
-          value={amountMl ?? 0}
+          value={parseDecimal(text) ?? 0}
           step={STEP_ML}
           min={STEP_ML}
           max={LIMITS.waterAmountMl.max}
