@@ -92,6 +92,8 @@ const createExpiredTeam = async (owner, name, arrangeTeam) => {
   return team;
 };
 
+const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
+
 const closeSheet = async (page) => {
   await findButton(page, 'Close').last().click();
   await expect(findButton(page, 'Dismiss')).toBeHidden();
@@ -106,15 +108,17 @@ test('owner', async ({ createAccount, openPhone, capture }) => {
   const page = await openPhone({ account: maya });
 
   await openTeams(page);
+  await waitForText(page, '2 assigned to you');
   await capture(page, 'teams-list');
 
   await findCard(page, 'Website Relaunch').click();
+  await waitForText(page, 'Prepare sprint demo');
   await capture(page, 'teams-board');
 
   const { x, y } = await liftCard(page, 'Build pricing page');
   await page.mouse.move(x + 120, y + 90, { steps: 6 });
   await capture(page, 'teams-board-drag');
-  await page.mouse.move(x, y);
+  await page.mouse.move(x, y, { steps: 6 });
   await page.mouse.up();
 
   await liftCard(page, 'Prepare sprint demo');
@@ -174,6 +178,7 @@ test('member', async ({ createAccount, openPhone, capture }) => {
 
   await openBoard(page, 'Book Club');
   await findCard(page, 'Shortlist next month’s books').click();
+  await waitForText(page, 'Check the library');
   await capture(page, 'teams-task');
 
   await findButton(page, 'Back').click();
@@ -181,6 +186,7 @@ test('member', async ({ createAccount, openPhone, capture }) => {
   await page.context().setOffline(true);
   await page.getByLabel('Add a comment').fill('It’s free on Thursdays.');
   await findButton(page, 'Send comment').click();
+  await waitForText(page, '1 change waiting to sync');
   await capture(page, 'teams-task-offline');
 });
 
@@ -196,6 +202,7 @@ test('first team, offline', async ({ account, openPhone, capture }) => {
   await capture(page, 'teams-editor-error');
   await page.getByLabel('Team name').fill(LONG_TEAM_NAME);
   await findButton(page, 'Save').click();
+  await waitForText(page, '1 member');
   await capture(page, 'teams-list-offline');
 
   await findButton(page, 'Create a team').click();
@@ -203,6 +210,7 @@ test('first team, offline', async ({ account, openPhone, capture }) => {
   await closeSheet(page);
 
   await findCard(page, LONG_TEAM_NAME).click();
+  await waitForText(page, 'Add the first task');
   await capture(page, 'teams-board-empty');
 
   await findButton(page, 'Members').click();
@@ -222,8 +230,10 @@ test('read-only, then deleted', async ({ createAccount, openPhone, capture }) =>
   const page = await openPhone({ account });
 
   await openBoard(page, LONG_TEAM_NAME);
+  await waitForText(page, '0 of 1 done');
   await capture(page, 'teams-board-read-only');
   await findCard(page, LONG_TASK_TITLE).click();
+  await waitForText(page, 'No comments.');
   await capture(page, 'teams-task-read-only');
 
   await account.request('DELETE', `/teams/${teamId}`);

@@ -1,7 +1,7 @@
+import { MONDAY_TO_FRIDAY } from './habitSchedule';
 import { findOccurrenceDate } from './recurrence';
 import {
   LAST_POSITION,
-  WORKING_WEEKDAYS,
   buildRule,
   createPattern,
   getWeekdayOrdinal,
@@ -14,7 +14,7 @@ export const INTERVAL_LIMITS = { min: 1, max: 99 };
 /** Returns the patterns that the Repeat field offers with one tap. */
 export const listPresetPatterns = (anchorDate) => [
   createPattern('daily', anchorDate),
-  { ...createPattern('weekly', anchorDate), weekdays: WORKING_WEEKDAYS },
+  { ...createPattern('weekly', anchorDate), weekdays: MONDAY_TO_FRIDAY },
   createPattern('weekly', anchorDate),
   createPattern('monthly', anchorDate),
   createPattern('yearly', anchorDate),

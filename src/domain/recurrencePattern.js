@@ -17,7 +17,6 @@ import { sortWeekdays } from './habitSchedule';
  */
 
 export const LAST_POSITION = -1;
-export const WORKING_WEEKDAYS = [1, 2, 3, 4, 5];
 
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 export const SHORTEST_MONTH_DAY_COUNT = 28;

@@ -1,15 +1,14 @@
 /** Text for recurrence patterns. `context` holds `t` and the result of createFormatters. */
-import { DAYS_PER_WEEK } from './dates';
-import { LAST_POSITION, WORKING_WEEKDAYS } from './recurrencePattern';
+import { hasSameWeekdays, listWeekdays, MONDAY_TO_FRIDAY } from './habitSchedule';
+import { LAST_POSITION } from './recurrencePattern';
 
 const LEAP_YEAR = 2028;
 
 const describeWeekdays = (weekdays, { formatWeekday, firstWeekday }) => {
   if (weekdays.length === 1) return formatWeekday(weekdays[0], 'long');
 
-  const getIndexInWeek = (weekday) => (weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  return [...weekdays]
-    .sort((first, second) => getIndexInWeek(first) - getIndexInWeek(second))
+  return listWeekdays(firstWeekday)
+    .filter((weekday) => weekdays.includes(weekday))
     .map((weekday) => formatWeekday(weekday, 'short'))
     .join(', ');
 };
@@ -45,7 +44,7 @@ const describeCycle = (pattern, context) => {
 
   const days = describeDays(pattern, context);
   if (frequency !== 'weekly' || interval > 1) return t('recurrence.everyOn', { every, days });
-  if (weekdays.join() === WORKING_WEEKDAYS.join()) return t('recurrence.everyWeekday');
+  if (hasSameWeekdays(weekdays, MONDAY_TO_FRIDAY)) return t('recurrence.everyWeekday');
   return t('recurrence.everyDayName', { days });
 };
 

@@ -5,7 +5,7 @@ import { EMPTY_TASK_COUNTS } from '../domain/teamBoard';
 const OPEN_TASK_ORDER = `
   due_date NULLS LAST, CASE priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 ELSE 2 END,
   created_at, id`;
-const DONE_TASK_ORDER = 'completed_at DESC, id';
+const DONE_TASK_ORDER = 'completed_at DESC, id DESC';
 
 /** Returns `{ [teamId]: counts }`: tasks by status, and the open ones assigned to the user. */
 export const countTasksByTeam = async (source) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import MonthPositionPicker from './MonthPositionPicker';
-import RepeatEndField from './RepeatEndField';
+import RepeatDateRows from './RepeatDateRows';
 import WeekdayPicker from './WeekdayPicker';
 import { RADII } from '../../constants/theme';
 import {
@@ -76,7 +76,7 @@ const CustomRepeatForm = ({ rule, anchorDate, onSubmit }) => {
       {frequency === 'monthly' && (
         <MonthPositionPicker pattern={pattern} anchorDate={anchorDate} onChange={setPattern} />
       )}
-      <RepeatEndField
+      <RepeatDateRows
         value={untilDate}
         firstDate={firstDate}
         isTooEarly={endsTooEarly}

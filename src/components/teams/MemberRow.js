@@ -62,7 +62,7 @@ const MemberRow = ({ member, isUser, isPending, onManage }) => {
       >
         <MemberAvatar member={member} size={38} />
         <View style={styles.labels}>
-          <AppText variant="item" numberOfLines={1}>
+          <AppText variant="item" numberOfLines={2}>
             {name}
           </AppText>
           <AppText variant="footnote" color="textSecondary" numberOfLines={isInvited ? 2 : 1}>
@@ -92,9 +92,7 @@ const createStyles = (palette) =>
     roleField: {
       flexDirection: 'row',
       alignItems: 'center',
-      justifyContent: 'space-between',
       gap: 4,
-      minWidth: 92,
       minHeight: 34,
       paddingHorizontal: 10,
       borderRadius: RADII.valueField,

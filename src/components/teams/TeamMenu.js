@@ -11,7 +11,7 @@ import OptionSheet from '../common/OptionSheet';
 const MENU_ITEMS = [
   { value: 'edit', icon: 'create', requiredRight: 'canManage' },
   { value: 'transfer', icon: 'key', requiredRight: 'isOwner' },
-  { value: 'leave', icon: 'exit', isDestructive: true },
+  { value: 'leave', icon: 'exit' },
   { value: 'delete', icon: 'trash', isDestructive: true, requiredRight: 'isOwner' },
 ];
 

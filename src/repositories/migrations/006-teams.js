@@ -16,4 +16,6 @@ export default `
 
   CREATE INDEX task_by_team ON task (team_id, status, assignee_id, deleted_at)
     WHERE deleted_at IS NULL AND team_id IS NOT NULL;
+  CREATE INDEX task_by_team_completion ON task (team_id, status, completed_at, id)
+    WHERE deleted_at IS NULL AND team_id IS NOT NULL;
 `;

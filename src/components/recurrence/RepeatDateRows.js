@@ -8,21 +8,24 @@ import AppText from '../common/AppText';
 import DateField from '../common/DateField';
 import FieldError from '../common/FieldError';
 
-/** The optional last date of a series whose first occurrence is on `firstDate`. */
-const RepeatEndField = ({ value, firstDate, isTooEarly, onChange }) => {
+/** Shows a series' `firstDate` and edits `value`, its optional last date. */
+const RepeatDateRows = ({ value, firstDate, isTooEarly, onChange }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const date = formatDate(firstDate);
 
   return (
-    <View style={styles.field}>
+    <View>
+      <View accessible style={styles.row}>
+        <AppText variant="item" style={styles.label}>
+          {t('recurrence.starts')}
+        </AppText>
+        <AppText color="textSecondary">{date}</AppText>
+      </View>
       <View style={styles.row}>
-        <View style={styles.labels}>
-          <AppText variant="item">{t('recurrence.ends')}</AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {t('recurrence.starts', { date })}
-          </AppText>
-        </View>
+        <AppText variant="item" style={styles.label}>
+          {t('recurrence.ends')}
+        </AppText>
         <DateField
           label={t('recurrence.endDate')}
           value={value}
@@ -39,9 +42,8 @@ const RepeatEndField = ({ value, firstDate, isTooEarly, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  field: { gap: 4 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SIZES.formRow },
-  labels: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SIZES.touchTarget },
+  label: { flex: 1 },
 });
 
-export default RepeatEndField;
+export default RepeatDateRows;
