@@ -93,9 +93,10 @@ test('task list', async ({ account, openPhone, capture }) => {
   await page.mouse.up();
 
   await page.context().setOffline(true);
-  await page.getByRole('checkbox', { name: 'Return library books' }).click();
+  await getButton(page, 'Move to today').click();
   await capture(page, 'tasks-offline');
 
+  await getTaskRow(page, 'Finish launch brief').hover();
   await page.mouse.wheel(0, 2000);
   await capture(page, 'tasks-scrolled');
 });

@@ -9,6 +9,9 @@ import { buildRule, createPattern, WORKING_WEEKDAYS } from './recurrencePattern'
 import { DEFAULT_ESTIMATE_MIN } from './tasks';
 import { LIMITS } from '../constants/limits';
 
+/** A longer line cannot hold a valid task, so it fails validation without being parsed. */
+const MAX_LINE_LENGTH = 2000;
+
 const PRIORITY_BY_WORD = { high: 'high', medium: 'medium', med: 'medium', low: 'low' };
 const WEEKDAY_NAMES = [
   'sunday',
@@ -70,6 +73,8 @@ const findDateTokens = (text, context, isAccepted) => {
 };
 
 const tokenizeLine = (text, context, dismissedTexts) => {
+  if (text.length > MAX_LINE_LENGTH) return [];
+
   const isAccepted = (token) => !dismissedTexts.includes(token.text);
   const priorities = findTokens(
     text,

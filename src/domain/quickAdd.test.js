@@ -127,6 +127,10 @@ test('a dismissed date phrase stays in the title', () => {
   expect(fields.dueDate).toBeUndefined();
 });
 
+test('a pasted document is not searched for dates', () => {
+  expect(parseQuickAdd('friday 3pm '.repeat(1000), CONTEXT).tokens).toEqual([]);
+});
+
 test('removeTokens leaves single spaces', () => {
   const text = 'Plan !high the trip';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { countMinutesBetween } from './dates';
-import { pickChangedFields, pickFields } from './objects';
+import { listChangedFields, pickFields } from './objects';
 import { diffSubtasks } from './subtasks';
 import { mergeTags, parseTags } from './tags';
 import { addImpliedChanges, DEFAULT_ESTIMATE_MIN, NO_BLOCK } from './tasks';
@@ -25,6 +25,13 @@ const DEFAULT_FIELDS = {
 };
 const FIELD_NAMES = Object.keys(DEFAULT_FIELDS);
 const SUBTASK_FIELD_NAMES = ['id', 'title', 'isDone', 'position'];
+const BLOCK_FIELD_NAMES = Object.keys(NO_BLOCK);
+
+/** Fields that are valid only in combination, so one is never saved without the others. */
+const FIELD_GROUPS = [
+  ['recurrenceRule', 'recurrenceTimezone'],
+  ['teamId', 'assigneeId', 'responsibilityRole'],
+];
 
 const listAllTags = ({ tags, tagDraft = '' }) => mergeTags(tags, parseTags(tagDraft));
 
@@ -75,24 +82,36 @@ export const fromFormValues = (values) => ({
     .filter(({ title }) => title !== ''),
 });
 
-/**
- * Returns only what the user changed, so that saving keeps edits that arrived from another
- * device meanwhile. A block that merely followed the due date is left for editTask to move.
- */
+/** A block that merely followed the due date is left for editTask to move. */
+const diffBlock = (initialFields, fields, timezone) => {
+  const implied = addImpliedChanges(initialFields, { dueDate: fields.dueDate }, { timezone });
+  const block = pickFields(fields, BLOCK_FIELD_NAMES);
+
+  return listChangedFields({ ...initialFields, ...implied }, block).length > 0 ? block : {};
+};
+
+const diffFields = (initialFields, fields) => {
+  const changedNames = listChangedFields(initialFields, fields);
+  const changedGroups = FIELD_GROUPS.filter((group) =>
+    group.some((name) => changedNames.includes(name)),
+  );
+  const names = [...changedNames, ...changedGroups.flat()];
+
+  return pickFields(
+    fields,
+    names.filter((name) => !BLOCK_FIELD_NAMES.includes(name)),
+  );
+};
+
+/** Returns only what the user changed, so that saving keeps edits from another device. */
 export const diffFormValues = (initialValues, values, timezone) => {
   const initial = fromFormValues(initialValues);
   const { fields, subtasks } = fromFormValues(values);
-  const changes = pickChangedFields(initial.fields, fields);
-
-  const implied = addImpliedChanges(initial.fields, { dueDate: changes.dueDate }, { timezone });
-  const { blockStart, blockEnd } = { ...initial.fields, ...implied };
-  const isBlockEdited = fields.blockStart !== blockStart || fields.blockEnd !== blockEnd;
 
   return {
     changes: {
-      ...changes,
-      blockStart: isBlockEdited ? fields.blockStart : undefined,
-      blockEnd: isBlockEdited ? fields.blockEnd : undefined,
+      ...diffFields(initial.fields, fields),
+      ...diffBlock(initial.fields, fields, timezone),
     },
     subtaskChanges: diffSubtasks(initial.subtasks, subtasks),
   };

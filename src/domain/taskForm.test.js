@@ -61,3 +61,14 @@ test('an edited block is sent with both its ends', () => {
 
   expect(getChanges({ blockEnd })).toEqual({ blockStart: INITIAL_VALUES.blockStart, blockEnd });
 });
+
+test('a new assignee is sent with the team that it belongs to', () => {
+  const initialValues = { ...INITIAL_VALUES, teamId: 'team' };
+  const { changes } = diffFormValues(
+    initialValues,
+    { ...initialValues, assigneeId: 'member' },
+    'UTC',
+  );
+
+  expect(changes).toEqual({ teamId: 'team', assigneeId: 'member', responsibilityRole: null });
+});

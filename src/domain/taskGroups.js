@@ -29,7 +29,8 @@ const buildGroupItems = (groupKey, tasks) => [
 
 /**
  * Returns the header and task items of the list for `tasks` in list order. With
- * `showsEmptyToday`, today's header is present without tasks too, followed by a prompt.
+ * `showsEmptyToday`, today's header is present without tasks too, followed by a prompt. A task
+ * that has `listedTask`, its version before a toggle, stays in the group of that version.
  */
 export const buildListItems = ({ tasks, today, showsEmptyToday }) => {
   // A write between two page reads can repeat a task until the pages are read again.

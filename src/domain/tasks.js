@@ -12,7 +12,17 @@ export const DEFAULT_ESTIMATE_MIN = 30;
 
 export const NO_BLOCK = { blockStart: null, blockEnd: null };
 
+const SHORT_TITLE_LENGTH = 40;
+
 export const isTaskDone = (task) => task.status === 'done';
+
+/** Shortens a long title, so that a toast still shows what happened to the task. */
+export const getShortTitle = ({ title }) => {
+  const characters = [...title];
+  if (characters.length <= SHORT_TITLE_LENGTH) return title;
+
+  return `${characters.slice(0, SHORT_TITLE_LENGTH).join('').trimEnd()}…`;
+};
 
 export const isBlockRunning = ({ blockStart, blockEnd }, now) =>
   blockStart !== null && blockStart <= now && now < blockEnd;

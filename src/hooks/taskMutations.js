@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from './useFormatters';
 import { useLocalMutation } from './useLocalMutation';
-import { isTaskDone } from '../domain/tasks';
+import { getShortTitle, isTaskDone } from '../domain/tasks';
 import { deleteRecord } from '../repositories/records';
 import {
   createTask,
@@ -35,8 +35,8 @@ export const useToggleTask = () => {
   const { formatDate } = useFormatters();
 
   const getMessage = ({ task, nextTask }) => {
-    if (!isTaskDone(task)) return t('tasks.toasts.reopened', { title: task.title });
-    if (!nextTask?.dueDate) return t('tasks.toasts.completed', { title: task.title });
+    if (!isTaskDone(task)) return t('tasks.toasts.reopened', { title: getShortTitle(task) });
+    if (!nextTask?.dueDate) return t('tasks.toasts.completed', { title: getShortTitle(task) });
 
     return t('tasks.toasts.completedWithNext', { date: formatDate(nextTask.dueDate) });
   };
@@ -55,7 +55,7 @@ export const useDeleteTask = () => {
 
   return useUndoableWrite(
     (transaction, task) => deleteRecord(transaction, 'task', task.id),
-    ({ title }) => t('tasks.toasts.deleted', { title }),
+    (task) => t('tasks.toasts.deleted', { title: getShortTitle(task) }),
   );
 };
 

@@ -102,6 +102,21 @@ test('a search without matches offers to clear it', async () => {
   expect(screen.getByLabelText('Search tasks')).toHaveDisplayValue('');
 });
 
+test('a failed load offers to try again', async () => {
+  const { user, database } = await renderTasks([{ ...REPORT, priority: 'high' }]);
+  await findRow('Report');
+  const selectRows = jest
+    .spyOn(database, 'selectRows')
+    .mockRejectedValue(new Error('disk I/O error'));
+
+  await user.press(screen.getByRole('checkbox', { name: 'High' }));
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  selectRows.mockRestore();
+  await user.press(retryButton);
+
+  expect(await findRow('Report')).toBeOnTheScreen();
+});
+
 test('a queued task says so while offline', async () => {
   await renderTasks([REPORT]);
 

@@ -6,6 +6,7 @@ import HighlightedInput from './HighlightedInput';
 import QuickAddToolbar from './QuickAddToolbar';
 import RecognisedChips from './RecognisedChips';
 import { taskSchema } from '../../domain/taskForm';
+import { getShortTitle } from '../../domain/tasks';
 import { useCreateTaskMutation } from '../../hooks/taskMutations';
 import { useQuickAddDraft } from '../../hooks/useQuickAddDraft';
 import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
@@ -29,7 +30,7 @@ const QuickAddSheet = ({ isVisible, onClose }) => {
   const handleCreated = ({ value: task, undo }) => {
     onClose();
     draft.clear();
-    showToast({ message: t('tasks.toasts.added', { title: task.title }), onUndo: undo });
+    showToast({ message: t('tasks.toasts.added', { title: getShortTitle(task) }), onUndo: undo });
   };
 
   const handleSubmit = () => {

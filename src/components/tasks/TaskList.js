@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef } from 'react';
 import { LayoutAnimation, StyleSheet } from 'react-native';
@@ -58,6 +59,8 @@ const useRowHandlers = ({ holdOrder, onPostpone }) => {
 /** The tasks that match the current search and filters, grouped, under `header`. */
 const TaskList = ({ header, onScroll, onAdd, onQuickAdd, onPostpone }) => {
   const listRef = useRef(null);
+  useScrollToTop(listRef);
+
   const today = useToday();
   const { criteria, isFiltered } = useTaskCriteria();
   const query = useTaskListQuery(criteria);
