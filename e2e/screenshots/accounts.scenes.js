@@ -54,3 +54,11 @@ test('onboarding', async ({ openPhone, capture }) => {
     await capture(page, `onboarding-${name}`);
   }
 });
+
+test('expired session', async ({ account, openPhone, capture }) => {
+  await account.request('POST', '/auth/signout', { refreshToken: account.tokens.refreshToken });
+
+  const page = await openPhone({ account });
+  await expect(page.getByText('You’ve been signed out')).toBeVisible();
+  await capture(page, 'account-session-expired');
+});
