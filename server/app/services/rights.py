@@ -25,7 +25,13 @@ class TaskRights:
     can_delete_any_comment: bool = False
 
 
-ALL_TASK_RIGHTS = TaskRights(True, True, True, True, True)
+ALL_TASK_RIGHTS = TaskRights(
+    can_edit=True,
+    can_delete=True,
+    can_change_status=True,
+    can_move_out=True,
+    can_delete_any_comment=True,
+)
 NO_TASK_RIGHTS = TaskRights()
 
 

@@ -1,4 +1,4 @@
-"""What the life of an account means for teams: joining by invitation, and deletion."""
+"""The effects of sign-up, confirmation and account deletion on teams."""
 
 from uuid import UUID
 

@@ -124,3 +124,9 @@ def test_only_an_assigned_recurring_task_can_be_copied(
     task_id = create_task(owner, **series_fields | difference)
 
     assert push_change(member, build_copy(task_id))["code"] == "forbidden"
+
+
+def test_task_that_has_left_the_team_cannot_be_copied(owner, editor, task_id, build_copy):
+    apply_change(owner, build_edit("task", task_id, {"teamId": None, "assigneeId": None}))
+
+    assert push_change(editor, build_copy(task_id))["code"] == "not_found"

@@ -28,7 +28,7 @@ def is_assignee_stale(
     raise AssigneeNotInTeamError(f"assigneeId={assignee_id} is not in teamId={task.team_id}")
 
 
-def settle_assignment(
+def resolve_assignment(
     reader: RecordReader,
     *,
     task: TaskRecord,

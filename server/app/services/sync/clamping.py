@@ -19,13 +19,13 @@ class TimestampClamp:
         self._last_clamped = now - future_count * INSTANT_RESOLUTION
         self._clamped_keys: set[Hashable] = set()
 
-    def accept_timestamp(
-        self, timestamp: datetime, *, record_key: Hashable, record_updated_at: datetime | None
-    ) -> datetime:
+    def is_trusted(self, timestamp: datetime, *, record_key: Hashable) -> bool:
         # Once a change is clamped, later changes to the same record must still follow it.
-        if timestamp <= self._now and record_key not in self._clamped_keys:
-            return timestamp
+        return timestamp <= self._now and record_key not in self._clamped_keys
 
+    def allocate_timestamp(
+        self, *, record_key: Hashable, record_updated_at: datetime | None
+    ) -> datetime:
         # The device may have seen the stored version, so the change must beat it.
         floor = max(self._last_clamped, record_updated_at or self._last_clamped)
         self._last_clamped = floor + INSTANT_RESOLUTION

@@ -1,4 +1,4 @@
-"""Removes rows for good. Devices then pull them as `data: null`."""
+"""Deletes rows permanently. Devices then pull them as `data: null`."""
 
 from collections.abc import Collection
 from datetime import timedelta

@@ -1,4 +1,4 @@
-"""Applies one change: validation, the merge by field, then permissions."""
+"""Applies one change: validation, the merge by field, then authorization."""
 
 from collections.abc import Set
 from typing import Any
@@ -26,16 +26,18 @@ def validate_fields(change: AcceptedChange, stored: Record | None) -> FieldValue
     record_type, fields = change.record_type, change.fields
     if record_type.fields_schema is None:
         raise ForbiddenError(f"type={record_type.name} cannot be pushed")
-    if not isinstance(fields, dict):
-        raise ValidationFailedError("fields must be an object")
+
+    # Checked first, because Pydantic would build an error for each of any number of unknown keys.
+    names_by_alias = record_type.writable_names_by_alias
+    if not isinstance(fields, dict) or not fields.keys() <= names_by_alias.keys():
+        raise ValidationFailedError(f"fields must hold only writable {record_type.name} fields")
 
     if stored is None or change.is_create:
-        return vars(record_type.fields_schema.model_validate(fields, by_name=False))
+        return vars(record_type.fields_schema.model_validate(fields))
 
     # The stored values stand in for the required fields that an edit omits.
-    names_by_alias = record_type.writable_names_by_alias
     stored_fields = {alias: getattr(stored, name) for alias, name in names_by_alias.items()}
-    validated = record_type.fields_schema.model_validate(stored_fields | fields, by_name=False)
+    validated = record_type.fields_schema.model_validate(stored_fields | fields)
     return {names_by_alias[alias]: getattr(validated, names_by_alias[alias]) for alias in fields}
 
 
@@ -118,12 +120,9 @@ def merge_into_record(
 def apply_change(writer: RecordWriter, change: AcceptedChange) -> None:
     """Stages the result in `writer`, or raises a `DomainError` and stages nothing."""
     record_type, record_id = change.record_type, change.record_id
-    is_new = change.is_create and writer.find_record(record_type, record_id) is None
-    stored = (
-        None
-        if is_new
-        else writer.get_visible_record(record_type, record_id, user_id=change.actor_id)
-    )
+    stored = writer.find_record(record_type, record_id)
+    if stored or not change.is_create:
+        stored = writer.get_visible_record(record_type, record_id, user_id=change.actor_id)
 
     try:
         values = validate_fields(change, stored)

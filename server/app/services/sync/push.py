@@ -38,12 +38,13 @@ def accept_change(
         raise ValidationFailedError("The change is malformed or has an unknown type")
 
     record_type, record_id = record_key
-    stored = writer.find_visible_record(record_type, record_id, user_id=user_id)
-    updated_at = clamp.accept_timestamp(
-        change.updated_at,
-        record_key=record_key,
-        record_updated_at=stored.updated_at if stored else None,
-    )
+    updated_at = change.updated_at
+    if not clamp.is_trusted(updated_at, record_key=record_key):
+        stored = writer.find_visible_record(record_type, record_id, user_id=user_id)
+        updated_at = clamp.allocate_timestamp(
+            record_key=record_key, record_updated_at=stored.updated_at if stored else None
+        )
+
     return AcceptedChange(
         actor_id=user_id,
         change_id=change.change_id,

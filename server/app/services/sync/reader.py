@@ -33,12 +33,12 @@ class RecordReader:
     def preload_records(self, record_type: RecordType[Any], ids: Iterable[UUID]) -> None:
         """Reads the records and their parents with one query for each table."""
         cache = self._records[record_type]
-        missing_ids = dict.fromkeys(record_id for record_id in ids if record_id not in cache)
+        missing_ids = set(ids).difference(cache)
         if not missing_ids:
             return
 
         records = record_type.load_records(self.session, missing_ids)
-        cache.update(missing_ids)
+        cache.update(dict.fromkeys(missing_ids))
         cache.update((record.id, record) for record in records)
 
         if parent := record_type.parent:
@@ -47,9 +47,11 @@ class RecordReader:
 
     def find_record(self, record_type: RecordType[RecordT], record_id: UUID) -> RecordT | None:
         cache: dict[UUID, RecordT | None] = self._records[record_type]
-        if record_id not in cache:
+        try:
+            return cache[record_id]
+        except KeyError:
             self.preload_records(record_type, [record_id])
-        return cache[record_id]
+            return cache[record_id]
 
     def find_visible_record(
         self, record_type: RecordType[RecordT], record_id: UUID, *, user_id: UUID

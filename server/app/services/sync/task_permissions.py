@@ -10,9 +10,10 @@ from app.services.rights import (
     get_membership,
     get_task_rights,
 )
-from app.services.sync.assignment import settle_assignment
+from app.services.sync.assignment import resolve_assignment
 from app.services.sync.occurrences import find_completable_predecessor, inherit_fields
 from app.services.sync.reader import RecordReader
+from app.services.sync.record_types import TASK
 from app.services.sync.writes import ProposedWrite
 
 STATUS_FIELDS = frozenset({"status", "completed_at"})
@@ -30,18 +31,25 @@ def check_may_add_to_team(reader: RecordReader, *, task: TaskRecord, user_id: UU
         check_right(can_create_tasks(membership), action="create", record_id=task.id)
 
 
+def check_predecessor_visible(reader: RecordReader, *, task: TaskRecord, user_id: UUID) -> None:
+    """The id of the next occurrence must stay free for those who can still complete the task."""
+    if task.previous_task_id and reader.find_record(TASK, task.previous_task_id):
+        reader.get_visible_record(TASK, task.previous_task_id, user_id=user_id)
+
+
 def authorize_new_task(reader: RecordReader, write: ProposedWrite[TaskRecord]) -> TaskRecord:
     task, actor_id = write.after, write.actor_id
     predecessor = find_completable_predecessor(reader, task=task, user_id=actor_id)
 
     if predecessor is None:
+        check_predecessor_visible(reader, task=task, user_id=actor_id)
         check_may_add_to_team(reader, task=task, user_id=actor_id)
     else:
         if not get_task_rights(reader, task=predecessor, user_id=actor_id).can_edit:
             task = inherit_fields(write, predecessor=predecessor)
         task = task.model_copy(update={"owner_id": predecessor.owner_id})
 
-    return settle_assignment(
+    return resolve_assignment(
         reader, task=task, baseline=predecessor, actor_id=actor_id, is_new=True
     )
 
@@ -91,4 +99,4 @@ def authorize_task(reader: RecordReader, write: ProposedWrite[TaskRecord]) -> Ta
         check_right(rights.can_move_out, action="move", record_id=task.id)
         check_may_add_to_team(reader, task=task, user_id=actor_id)
 
-    return settle_assignment(reader, task=task, baseline=stored, actor_id=actor_id, is_new=False)
+    return resolve_assignment(reader, task=task, baseline=stored, actor_id=actor_id, is_new=False)
