@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.accounts.requests import create_team_with_invitee, encode_image, upload_avatar
-from tests.sync.test_record_types import CREATES
+from tests.sample_records import CREATES
 from tests.sync_client import push_changes
 
 
