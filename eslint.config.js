@@ -1,8 +1,8 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.js', 'src/testing/**'];
+const TEST_FILES = ['**/*.test.js', 'src/testing/**', 'simulation/**'];
 const UI_LAYERS = ['screens', 'components', 'navigation'];
 
 /** Imports point one way. Each layer lists the directories of src/ that it must not import. */

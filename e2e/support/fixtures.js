@@ -18,8 +18,10 @@ const test = baseTest.extend({
   apiUrl: [
     async ({ requiresEmailConfirmation }, provide) => {
       const server = await startApiServer({
-        REQUIRE_EMAIL_CONFIRMATION: String(requiresEmailConfirmation),
-        DEMO_TIMEZONE: 'Europe/Berlin',
+        environment: {
+          REQUIRE_EMAIL_CONFIRMATION: String(requiresEmailConfirmation),
+          DEMO_TIMEZONE: 'Europe/Berlin',
+        },
       });
       await provide(server.url);
       await server.stop();

@@ -33,13 +33,13 @@ const isHealthy = (url) =>
   );
 
 /** Starts the dev server on a new database. `environment` adds to its variables. */
-const startApiServer = async (environment = {}) => {
+const startApiServer = async ({ environment = {}, entryModule = 'dev.main' }) => {
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'daytile-'));
   const port = await findFreePort();
   const url = `http://${HOST}:${port}`;
   const databaseUrl = `sqlite:///${path.join(dataDirectory, 'daytile.db')}`;
 
-  const child = spawn(path.join(SERVER_DIRECTORY, '.venv/bin/python'), ['-m', 'dev.main'], {
+  const child = spawn(path.join(SERVER_DIRECTORY, '.venv/bin/python'), ['-m', entryModule], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, HOST, PORT: port, DATABASE_URL: databaseUrl, ...environment },
     stdio: ['ignore', 'ignore', 'pipe'],

@@ -49,7 +49,10 @@ export const createDatabaseOpener = () => {
 
     return {
       connection: createConnection(files.get(fileName)),
-      deleteFile: async () => files.delete(fileName),
+      deleteFile: async () => {
+        files.get(fileName).close();
+        files.delete(fileName);
+      },
     };
   };
 };
