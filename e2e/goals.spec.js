@@ -1,10 +1,8 @@
-const { pressButton } = require('./support/accountActions');
+const { fillField, pressButton } = require('./support/accountActions');
 const { expect, test } = require('./support/fixtures');
 const { openGoalsTab } = require('./support/habits');
 
 const RUN_GOAL = { title: 'Run', target: 100, current: 38, unit: 'km' };
-
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 test('a first goal and its category are created offline and then sync', async ({
   account,

@@ -74,7 +74,7 @@ const GoalStepper = ({ goal, tone, text, value, error, onChangeText }) => {
             variant="label"
             color="textSecondary"
             align="center"
-            numberOfLines={2}
+            numberOfLines={1}
             maxFontSizeMultiplier={1.2}
             style={styles.target}
           >
@@ -110,7 +110,7 @@ const GoalStepper = ({ goal, tone, text, value, error, onChangeText }) => {
 
 const styles = StyleSheet.create({
   input: { width: '70%', minHeight: 48, marginTop: 10, textAlign: 'center' },
-  target: { maxWidth: '70%' },
+  target: { maxWidth: '74%' },
   change: { maxWidth: '56%', minHeight: SIZES.badge, marginTop: 6 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginVertical: 6 },
   chip: { flexGrow: 1, paddingHorizontal: 10 },
