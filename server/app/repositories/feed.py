@@ -78,7 +78,8 @@ def add_feed_entries(
     session: Session, *, user_ids: Iterable[UUID], record_type: str, record_ids: Iterable[UUID]
 ) -> None:
     """Makes the next pull of each of `user_ids` return the current state of the records."""
-    record_ids_by_user = dict.fromkeys(user_ids, list(record_ids))
+    record_id_list = list(record_ids)
+    record_ids_by_user = dict.fromkeys(user_ids, record_id_list)
     upsert_feed_entries(session, record_type=record_type, record_ids_by_user=record_ids_by_user)
 
 
