@@ -101,6 +101,7 @@ test('a typical day', async ({ account, openPhone, capture }) => {
   await pressButton(page, 'Undo');
 
   await pressButton(page, 'Plan my day');
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
   await capture(page, 'calendar-plan');
   await pressButton(page, 'Discard');
 
@@ -117,6 +118,7 @@ test('a crowded day, offline', async ({ account, openPhone, capture }) => {
   await page.context().setOffline(true);
 
   await pressButton(page, 'Plan my day');
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
   await capture(page, 'calendar-plan-unplaced');
   await pressButton(page, 'Confirm');
   await capture(page, 'calendar-day-crowded');
@@ -142,6 +144,7 @@ test('an empty calendar', async ({ account, openPhone, capture }) => {
   await capture(page, 'calendar-month-empty');
 
   await pressButton(page, 'Plan my day');
+  await expect(page.getByText('Nothing left to plan')).toBeVisible();
   await capture(page, 'calendar-plan-empty');
   await pressButton(page, 'Close');
 

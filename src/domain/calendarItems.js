@@ -8,8 +8,10 @@ import {
   toLocalDate,
   toMinuteOfDay,
 } from './dates';
+import { compareUrgency } from './dayPlan';
 import { compareByStart } from './eventOccurrences';
 import { overlapsRange, toAllDayDate } from './eventTimes';
+import { isTaskDone } from './tasks';
 
 // A calendar item is `{ type, key, title, start, end }`: an event occurrence, or a `task` with
 // its time block ('task') or with a block that Plan my day suggests ('proposal').
@@ -35,7 +37,7 @@ export const toProposalItem = ({ task, start, end }) => ({
 
 /** An unfinished task counts as unscheduled once its block has passed. */
 export const isUnscheduled = (task, now) =>
-  task.status !== 'done' && (!task.blockEnd || task.blockEnd <= now);
+  !isTaskDone(task) && (!task.blockEnd || task.blockEnd <= now);
 
 /** Returns the wall-clock minute of `instant` on `date`; outside 0 to 1439 on another date. */
 export const toTimelineMinute = (instant, date, timezone) =>
@@ -55,7 +57,8 @@ export const toDaySegment = (item, date, timezone) => {
 export const buildDaySchedule = ({ occurrences, tasks, progressByTaskId, date, timezone }) => {
   const dayRange = getDayRange(date, timezone);
   const eventItems = occurrences.map(toEventItem);
-  const taskItems = tasks.map((task) => ({
+  const sortedTasks = [...tasks].sort(compareUrgency);
+  const taskItems = sortedTasks.map((task) => ({
     ...toTaskItem(task),
     progress: progressByTaskId[task.id],
   }));
@@ -68,7 +71,7 @@ export const buildDaySchedule = ({ occurrences, tasks, progressByTaskId, date, t
       .sort(compareByStart)
       .map((item) => toDaySegment(item, date, timezone)),
     untimedItems: taskItems.filter((item) => !hasBlockOnDay(item)),
-    dueTasks: tasks.filter((task) => task.dueDate === date),
+    dueTasks: sortedTasks.filter((task) => task.dueDate === date),
   };
 };
 

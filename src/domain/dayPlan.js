@@ -1,20 +1,21 @@
 import { addMinutes, countMinutesBetween, MS_PER_MINUTE } from './dates';
+import { PRIORITIES } from './tasks';
+import { compareStrings } from './text';
 
 export const BREAK_MINUTES = 5;
 
 const GRID_MS = 5 * MS_PER_MINUTE;
-const PRIORITY_RANKS = { high: 0, medium: 1, low: 2 };
 
 const roundUpToGrid = (instant) =>
   new Date(Math.ceil(Date.parse(instant) / GRID_MS) * GRID_MS).toISOString();
 
 const getLaterInstant = (first, second) => (first > second ? first : second);
 
-const compareStarts = (first, second) => Date.parse(first.start) - Date.parse(second.start);
+const compareStarts = (first, second) => compareStrings(first.start, second.start);
 
-const compareUrgency = (first, second) =>
-  PRIORITY_RANKS[first.priority] - PRIORITY_RANKS[second.priority] ||
-  Date.parse(first.dueDate) - Date.parse(second.dueDate);
+export const compareUrgency = (first, second) =>
+  PRIORITIES.indexOf(first.priority) - PRIORITIES.indexOf(second.priority) ||
+  compareStrings(first.dueDate, second.dueDate);
 
 /** Returns the parts of `range` that `busyRanges` leave free, each starting on a 5-minute mark. */
 export const listFreeRanges = (range, busyRanges) => {

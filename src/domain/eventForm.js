@@ -47,10 +47,15 @@ export const moveFormStart = (times, changes) => {
 export const getFormRule = ({ recurrence: { rule, anchorDate }, times }) =>
   rule && reanchorRule(rule, anchorDate, times.startDate);
 
+/** A stored rule is not checked: an occurrence may have been moved past the end of its series. */
 const hasOccurrences = (values) => {
   const rule = getFormRule(values);
 
-  return !rule || findFirstOccurrenceDate(rule, values.times.startDate) !== null;
+  return (
+    !rule ||
+    !values.recurrence.isEdited ||
+    findFirstOccurrenceDate(rule, values.times.startDate) !== null
+  );
 };
 
 export const eventFormSchema = z
@@ -64,7 +69,11 @@ export const eventFormSchema = z
       error: 'events.errors.endBeforeStart',
       abort: false,
     }),
-    recurrence: z.object({ rule: z.string().nullable(), anchorDate: z.string() }),
+    recurrence: z.object({
+      rule: z.string().nullable(),
+      anchorDate: z.string(),
+      isEdited: z.boolean(),
+    }),
     reminderMin: z.number().nullable(),
     notes: z.string().max(LIMITS.notesLength, 'events.errors.notesTooLong'),
   })
@@ -128,7 +137,11 @@ export const toEventFormValues = (fields, timezone) => {
   return {
     title: fields.title ?? '',
     times,
-    recurrence: { rule: fields.recurrenceRule ?? null, anchorDate: times.startDate },
+    recurrence: {
+      rule: fields.recurrenceRule ?? null,
+      anchorDate: times.startDate,
+      isEdited: false,
+    },
     reminderMin: fields.reminderMin ?? null,
     notes: fields.notes ?? '',
   };

@@ -42,12 +42,22 @@ test.each([
     'a repeat that ends before its first date',
     {
       ...initialValues,
-      recurrence: { rule: 'FREQ=WEEKLY;BYDAY=FR;UNTIL=20270113T235959', anchorDate: '2027-01-12' },
+      recurrence: {
+        rule: 'FREQ=WEEKLY;BYDAY=FR;UNTIL=20270113T235959',
+        isEdited: true,
+        anchorDate: '2027-01-12',
+      },
     },
     'noOccurrences',
   ],
 ])('%s is refused', (_, values, expectedError) => {
   expect(listErrors(values)).toEqual([`events.errors.${expectedError}`]);
+});
+
+test('an occurrence that was moved past the end of its series can be saved', () => {
+  const recurrenceRule = 'FREQ=WEEKLY;BYDAY=MO;UNTIL=20270111T235959';
+
+  expect(listErrors(toEventFormValues({ ...EVENT, recurrenceRule }, TIMEZONE))).toEqual([]);
 });
 
 test('an end equal to the start is accepted', () => {

@@ -1,7 +1,9 @@
 import { addDays, addMinutes, countMinutesBetween, toInstant } from './dates';
-import { overlapsRange, toAllDayInstant } from './eventTimes';
+import { overlapsRange, toAllDayDate, toAllDayInstant } from './eventTimes';
 import { pickFields } from './objects';
 import { listOccurrenceStarts } from './recurrence';
+import { parseRule } from './recurrencePattern';
+import { compareStrings } from './text';
 
 /** The fields that an exception holds in place of its series' values. */
 export const pickOccurrenceFields = (record) =>
@@ -9,16 +11,21 @@ export const pickOccurrenceFields = (record) =>
 
 const buildOccurrenceKey = (eventId, originalStart) => `${eventId}:${originalStart}`;
 
+const moveEvent = (event, start) =>
+  start === event.start
+    ? event
+    : { ...event, start, end: addMinutes(start, countMinutesBetween(event.start, event.end)) };
+
 /** Returns the occurrence of `event` at `originalStart`, as changed by `exception` if given. */
 export const buildOccurrence = (event, originalStart, exception) => {
-  const end = addMinutes(originalStart, countMinutesBetween(event.start, event.end));
+  const fields = exception ?? moveEvent(event, originalStart);
 
   return {
     key: buildOccurrenceKey(event.id, originalStart),
     eventId: event.id,
     exceptionId: exception?.id,
     originalStart,
-    ...pickOccurrenceFields(exception ?? { ...event, start: originalStart, end }),
+    ...pickOccurrenceFields(fields),
     isRecurring: Boolean(event.recurrenceRule),
   };
 };
@@ -39,21 +46,28 @@ const isInRanges = (occurrence, ranges) =>
     ? occurrence.start < ranges.allDay.end && occurrence.end >= ranges.allDay.start
     : overlapsRange(occurrence, ranges.timed);
 
+/** Spares the expansion of past series. The day of margin covers every UTC offset. */
+const hasEndedBefore = (series, instant) => {
+  const { untilDate } = parseRule(series.recurrenceRule, toAllDayDate(series.start));
+
+  return Boolean(untilDate) && addDays(untilDate, 1) < toAllDayDate(instant);
+};
+
 const listOriginalStarts = (event, ranges) => {
   if (!event.recurrenceRule) return [event.start];
 
   const range = event.allDay ? ranges.allDay : ranges.timed;
+  const rangeStart = addMinutes(range.start, -countMinutesBetween(event.start, event.end));
+  if (event.start >= range.end || hasEndedBefore(event, rangeStart)) return [];
 
   return listOccurrenceStarts({
     rule: event.recurrenceRule,
     timezone: event.allDay ? 'UTC' : event.recurrenceTimezone,
     start: event.start,
-    rangeStart: addMinutes(range.start, -countMinutesBetween(event.start, event.end)),
+    rangeStart,
     rangeEnd: range.end,
   });
 };
-
-export const compareStrings = (first, second) => Number(first > second) - Number(first < second);
 
 export const compareByStart = (first, second) =>
   compareStrings(first.start, second.start) || compareStrings(first.key, second.key);

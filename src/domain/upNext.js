@@ -1,5 +1,5 @@
-import { compareStrings } from './eventOccurrences';
 import { getStartDate } from './eventTimes';
+import { compareStrings } from './text';
 
 /** Sorts by date; an all-day event follows the timed ones, which the user has to attend. */
 const getSortKey = (occurrence, { today, timezone }) => {

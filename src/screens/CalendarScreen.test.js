@@ -26,6 +26,22 @@ test('a tapped date opens its day, and the agenda then shows that date', async (
   expect(await screen.findByLabelText('Review, 11:00–12:00, Event · 1 hour')).toBeOnTheScreen();
 });
 
+test('a long agenda shows the most urgent tasks first and the rest on request', async () => {
+  const { user } = await renderApp({
+    route: 'Calendar',
+    seed: async (database) => {
+      await insertDueTask(database, { title: 'Tidy up', priority: 'low' });
+      for (let index = 0; index < 20; index += 1) await insertDueTask(database);
+    },
+  });
+  const moreButton = await screen.findByLabelText('Show more (1)');
+  expect(screen.queryByText('Tidy up')).toBeNull();
+
+  await user.press(moreButton);
+
+  expect(screen.getByText('Tidy up')).toBeOnTheScreen();
+});
+
 test('the now line follows the clock', async () => {
   await renderDay();
   const nowLine = await screen.findByTestId('now-line', { includeHiddenElements: true });

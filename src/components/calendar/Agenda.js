@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,10 +8,13 @@ import { useDayScheduleQuery } from '../../hooks/calendarQueries';
 import { useToggleTask } from '../../hooks/taskMutations';
 import { useAddItemState, useOpenItem } from '../../hooks/useCalendarItems';
 import { useEventNavigation } from '../../hooks/useEventNavigation';
+import Button from '../common/Button';
 import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
 import Skeleton from '../common/Skeleton';
+
+const PAGE_SIZE = 20;
 
 const AgendaList = ({ schedule }) => {
   const { t } = useTranslation();
@@ -19,6 +22,7 @@ const AgendaList = ({ schedule }) => {
   const addItemState = useAddItemState();
   const openItem = useOpenItem();
   const toggleTask = useToggleTask();
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
 
   const items = useMemo(
     () =>
@@ -44,7 +48,7 @@ const AgendaList = ({ schedule }) => {
   return (
     <Card style={styles.card}>
       <View style={styles.clip}>
-        {items.map((item, index) => (
+        {items.slice(0, rowLimit).map((item, index) => (
           <AgendaRow
             key={item.key}
             item={item}
@@ -54,6 +58,14 @@ const AgendaList = ({ schedule }) => {
             onToggle={toggleTask}
           />
         ))}
+        {items.length > rowLimit && (
+          <Button
+            isCompact
+            variant="plain"
+            label={t('calendar.showMore', { count: items.length - rowLimit })}
+            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+          />
+        )}
       </View>
     </Card>
   );

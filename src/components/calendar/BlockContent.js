@@ -16,8 +16,8 @@ const BlockContent = ({ block, frame, tone, time, detail, hasCheckbox }) => {
       style={[
         styles.content,
         { height },
-        height < TWO_LINE_HEIGHT && styles.beforeHandle,
         isNarrow && styles.narrow,
+        height < TWO_LINE_HEIGHT && styles.beforeHandle,
         hasCheckbox && { paddingLeft: getLeadingWidth(frame) },
       ]}
     >
@@ -41,7 +41,7 @@ const BlockContent = ({ block, frame, tone, time, detail, hasCheckbox }) => {
 
 const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 12, paddingRight: 8 },
-  beforeHandle: { paddingRight: 20 },
+  beforeHandle: { paddingRight: 16 },
   narrow: { paddingLeft: 6, paddingRight: 3 },
 });
 

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useEventCountQuery } from '../../hooks/eventQueries';
 import { useToday } from '../../hooks/useClock';
 import { useEventNavigation } from '../../hooks/useEventNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import IconButton from '../common/IconButton';
 import SegmentedControl from '../common/SegmentedControl';
 import TabHeader from '../common/TabHeader';
 
-const NARROW_WINDOW_WIDTH = 360;
 const VIEWS = ['month', 'day'];
 
 const CalendarHeader = ({ view, date, onChangeView }) => {
@@ -18,7 +18,7 @@ const CalendarHeader = ({ view, date, onChangeView }) => {
   const { formatDate } = useFormatters();
   const { openNewEvent } = useEventNavigation();
   const { data: eventCount } = useEventCountQuery(useToday());
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
 
   const showsCount = view === 'month' && eventCount !== undefined;
   const label = showsCount

@@ -28,7 +28,7 @@ const createStyles = (palette) =>
       width: 52,
       overflow: 'hidden',
       borderRadius: RADII.timeBlock,
-      backgroundColor: palette.surfaceRaised,
+      backgroundColor: palette.inset,
       transform: [{ rotate: '-6deg' }],
     },
     month: {

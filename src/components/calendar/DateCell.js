@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES } from '../../constants/theme';
@@ -19,12 +19,22 @@ const DateCell = ({ date, label, weekday, hasEvents, hasTasks, onSelect, ...stat
   const styles = useThemedStyles(createStyles);
   const { isSelected, isToday, isMuted } = state;
 
+  // A mouse swipe that began on this cell gives it another date, which the release must not open.
+  const pressedDateRef = useRef(null);
+  const handlePress = () => {
+    if ((pressedDateRef.current ?? date) === date) onSelect(date);
+    pressedDateRef.current = null;
+  };
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={() => onSelect(date)}
+      onPointerDown={() => {
+        pressedDateRef.current = date;
+      }}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.cell,
         weekday && styles.weekCell,

@@ -73,7 +73,7 @@ const createStyles = (palette) =>
     skeleton: { marginTop: 10, marginLeft: BLOCK_LEFT, marginRight: BLOCK_RIGHT },
     todayButton: {
       position: 'absolute',
-      left: 12,
+      right: BLOCK_RIGHT,
       bottom: SIZES.tabBar + 12,
       boxShadow: palette.shadows.assistantButton,
     },

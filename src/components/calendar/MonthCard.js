@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +35,7 @@ const MonthCard = ({ selectedDate, onSelect, onSelectToday }) => {
   const [browsedMonthStart, setBrowsedMonthStart] = useState(null);
 
   const monthStart = browsedMonthStart ?? getMonthStart(selectedDate);
-  const weeks = listMonthWeeks(monthStart, firstWeekday);
+  const weeks = useMemo(() => listMonthWeeks(monthStart, firstWeekday), [monthStart, firstWeekday]);
   const { data: markedDates } = useMarkedDatesQuery(weeks.flat());
   const showsToday = selectedDate === today && monthStart === getMonthStart(today);
 
@@ -80,9 +80,9 @@ const MonthCard = ({ selectedDate, onSelect, onSelectToday }) => {
       <WeekdayInitials dates={weeks[0]} />
       <View style={styles.clip}>
         <SwipePager onStep={handleStep}>
-          {weeks.map((dates) => (
+          {weeks.map((dates, index) => (
             <WeekRow
-              key={`${monthStart} ${dates[0]}`}
+              key={index}
               dates={dates}
               monthStart={monthStart}
               selectedDate={selectedDate}

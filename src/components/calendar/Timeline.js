@@ -16,7 +16,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import ProposalBlock from '../planning/ProposalBlock';
 
 /** The space above the minute that the timeline scrolls to. */
-const SCROLL_MARGIN = 54;
+const SCROLL_MARGIN = 72;
 const END_PADDING = 64;
 
 /**

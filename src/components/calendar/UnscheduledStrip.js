@@ -10,6 +10,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import Icon from '../common/Icon';
 
+/** The most urgent tasks are shown; each one that is scheduled makes room for the next. */
+const MAX_TASK_COUNT = 20;
+
 /** The day's unscheduled tasks. A tap schedules one, or opens it if the user may not edit it. */
 const UnscheduledStrip = ({ schedule: { date, dueTasks }, onScheduled }) => {
   const { t } = useTranslation();
@@ -19,7 +22,7 @@ const UnscheduledStrip = ({ schedule: { date, dueTasks }, onScheduled }) => {
   const openTask = useOpenTask();
   const now = useNow();
 
-  const tasks = dueTasks.filter((task) => isUnscheduled(task, now));
+  const tasks = dueTasks.filter((task) => isUnscheduled(task, now)).slice(0, MAX_TASK_COUNT);
   if (tasks.length === 0) return null;
 
   const handleSchedule = (task) => {

@@ -7,30 +7,32 @@ import { countDaysBetween, DAYS_PER_WEEK, getWeekday } from '../../domain/dates'
 import { getStartDate } from '../../domain/eventTimes';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePalette } from '../../hooks/usePalette';
 import { useTimezone } from '../../hooks/useUser';
 import AppText from '../common/AppText';
 import TileRow from '../common/TileRow';
 
-const describeTime = ({ occurrence, today, timezone }, format) => {
+const describeTime = ({ occurrence, today, timezone, isNarrow }, format) => {
   const { start, end, allDay } = occurrence;
   const date = getStartDate(occurrence, timezone);
   const dayCount = countDaysBetween(today, date);
-  if (dayCount <= 0)
-    return allDay ? format.t('calendar.allDay') : format.formatTimeRange(start, end);
+  const startText = allDay ? format.t('calendar.allDay') : format.formatTime(start);
+  if (dayCount <= 0) return allDay || isNarrow ? startText : format.formatTimeRange(start, end);
 
   const day =
     dayCount < DAYS_PER_WEEK
       ? format.formatWeekday(getWeekday(date))
       : format.formatDate(date, 'dayMonth');
 
-  return joinDetails([day, allDay ? format.t('calendar.allDay') : format.formatTime(start)]);
+  return joinDetails([day, startText]);
 };
 
 const UpNextRow = ({ occurrence, isFirst, onOpen }) => {
   const format = { ...useFormatters(), t: useTranslation().t };
   const palette = usePalette();
-  const time = describeTime({ occurrence, today: useToday(), timezone: useTimezone() }, format);
+  const context = { today: useToday(), timezone: useTimezone(), isNarrow: useIsNarrowScreen() };
+  const time = describeTime({ occurrence, ...context }, format);
 
   return (
     <TileRow

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,20 +13,27 @@ const WeekRow = ({ dates, monthStart, selectedDate, markedDates, onSelect }) => 
   const { formatDate, formatWeekday } = useFormatters();
   const today = useToday();
 
-  const renderCell = (date) => {
+  const markLabels = useMemo(() => t('calendar.dayMarks', { returnObjects: true }), [t]);
+  const dateLabels = useMemo(
+    () => dates.map((date) => formatDate(date, 'long')),
+    [dates, formatDate],
+  );
+
+  const renderCell = (date, index) => {
     const isToday = date === today;
     const hasEvents = markedDates?.eventDates.includes(date);
     const hasTasks = markedDates?.taskDates.includes(date);
     const labelParts = [
-      formatDate(date, 'long'),
-      isToday && t('calendar.dayMarks.today'),
-      hasEvents && t('calendar.dayMarks.events'),
-      hasTasks && t('calendar.dayMarks.tasks'),
+      dateLabels[index],
+      isToday && markLabels.today,
+      hasEvents && markLabels.events,
+      hasTasks && markLabels.tasks,
     ];
 
+    // Keyed by position, so that a change of month or week updates the cells in place.
     return (
       <DateCell
-        key={date}
+        key={index}
         date={date}
         label={labelParts.filter(Boolean).join(', ')}
         weekday={monthStart ? undefined : formatWeekday(getWeekday(date))}

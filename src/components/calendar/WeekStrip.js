@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import SwipePager from './SwipePager';
@@ -8,7 +8,8 @@ import { useMarkedDatesQuery } from '../../hooks/calendarQueries';
 import { useFirstWeekday } from '../../hooks/useFormatters';
 
 const WeekStrip = ({ date, onSelect }) => {
-  const dates = listDates(getWeekStart(date, useFirstWeekday()), DAYS_PER_WEEK);
+  const weekStart = getWeekStart(date, useFirstWeekday());
+  const dates = useMemo(() => listDates(weekStart, DAYS_PER_WEEK), [weekStart]);
   const { data: markedDates } = useMarkedDatesQuery(dates);
 
   const handleStep = useCallback(

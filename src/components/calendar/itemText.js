@@ -1,13 +1,7 @@
 /** The lines of text that describe a calendar item. `format` holds `t` and the formatters. */
-import {
-  addDays,
-  countMinutesBetween,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-} from '../../domain/dates';
+import { addDays, countMinutesBetween, MINUTES_PER_DAY } from '../../domain/dates';
 import { toAllDayDate } from '../../domain/eventTimes';
-
-const ALL_DAY_REMINDER_MINUTE = 9 * MINUTES_PER_HOUR;
+import { ALL_DAY_REMINDER_MINUTE } from '../../domain/reminders';
 
 export const joinDetails = (details) => details.filter(Boolean).join(' · ');
 

@@ -25,7 +25,9 @@ const EventOptionsGroup = ({ control }) => {
         tone="event"
         rule={getFormRule({ recurrence: recurrence.value, times })}
         anchorDate={times.startDate}
-        onChange={(rule) => recurrence.onChange({ rule, anchorDate: times.startDate })}
+        onChange={(rule) =>
+          recurrence.onChange({ rule, anchorDate: times.startDate, isEdited: true })
+        }
       />
       <FieldError message={fieldState.error?.message} style={styles.error} />
     </FormGroup>

@@ -89,7 +89,8 @@ const PlanPanel = ({ plan, endMinute, isSaving, ...handlers }) => {
       )}
       <View style={styles.row}>
         <Button
-          variant="muted"
+          variant="inset"
+          tone="ai"
           label={t(hasProposals ? 'planning.discard' : 'common.close')}
           onPress={onDiscard}
           style={styles.button}
