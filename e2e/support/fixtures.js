@@ -68,15 +68,13 @@ const test = baseTest.extend({
   },
 
   /** `capture(page, name)` saves `screenshots/<name>-<size>-<light|dark>.png`. */
-  capture: ({}, provide, testInfo) =>
+  capture: ({ viewport }, provide) =>
     provide(async (page, name) => {
-      const size = testInfo.project.name.replace('screenshots-', '');
-
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await page.screenshot({
-          path: path.join(SCREENSHOT_DIRECTORY, `${name}-${size}-${colorScheme}.png`),
+          path: path.join(SCREENSHOT_DIRECTORY, `${name}-${viewport.width}-${colorScheme}.png`),
         });
       }
       await page.emulateMedia({ colorScheme: 'light' });
