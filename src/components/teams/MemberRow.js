@@ -62,7 +62,7 @@ const MemberRow = ({ member, isUser, isPending, onManage }) => {
       >
         <MemberAvatar member={member} size={38} />
         <View style={styles.labels}>
-          <AppText variant="item" numberOfLines={2}>
+          <AppText variant="item" numberOfLines={member.displayName ? 2 : 1}>
             {name}
           </AppText>
           <AppText variant="footnote" color="textSecondary" numberOfLines={isInvited ? 2 : 1}>
