@@ -1,6 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
 const { listMail } = require('./accounts');
+const { createTeam } = require('./teams');
 
 const generateEmail = () => `${randomUUID()}@example.com`;
 
@@ -39,13 +40,11 @@ const openSettings = async (openPhone, account) => {
 };
 
 /** Creates a team of `owner` that `member` has joined as an editor. */
-const createTeamWithMember = async ({ owner, member, name, colour = 'violet' }) => {
-  const teamId = randomUUID();
-  const invitation = { id: randomUUID(), email: member.email, role: 'editor' };
+const createTeamWithMember = async ({ owner, member, ...teamFields }) => {
+  const team = await createTeam(owner, teamFields);
 
-  await owner.request('POST', '/teams', { id: teamId, name, colour });
-  await owner.request('POST', `/teams/${teamId}/members`, invitation);
-  return teamId;
+  await team.invite(member.email, 'editor');
+  return team.id;
 };
 
 module.exports = {

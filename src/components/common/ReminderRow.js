@@ -1,26 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import OptionRow from './OptionRow';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/dates';
+import { ALL_DAY_REMINDER_MINUTE } from '../../domain/reminders';
 import { useFormatters } from '../../hooks/useFormatters';
 
-const HOUR_MIN = 60;
-const DAY_MIN = 24 * HOUR_MIN;
-const ALL_DAY_BASE_MINUTE = 9 * HOUR_MIN;
-
-const TIMED_OFFSETS = [0, 5, 10, 15, 30, HOUR_MIN, 2 * HOUR_MIN, DAY_MIN];
-const ALL_DAY_OFFSETS = [0, DAY_MIN, 2 * DAY_MIN, 7 * DAY_MIN];
+const TIMED_OFFSETS = [0, 5, 10, 15, 30, MINUTES_PER_HOUR, 2 * MINUTES_PER_HOUR, MINUTES_PER_DAY];
+const ALL_DAY_OFFSETS = [0, MINUTES_PER_DAY, 2 * MINUTES_PER_DAY, 7 * MINUTES_PER_DAY];
 
 const describeTimedOffset = (offset, { t }) => {
   if (offset === 0) return t('common.reminder.atStart');
-  if (offset % DAY_MIN === 0) return t('common.reminder.daysBefore', { count: offset / DAY_MIN });
-  if (offset % HOUR_MIN === 0)
-    return t('common.reminder.hoursBefore', { count: offset / HOUR_MIN });
+  if (offset % MINUTES_PER_DAY === 0)
+    return t('common.reminder.daysBefore', { count: offset / MINUTES_PER_DAY });
+  if (offset % MINUTES_PER_HOUR === 0)
+    return t('common.reminder.hoursBefore', { count: offset / MINUTES_PER_HOUR });
   return t('common.reminder.minutesBefore', { count: offset });
 };
 
 const describeAllDayOffset = (offset, { t, formatMinuteOfDay }) => {
-  const dayCount = Math.ceil((offset - ALL_DAY_BASE_MINUTE) / DAY_MIN);
-  const time = formatMinuteOfDay(ALL_DAY_BASE_MINUTE - offset + dayCount * DAY_MIN);
+  const dayCount = Math.ceil((offset - ALL_DAY_REMINDER_MINUTE) / MINUTES_PER_DAY);
+  const time = formatMinuteOfDay(ALL_DAY_REMINDER_MINUTE - offset + dayCount * MINUTES_PER_DAY);
 
   if (dayCount === 0) return t('common.reminder.onTheDay', { time });
   return t('common.reminder.daysBeforeAt', { count: dayCount, time });
