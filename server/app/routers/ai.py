@@ -8,6 +8,7 @@ from fastapi import APIRouter, Depends, Query, Request
 from app.database import Database
 from app.dependencies import CurrentUserId, DatabaseDependency
 from app.instants import get_current_instant
+from app.repositories.users import get_signed_in_user
 from app.schemas.chat import (
     ChatMessageRecord,
     InsightResponse,
@@ -60,7 +61,7 @@ def discard_action(
 @router.get("/usage")
 def get_usage(database: DatabaseDependency, user_id: CurrentUserId) -> UsageResponse:
     with database.begin_read() as session:
-        user = usage.get_user(session, user_id=user_id)
+        user = get_signed_in_user(session, user_id)
         return usage.get_usage(session, user=user, now=get_current_instant())
 
 

@@ -59,10 +59,11 @@ def test_concurrent_confirms_create_one_record(client):
     assert len(list_records(client, "event")) == 1
 
 
-def test_repeated_confirm_does_not_restore_a_deleted_event(client):
+def test_repeated_confirm_does_not_restore_a_deleted_event(client, clock):
     action = propose_action(client)
     post_verdict(client, action, "confirm")
-    deletion = build_delete("event", action["id"]) | {"updatedAt": "2027-01-12T09:41:00.000Z"}
+    clock.shift(60)
+    deletion = build_delete("event", action["id"]) | {"updatedAt": "2027-01-12T09:42:00.000Z"}
     deleted_event = apply_change(client, deletion)
 
     post_verdict(client, action, "confirm")

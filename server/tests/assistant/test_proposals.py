@@ -93,6 +93,7 @@ def test_unusable_message_gets_an_explanation_and_no_card(client, text, expected
     ("text", "expected"),
     [
         ("make it 90 minutes", {"end": format_january(13, "14:30")}),
+        ("make it 15 minutes longer", {"end": format_january(13, "14:15")}),
         ("until 3", {"end": format_january(13, "15:00")}),
         (
             "Friday instead",
@@ -139,13 +140,32 @@ def test_confirmed_card_is_not_amended(client):
     assert send_message(client, "Friday instead")["actions"] == []
 
 
+@pytest.mark.parametrize("text", ["do I have a reminder on Friday?", "what's on this week"])
+def test_question_does_not_amend_the_pending_card(client, text):
+    send_message(client, LUNCH)
+
+    assert send_message(client, text)["actions"] == []
+
+
+def test_follow_up_question_does_not_amend_an_earlier_card(client):
+    send_message(client, LUNCH)
+    send_message(client, "what's on today?")
+
+    reply = send_message(client, "what about Friday?")
+
+    assert reply["text"] == "You have nothing coming up on Friday."
+
+
 def test_new_request_leaves_the_pending_card(client):
     send_message(client, LUNCH)
 
     assert get_payload(client, "Dentist on Friday at 3")["title"] == "Dentist"
 
 
-@pytest.mark.parametrize("text", [LUNCH, "add a task to renew my passport", "add party on Friday"])
+@pytest.mark.parametrize(
+    "text",
+    [LUNCH, "add a task to renew my passport", "add party on Friday", "remind me to vote tomorrow"],
+)
 def test_every_suggestion_amends_the_card(client, text):
     for suggestion in send_message(client, text)["suggestions"]:
         original = get_payload(client, text)
@@ -154,6 +174,15 @@ def test_every_suggestion_amends_the_card(client, text):
 
         assert amended != original
         assert amended["title"] == original["title"]
+
+
+def test_task_reminder_without_a_time_asks_for_one(client):
+    reply = send_message(client, "remind me to vote tomorrow")
+
+    payload = get_payload(client, reply["suggestions"][0])
+
+    assert "Give me a time" in reply["text"]
+    assert (payload["blockStart"], payload["reminderMin"]) == (format_january(13, "09:00"), 0)
 
 
 def test_saying_yes_confirms_nothing(client):

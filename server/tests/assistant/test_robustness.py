@@ -26,7 +26,7 @@ OPENINGS = (
 )
 FRAGMENTS = (
     "at|on|in|for|from|to|until|between|and|the|of|next|this|last|every|other|after|before|by"
-    "|,|.|;|-|:|'|\"|*|\n|lunch|report|done|urgent|instead|later|back|all day|remind me"
+    "|,|.|;|-|:|'|\"|*|\n|lunch|report|done|urgent|instead|later|longer|est|back|all day|remind me"
     "|0|1|5|12|13|24|29|31|59|99|365|999|2027|1530|1.5|0th|1st|5th|31st|39th|twenty|first|oh five"
     "|9:30|24:00|99:99|2/29|13/13|0/0|2027-02-30|3/4/99|3pm|12am|am|pm|noon|midnight|o'clock"
     "|half|quarter|past|a|an|minutes|hours|days|weeks|months|years|fortnight|morning|tonight"

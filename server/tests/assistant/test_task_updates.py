@@ -20,6 +20,7 @@ def build_block(day, start, end):
         ("make the demo high priority", {"priority": "high"}),
         ("the demo is urgent", {"priority": "high"}),
         ("set the priority of the demo to low", {"priority": "low"}),
+        ("make the demo due tomorrow", {"dueDate": "2027-01-13"}),
         ("move the demo to Friday", {"dueDate": "2027-01-15"}),
         ("postpone the demo until next Monday", {"dueDate": "2027-01-18"}),
         ("Move the demo prep to 3pm", build_block(12, "15:00", "16:00")),
@@ -41,6 +42,13 @@ def test_update_holds_only_what_was_asked(client, text, expected):
     payload = get_payload(client, text)
 
     assert payload == {"taskId": task_id, "title": "Prepare sprint demo", "changes": expected}
+
+
+@pytest.mark.parametrize("text", ["mark the sprint demo as not done", "sprint demo is almost done"])
+def test_unfinished_task_is_not_completed(client, text):
+    create_task(client, title="Prepare sprint demo")
+
+    assert send_message(client, text)["actions"] == []
 
 
 def test_overdue_task_moves_to_the_coming_time(client):

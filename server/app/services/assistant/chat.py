@@ -10,6 +10,7 @@ from app.models.chat import ChatMessage
 from app.models.user import User
 from app.repositories import chat
 from app.repositories.feed import add_feed_entries
+from app.repositories.users import get_signed_in_user
 from app.schemas.chat import ChatMessageRecord, MessageRequest, MessageResponse
 from app.schemas.proposals import TaskUpdatePayload
 from app.services.assistant import actions, usage
@@ -27,7 +28,7 @@ def answer_message(
 ) -> MessageResponse:
     """Counts the message only when it stores the reply, so a failure or repetition is free."""
     with database.begin_read() as session:
-        user = usage.get_user(session, user_id=user_id)
+        user = get_signed_in_user(session, user_id)
         if response := find_response(session, user=user, message_id=body.id, now=now):
             return response
 
@@ -38,7 +39,7 @@ def answer_message(
     reply = model.generate_reply(build_request(body, planner, history))
 
     with database.begin_write() as session:
-        user = usage.get_user(session, user_id=user_id)
+        user = get_signed_in_user(session, user_id)
         if response := find_response(session, user=user, message_id=body.id, now=now):
             return response
 

@@ -5,11 +5,12 @@ from datetime import datetime
 from uuid import UUID
 
 from app.database import Database
+from app.repositories.users import get_signed_in_user
 from app.schemas.chat import InsightResponse
 from app.services.assistant import findings
 from app.services.assistant.errors import PremiumRequiredError
 from app.services.assistant.planner import Planner
-from app.services.assistant.usage import get_user, to_local_time
+from app.services.assistant.usage import to_local_time
 from app.services.assistant.wording import TimeFormatter
 from app.services.plans import get_plan
 
@@ -31,7 +32,7 @@ def compute_insight(
     database: Database, *, user_id: UUID, uses_24_hour_clock: bool, now: datetime
 ) -> InsightResponse:
     with database.begin_read() as session:
-        user = get_user(session, user_id=user_id)
+        user = get_signed_in_user(session, user_id)
         if not get_plan(session, user_id=user_id, now=now).is_premium:
             raise PremiumRequiredError("Insights need a Premium plan")
 

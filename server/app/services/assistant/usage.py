@@ -1,26 +1,16 @@
 """The daily message limit, counted by the user's own day."""
 
 from datetime import datetime
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
 
-from app.errors import InvalidTokenError
 from app.models.user import User
 from app.repositories import chat
 from app.schemas.chat import UsageResponse
 from app.services.assistant.errors import MessageLimitReachedError
 from app.services.local_time import get_day_range
 from app.services.plans import get_plan
-
-
-def get_user(session: Session, *, user_id: UUID) -> User:
-    user = session.get(User, user_id)
-    if user is None:
-        # The account was deleted after the request was authenticated.
-        raise InvalidTokenError
-    return user
 
 
 def to_local_time(instant: datetime, user: User) -> datetime:

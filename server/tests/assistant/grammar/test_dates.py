@@ -113,6 +113,7 @@ def test_date_that_does_not_exist_is_an_error(expression):
         ("every 3 weeks starting Friday", "01-15", "FREQ=WEEKLY;INTERVAL=3;BYDAY=FR"),
         ("weekly on Friday", "01-15", "FREQ=WEEKLY;BYDAY=FR"),
         ("every Friday until March 31", "01-15", "FREQ=WEEKLY;BYDAY=FR;UNTIL=20270331T235959"),
+        ("every Friday for 6 weeks", "01-15", "FREQ=WEEKLY;BYDAY=FR;UNTIL=20270222T235959"),
         ("on the first of every month", "02-01", "FREQ=MONTHLY;BYMONTHDAY=1"),
         ("every month on the 30th", "01-30", "FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1"),
         ("on the last day of each month", "01-31", "FREQ=MONTHLY;BYMONTHDAY=-1"),

@@ -30,6 +30,9 @@ from tests.assistant.grammar.support import format_start, parse_draft, parse_dra
         ("walk in the sun tomorrow at 4", "Walk in the sun"),
         ("iPhone repair tomorrow at 4", "iPhone repair"),
         ("Ужин 🎉 tomorrow at 7pm", "Ужин 🎉"),
+        ("let's play chess on Friday at 6", "Play chess"),
+        ("traffic court on Friday at 9", "Traffic court"),
+        ("picnic tomorrow at 3pm Central Park", "Picnic Central Park"),
         ("add an event for tomorrow", "Event"),
     ],
 )
@@ -42,6 +45,7 @@ def test_event_title(text, expected):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        ("add schedule boiler service to my tasks", "Schedule boiler service"),
         ("Buy stamps", "Buy stamps"),
         ("add buy milk to my to-do list", "Buy milk"),
         ("to do list: add mow lawn", "Mow lawn"),

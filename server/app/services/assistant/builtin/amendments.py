@@ -10,19 +10,23 @@ from app.services.assistant.grammar import changes
 from app.services.assistant.grammar.intents import Intent, read_intent
 from app.services.assistant.grammar.task_matching import find_title_indexes
 from app.services.assistant.model import AssistantReply, AssistantRequest
-from app.services.assistant.payloads import build_event_draft, build_payload, build_task_draft
+from app.services.assistant.payloads import build_event_draft, build_task_draft
 
 
 def amend_proposal(request: AssistantRequest) -> AssistantReply | None:
     """Amends the latest pending card or a named one; None if the message is no amendment."""
-    pending_actions = request.pending_actions
-    change = changes.parse_amendment(request.text, request.now.date())
+    today, pending_actions = request.now.date(), request.pending_actions
+    change = changes.parse_amendment(request.text, today)
+    if change is None:
+        return amend_named_creation(request) if pending_actions else None
 
-    if change and pending_actions:
+    # A bare "Friday" is about a card only while that card is the last thing in the chat.
+    has_back_reference = changes.has_back_reference(request.text)
+    if pending_actions and (
+        has_back_reference or pending_actions[-1] in request.history[-1].actions
+    ):
         return replace_action(request, pending_actions[-1], change)
-    if change and changes.has_back_reference(request.text):
-        return fixed_replies.NOTHING_TO_AMEND
-    return amend_named_creation(request) if pending_actions else None
+    return fixed_replies.NOTHING_TO_AMEND if has_back_reference else None
 
 
 def amend_named_creation(request: AssistantRequest) -> AssistantReply | None:
@@ -60,7 +64,5 @@ def build_amended_reply(
     else:
         draft = build_task_draft(action.payload, now.tzinfo)
 
-    payload = build_payload(changes.apply_change(draft, change, now), now)
-    if payload == action.payload:
-        return fixed_replies.UNCHANGED_DRAFT
-    return present_creation(request, payload, opening="Now it's")
+    reply = present_creation(request, changes.apply_change(draft, change, now), opening="Now it's")
+    return fixed_replies.UNCHANGED_DRAFT if reply.payloads == [action.payload] else reply

@@ -50,7 +50,7 @@ LIMIT_EXCEEDED = AssistantReply(
 )
 
 GREETING = re.compile(
-    r"\W*(?:hi|hiya|hey|hello|help|good (?:morning|afternoon|evening))(?: \w+)?\W*"
+    r"\W*(?:hi(?:ya)?|hey|hello|help|good (?:morning|afternoon|evening))(?: \w+)?\W*"
     r"|.*\b(?:(?:what|how) (?:else )?can you (?:do|help)|who are you|how are you)\b.*",
     re.IGNORECASE,
 )

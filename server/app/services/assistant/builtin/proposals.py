@@ -6,6 +6,7 @@ from app.schemas.proposals import EventPayload, Payload, TaskPayload
 from app.services.assistant.builtin import fixed_replies
 from app.services.assistant.clashes import get_slot, list_warnings
 from app.services.assistant.grammar.creations import parse_creations
+from app.services.assistant.grammar.drafts import Draft
 from app.services.assistant.model import MAX_PROPOSAL_COUNT, AssistantReply, AssistantRequest
 from app.services.assistant.payloads import build_payload
 from app.services.assistant.wording import emphasize, format_duration
@@ -18,23 +19,25 @@ def propose_creations(request: AssistantRequest) -> AssistantReply:
     if len(drafts) > MAX_PROPOSAL_COUNT:
         return fixed_replies.TOO_MANY_ITEMS
 
-    payloads = [build_payload(draft, request.now) for draft in drafts]
-    if len(payloads) == 1:
-        return present_creation(request, payloads[0], opening="Here's")
+    if len(drafts) == 1:
+        return present_creation(request, drafts[0], opening="Here's")
 
-    sentences = [f"Here are {len(payloads)} drafts.", *list_warnings(request, [*payloads])]
-    return AssistantReply(" ".join([*sentences, "Confirm the ones you want."]), [*payloads])
+    payloads: list[Payload] = [build_payload(draft, request.now) for draft in drafts]
+    sentences = [f"Here are {len(payloads)} drafts.", *list_warnings(request, payloads)]
+    return AssistantReply(" ".join([*sentences, "Confirm the ones you want."]), payloads)
 
 
-def present_creation(
-    request: AssistantRequest, payload: EventPayload | TaskPayload, *, opening: str
-) -> AssistantReply:
+def present_creation(request: AssistantRequest, draft: Draft, *, opening: str) -> AssistantReply:
+    payload = build_payload(draft, request.now)
     sentences = [f"{opening} {describe_creation(payload)}.", *describe_fit(request, payload)]
-    return AssistantReply(
-        " ".join([*sentences, "Shall I add it?"]),
-        payloads=[payload],
-        suggestions=suggest_amendments(request, payload),
-    )
+    suggestions = suggest_amendments(request, payload)
+
+    if draft.reminder_min is not None and payload.reminder_min is None:
+        sentences.append("Give me a time if you also want a notification.")
+        suggestions = ["Remind me at 9am", "Remind me at 6pm"]
+
+    text = " ".join([*sentences, "Shall I add it?"])
+    return AssistantReply(text, payloads=[payload], suggestions=suggestions)
 
 
 def describe_creation(payload: EventPayload | TaskPayload) -> str:

@@ -1,6 +1,6 @@
 """Tells how a past period went."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 
 from app.schemas.chat import AppLink
 from app.services.assistant.grammar.calendar_words import get_week_start
@@ -24,7 +24,7 @@ def describe_period(request: AssistantRequest, question: Question) -> AssistantR
 
     last_date = min(question.last_date, today)
     totals = request.planner.load_totals(first_date, last_date)
-    when = capitalize_first(request.formatter.format_date_range(first_date, last_date))
+    when = name_period(request, first_date, last_date)
     link = AppLink(type="weekly_review", date=first_date + (last_date - first_date) // 2)
 
     achievements = list_achievements(totals, day_count=(last_date - first_date).days + 1)
@@ -36,6 +36,17 @@ def describe_period(request: AssistantRequest, question: Question) -> AssistantR
         previous = request.planner.load_totals(first_date - WEEK, last_date - WEEK)
         text += compare_task_counts(totals, previous)
     return AssistantReply(text, link=link)
+
+
+def name_period(request: AssistantRequest, first_date: date, last_date: date) -> str:
+    today = request.now.date()
+    week_start = get_week_start(today)
+    names = {
+        (week_start, today): "So far this week",
+        (week_start - WEEK, week_start - timedelta(days=1)): "Last week",
+    }
+    date_range = request.formatter.format_date_range(first_date, last_date)
+    return names.get((first_date, last_date), capitalize_first(date_range))
 
 
 def list_achievements(totals: Totals, *, day_count: int) -> list[str]:

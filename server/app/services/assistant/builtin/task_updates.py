@@ -59,7 +59,7 @@ def build_update(
 
     # Without a block in the changes, the device moves the task's block with its due date.
     has_time = details.has_time or details.day_part or details.end or details.duration_min
-    if has_time or change.shift_min or previous.block_start:
+    if has_time or change.shift_min or change.extension_min or previous.block_start:
         changes = add_block(changes, task, draft)
     return TaskUpdatePayload(task_id=task.id, title=task.title, changes=changes)
 

@@ -39,19 +39,19 @@ def get_week_start(day: date) -> date:
 
 
 def get_next_weekday(first_date: date, weekday: int) -> date:
-    """Return the first date on or after `first_date` that falls on `weekday`."""
+    """Returns the first date on or after `first_date` that falls on `weekday`."""
     return first_date + timedelta(days=(weekday - first_date.weekday()) % 7)
 
 
 def get_nth_weekday(month_start: date, weekday: int, position: int) -> date:
-    """Return the month's `weekday` number `position`, counted from 1; -1 is the last."""
+    """Returns the month's `weekday` number `position`, counted from 1; -1 is the last."""
     if position == -1:
         return get_next_weekday(month_start + relativedelta(months=1, days=-7), weekday)
     return get_next_weekday(month_start, weekday) + timedelta(weeks=position - 1)
 
 
 def list_next_dates(today: date, *, day: int, month: int | None = None) -> list[date]:
-    """Return the coming dates with this `day` of the month and, if given, this `month`."""
+    """Returns the coming dates with this `day` of the month and, if given, this `month`."""
     dates = []
     for month_offset in range(SEARCH_MONTH_COUNT if month else 15):
         year_offset, month_index = divmod(today.month - 1 + month_offset, 12)

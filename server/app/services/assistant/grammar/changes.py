@@ -16,10 +16,15 @@ from app.services.local_time import count_minutes, get_minute_of_day
 Status = Literal["done", "in_progress"]
 
 DEFAULT_REMINDER_MIN = 15
+MIN_DURATION_MIN = 5
 
 SHIFT = compile_rule(
     rf"(?:(?P<before>back|forward|earlier|later|up)(?: by)? |by )(?P<prefixed>{durations.LENGTH})"
     rf"|(?P<suffixed>{durations.LENGTH}) (?P<after>later|earlier|sooner)"
+)
+EXTENSION = compile_rule(
+    rf"(?P<suffixed>{durations.CLOCK_LENGTH}) (?:longer|shorter)",
+    rf"(?:extend|shorten)(?: it| that)? by (?P<prefixed>{durations.CLOCK_LENGTH})",
 )
 TARGET_HOUR = compile_rule(
     r"(?:^|(?<=to )|(?<=it )|(?<=that )|(?<=try )|(?<=, )|(?<=X ))"
@@ -32,16 +37,19 @@ STATUS = compile_rule(
     r"|(?:tick|check|cross|mark|scratch)(?= (?:.* )?off)"
 )
 SCHEDULE_OR_PRIORITY = compile_rule(
-    r"(?:move|push|shift|bump|change) .* (?:to|until|back|forward|by)(?! done| complete| in prog)",
+    r"(?:move|push|shift|bump|change|extend|shorten) .* "
+    r"(?:to|until|back|forward|by)(?! done| complete| in prog)",
     r"resched\w+|postpone|delay|defer|snooze|(?:de)?priorit\w+|urgent$",
 )
+NEGATION = compile_rule(r"not|never|almost|nearly|half")
 RECENT_TIME = compile_rule(r"today|yesterday|earlier|last night|this (?:morning|afternoon|evening)")
 PRIORITY_VERB = compile_rule(
     r"(?P<low>deprioriti[sz]e|lower|to low)|(?P<medium>to (?:medium|normal))"
     r"|(?P<high>prioriti[sz]e|raise|to high)"
 )
 RENAME = re.compile(
-    r"\W*(?:(?:actually|no|please)\W+)*(?:(?:call|name|title) it|rename(?: it| that)?(?: to| as)?"
+    r"\W*(?:(?:actually|no|please)\W+)*(?:(?:call|name|title) it(?! off| a day)"
+    r"|rename(?: it| that)?(?: to| as)?"
     r"|change the (?:title|name) to)\s+[\"“']?(?P<title>\w.*?)[\"”'.]?(?: instead)?$",
     re.IGNORECASE,
 )
@@ -58,6 +66,7 @@ CHANGE_WORDS = compile_rule(
     r"to|for|at|on|as|of|by|with|off|back|until|due|date|time|priority|task",
     r"starts?|better|maybe|only|thanks",
 )
+YES_NO_QUESTION = compile_rule(r"is|are|am|(?:do|have|should) (?:i|we)")
 BACK_REFERENCE = compile_rule(r"it|that|instead")
 AMENDMENT_WORDS = compile_rule(r"add|me|one|1|event")
 
@@ -69,6 +78,7 @@ class Change:
     subject: str = ""
     details: Details = field(default_factory=Details)
     shift_min: int = 0
+    extension_min: int = 0
     status: Status | None = None
     title: str | None = None
     kind: Kind | None = None
@@ -83,6 +93,8 @@ def parse_task_change(source: str, today: date) -> Change:
     phrase = Phrase(source)
     status = None if SCHEDULE_OR_PRIORITY.search(phrase.text) else phrase.consume_first(STATUS)
 
+    if status and NEGATION.search(phrase.text):
+        return Change()
     if status:
         # Other dates stay, because they belong to the title, as in "Friday newsletter".
         phrase.consume_all(RECENT_TIME)
@@ -100,6 +112,9 @@ def parse_amendment(source: str, today: date) -> Change | None:
         return Change(title=format_title(rename["title"]))
 
     phrase = Phrase(source)
+    if YES_NO_QUESTION.match(phrase.text):
+        return None
+
     change = extract_change(phrase, today)
     if match := phrase.consume_first(KIND):
         change = replace(change, kind="task" if match["kind"] == "task" else "event")
@@ -116,6 +131,7 @@ def has_back_reference(source: str) -> bool:
 
 
 def extract_change(phrase: Phrase, today: date) -> Change:
+    extension_min = extract_extension_min(phrase)
     shift_min = extract_shift_min(phrase)
     phrase.consume_first(OLD_VALUE)
     if match := POSTPONED_UNTIL.search(phrase.text):
@@ -126,7 +142,7 @@ def extract_change(phrase: Phrase, today: date) -> Change:
         details = replace(details, start=times.parse_clock_time(match["time"]))
     if not details.priority and (match := phrase.consume_first(PRIORITY_VERB)):
         details = replace(details, priority=next(name for name in PRIORITIES if match[name]))
-    return Change(details=details, shift_min=shift_min)
+    return Change(details=details, shift_min=shift_min, extension_min=extension_min)
 
 
 def extract_shift_min(phrase: Phrase) -> int:
@@ -137,6 +153,15 @@ def extract_shift_min(phrase: Phrase) -> int:
     minutes = durations.parse_minutes(match["prefixed"] or match["suffixed"])
     is_earlier = (match["before"] or match["after"]) in ("forward", "earlier", "sooner", "up")
     return -minutes if is_earlier else minutes
+
+
+def extract_extension_min(phrase: Phrase) -> int:
+    match = phrase.consume_first(EXTENSION)
+    if not match:
+        return 0
+
+    minutes = durations.parse_minutes(match["prefixed"] or match["suffixed"])
+    return -minutes if "short" in match[0] else minutes
 
 
 def apply_change(draft: Draft, change: Change, now: datetime) -> Draft:
@@ -150,6 +175,9 @@ def apply_change(draft: Draft, change: Change, now: datetime) -> Draft:
     if change.has_reminder is not None:
         reminder_min = DEFAULT_REMINDER_MIN if draft.start else 0
         draft = replace(draft, reminder_min=reminder_min if change.has_reminder else None)
+    if change.extension_min and draft.duration_min:
+        duration_min = max(draft.duration_min + change.extension_min, MIN_DURATION_MIN)
+        details = replace(details, duration_min=duration_min)
     if change.shift_min:
         details = add_shifted_start(details, draft, timedelta(minutes=change.shift_min), now)
     return apply_details(draft, details, now)

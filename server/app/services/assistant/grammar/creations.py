@@ -25,7 +25,12 @@ KIND_RULES: tuple[tuple[re.Pattern[str], Kind], ...] = (
     (compile_rule(TASK_NOUN, rf"(?:my|the) {TASK_LIST}|tasks"), "task"),
     (compile_rule(rf"(?:my|the|to|on|in) {CALENDAR}", ENTRY_NOUN, "block|pencil"), "event"),
     (compile_rule(r"(?:remind \w+|reminder|remember|forget)(?: \S+){0,3} to|due|by D+"), "task"),
-    (compile_rule(rf"^(?:\S+ to |add |and )?{ERRAND_VERB}(?! with| me)"), "task"),
+    (
+        compile_rule(
+            rf"^(?:\S+ to |add |and )?{ERRAND_VERB}(?! with| me| an? (?:meeting|appointment))"
+        ),
+        "task",
+    ),
     (compile_rule(EVENT_NOUN, r"schedule|book|reserve|save the date|i will be|i am"), "event"),
     (compile_rule(r"(?:remind \w+|reminded) (?:about|of) .*T+"), "event"),
     (compile_rule(REMIND, r"reminder|(?:need|have) to|must"), "task"),

@@ -89,7 +89,7 @@ def resolve_day_of_relative_month(match: re.Match[str], today: date) -> date | N
 
 
 def resolve_day_in_month(match: re.Match[str], today: date) -> date:
-    """Resolve "the last Friday of May" and "the end of next month"."""
+    """Resolves "the last Friday of May" and "the end of next month"."""
     if match["month"]:
         month_start = today.replace(month=parse_month(match["month"]), day=1)
     else:
@@ -138,7 +138,7 @@ def resolve_named_day(match: re.Match[str], today: date) -> date:
 
 
 def resolve_period(match: re.Match[str], today: date) -> date:
-    """Resolve "next week" to its first day, and "this week" or "end of the week" to its Friday."""
+    """Resolves "next week" to its first day, and "this week" or "end of the week" to its Friday."""
     offset = PERIOD_OFFSETS.get(match["which"] or "", 0)
     if match["period"] == "month":
         return today + relativedelta(months=offset, day=1 if offset else 31)

@@ -67,7 +67,7 @@ def extract_dates(phrase: Phrase, today: date) -> StatedDates:
 def find_mentions(
     text: str, today: date, rules: list[tuple[re.Pattern[str], Resolver]]
 ) -> list[DateMention]:
-    """Return the matches of `rules` that do not overlap, in text order."""
+    """Returns the matches of `rules` that do not overlap, in text order."""
     mentions: list[DateMention] = []
     for precedence, (rule, resolve) in enumerate(rules):
         while len(mentions) < MAX_MENTION_COUNT and (match := rule.search(text)):
@@ -81,7 +81,7 @@ def find_mentions(
 
 
 def apply_shift(text: str, mention: DateMention) -> DateMention:
-    """Extend `mention` over a prefix such as "the day after" or "two weeks from"."""
+    """Extends `mention` over a prefix such as "the day after" or "two weeks from"."""
     match = SHIFT_PREFIX.search(text[: mention.start])
     if not match:
         return mention
@@ -118,7 +118,7 @@ def extract_range(phrase: Phrase, mentions: list[DateMention], today: date) -> S
 
 
 def build_range(first_date: date, last_date: date, today: date) -> StatedDates:
-    """Order the ends of a range, each of which was resolved to its own next occurrence."""
+    """Orders the ends of a range, each of which was resolved to its own next occurrence."""
     if last_date >= first_date:
         return StatedDates((first_date,), last_date)
     if first_date - today <= timedelta(days=7):
@@ -129,7 +129,7 @@ def build_range(first_date: date, last_date: date, today: date) -> StatedDates:
 
 
 def extract_list(phrase: Phrase, mentions: list[DateMention]) -> StatedDates:
-    """Consume the most specific mention and its neighbours. Other dates stay in the title."""
+    """Consumes the most specific mention and its neighbours. Other dates stay in the title."""
     primary = min(mentions, key=lambda mention: mention.precedence)
     phrase.consume_span((primary.start, primary.end), Mask.DATE)
 

@@ -1,13 +1,15 @@
 """Collects everything that a phrase states about an item, apart from its title."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, timedelta
+from zoneinfo import ZoneInfo
 
 from app.models.tasks import Priority
 from app.services.assistant.grammar import durations, times
 from app.services.assistant.grammar.dates import extract_dates
 from app.services.assistant.grammar.phrase import Mask, Phrase, compile_rule
 from app.services.assistant.grammar.repeats import extract_recurrence_rule
+from app.services.assistant.grammar.timezones import extract_timezone
 
 PRIORITIES: tuple[Priority, ...] = ("low", "medium", "high")
 PRIORITY = compile_rule(
@@ -34,6 +36,7 @@ class Details:
     start: times.ClockTime | None = None
     end: times.ClockTime | None = None
     day_part: times.DayPart | None = None
+    timezone: ZoneInfo | None = None
     offset_min: int | None = None
     duration_min: int | None = None
     is_all_day: bool = False
@@ -52,31 +55,23 @@ class Details:
 
     @property
     def has_schedule(self) -> bool:
-        return self.has_date or self.has_time
+        return self.has_date or self.has_time or self.end is not None
 
 
 def extract_details(phrase: Phrase, today: date) -> Details:
-    """Consume the details of `phrase`. Each step may rely on the masks of the steps before it."""
+    """Consumes the details of `phrase`. Each step may rely on the masks of the steps before it."""
     recurrence_rule = extract_recurrence_rule(phrase)
     stated = extract_dates(phrase, today)
-    dates, last_date = stated.dates, stated.last_date
-
     reminder_min = durations.extract_reminder_min(phrase)
     offset_min = durations.extract_offset_min(phrase)
     start, end = times.extract_times(phrase)
 
-    can_have_last_date = dates and not last_date and (recurrence_rule or not start)
-    if can_have_last_date and phrase.consume_first(UNTIL_DATE, Mask.DATE):
-        last_date = dates[0]
-        dates = () if recurrence_rule else (today,)
-    elif dates and (day_count := durations.extract_day_count(phrase)):
-        last_date = dates[0] + timedelta(days=day_count - 1)
-
-    return Details(
-        dates=dates,
-        last_date=last_date,
+    details = Details(
+        dates=stated.dates,
+        last_date=stated.last_date,
         start=start,
         end=end,
+        timezone=extract_timezone(phrase),
         day_part=times.extract_day_part(phrase),
         offset_min=offset_min,
         duration_min=durations.extract_duration_min(phrase),
@@ -86,6 +81,22 @@ def extract_details(phrase: Phrase, today: date) -> Details:
         reminder_time=times.extract_reminder_time(phrase),
         priority=extract_priority(phrase),
     )
+    return details if details.last_date else add_last_date(phrase, details, today)
+
+
+def add_last_date(phrase: Phrase, details: Details, today: date) -> Details:
+    """Reads "until Friday" and "for 3 weeks", which end a series or an item of several days."""
+    can_span_days = details.recurrence_rule or not details.start
+    if details.dates and can_span_days and phrase.consume_first(UNTIL_DATE, Mask.DATE):
+        dates = () if details.recurrence_rule else (today,)
+        return replace(details, dates=dates, last_date=details.dates[0])
+
+    if details.has_date and (duration := durations.extract_calendar_duration(phrase)):
+        first_date = details.dates[0] if details.dates else today
+        return replace(
+            details, last_date=max(first_date + duration - timedelta(days=1), first_date)
+        )
+    return details
 
 
 def extract_priority(phrase: Phrase) -> Priority | None:

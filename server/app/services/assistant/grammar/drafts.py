@@ -32,7 +32,12 @@ class Draft:
 
 def apply_details(draft: Draft, details: Details, now: datetime) -> Draft:
     """Returns `draft` with what `details` states. `now` is in the user's timezone."""
-    scheduled = apply_length(apply_start(draft, details, now), details, previous=draft)
+    stated_now = now.astimezone(details.timezone or now.tzinfo)
+    scheduled = apply_length(apply_start(draft, details, stated_now), details, previous=draft)
+    if scheduled.start:
+        start = scheduled.start.astimezone(now.tzinfo)
+        scheduled = replace(scheduled, first_date=start.date(), start=start)
+
     return replace(
         scheduled,
         priority=details.priority or draft.priority,

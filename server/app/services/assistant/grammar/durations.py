@@ -33,7 +33,7 @@ DURATION = compile_rule(
     rf"|(?:with a )?duration(?: of)?) )?{APPROXIMATELY}(?P<length>{CLOCK_LENGTH})(?: (?:- )?long)?"
     r"(?! (?:past|after|to|before) \d)"
 )
-DAY_COUNT = compile_rule(rf"for (?P<length>{AMOUNT} (?:day|week))(?! (?:from|after|before))")
+CALENDAR_DURATION = compile_rule(rf"for (?P<length>{CALENDAR_TERM})(?! (?:from|after|before))")
 
 REMINDER_NOUN = r"(?:reminder|alert|alarm|notification|warning|heads up)"
 REMINDER_LEAD = compile_rule(
@@ -55,7 +55,7 @@ def parse_amount(text: str) -> float:
 
 
 def parse_minutes(length: str) -> int:
-    """Return the minutes in a match of `LENGTH`."""
+    """Returns the minutes in a match of `LENGTH`."""
     total = 0.0
     for term in TERM.finditer(length):
         amount = parse_amount(term["amount"]) + (0.5 if term["half"] else 0)
@@ -64,7 +64,7 @@ def parse_minutes(length: str) -> int:
 
 
 def parse_calendar_length(length: str) -> relativedelta:
-    """Return the years, months and days in a match of `CALENDAR_LENGTH`."""
+    """Returns the years, months and days in a match of `CALENDAR_LENGTH`."""
     total = relativedelta()
     for term in TERM.finditer(length):
         amount = parse_amount(term["amount"])
@@ -84,9 +84,9 @@ def extract_duration_min(phrase: Phrase) -> int | None:
     return parse_minutes(match["length"]) or None if match else None
 
 
-def extract_day_count(phrase: Phrase) -> int | None:
-    match = phrase.consume_first(DAY_COUNT)
-    return parse_calendar_length(match["length"]).days or None if match else None
+def extract_calendar_duration(phrase: Phrase) -> relativedelta | None:
+    match = phrase.consume_first(CALENDAR_DURATION)
+    return parse_calendar_length(match["length"]) if match else None
 
 
 def extract_reminder_min(phrase: Phrase) -> int | None:

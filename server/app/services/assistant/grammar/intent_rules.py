@@ -6,6 +6,7 @@ from app.services.assistant.grammar.vocabulary import (
     COURTESY,
     CREATE_VERB,
     CREATED,
+    DEVICE_NOUN,
     ERRAND_VERB,
     EVENT_NOUN,
     FOREIGN_NOUN,
@@ -66,7 +67,7 @@ INDIRECT_REQUEST = compile_rule(
     rf"{CREATE_VERB}(?: \S+){{0,12}} (?:to|on|in|into|onto) {FEW_WORDS}{COLLECTION}",
     rf"(?:need|needs|want|like|be|get|have) (?:\S+ ){{0,10}}{CREATED}",
     rf"(?:needs?|want|like|should|must|get|sure) (?:\S+ ){{1,10}}(?:to|on|in) \S+ {COLLECTION}",
-    rf"{CALENDAR} (?:\w+ )?(?:to )?be updated|let my {CALENDAR} know",
+    rf"{CALENDAR} (?:\w+ )?(?:to )?be updated|(?:let|have) my {CALENDAR} (?:know|show)",
     rf"update (?:my|the) {CALENDAR}(?= (?:with|for|that|to|\W)|$)",
 )
 
@@ -85,8 +86,8 @@ OVERVIEW = compile_rule(
     rf"(?: (?:for|on|of|due|please|{MASKED}|{PUNCTUATION}))*$"
 )
 QUESTION = compile_rule(
-    rf"{OPENING}(?:{QUESTION_WORD}|any|anything)",
-    rf"{OPENING}(?:do|did|am|have|has|will|should|shall) (?:i|we|there|it|anyone|anything)",
+    rf"{OPENING}(?:{QUESTION_WORD}(?! do not we)|any|anything)",
+    rf"{OPENING}(?:do|did|am|have|has|will|should|shall(?! we)) (?:i|we|there|it|any\w+)",
     rf"{OPENING}(?<![DTX] )(?:is|are|was|were|does|did|do you|have you|has|will (?:my|the))",
     rf"{OPENING}(?:show|list|tell|display|give me|open|find|search|look|view|know|hear|repeat)",
     rf"{OPENING}(?:recite|confirm|describe|verify|pull up|bring up|go (?:over|through))",
@@ -120,6 +121,7 @@ CHANGE = compile_rule(
     rf"{OPENING}(?:resched\w+|postpone|delay|defer|snooze|rename|edit|modify|put off)",
     rf"{OPENING}(?:replace|swap) {FEW_WORDS}(?:{RECORD_NOUN}|{EVENT_NOUN})",
     rf"{OPENING}(?:make|set) (?:my|the) .*(?:earlier|sooner|longer|shorter|instead|T+ T+)",
+    rf"{OPENING}make (?:my|the) .* (?:due(?: on| by)? D+|X+$)",
     rf"{OPENING}{MOVE_VERB}(?! my {CALENDAR}) (?:.* )?(?:(?:to|until|for) (?:[DT]+|\d+)"
     rf"|back|forward|earlier|later|by X+|{RECORD_NOUN}|{EVENT_NOUN})",
     r"(?:been|was|got|is) (?:moved|rescheduled|postponed|changed|pushed)",
@@ -141,12 +143,14 @@ REPRIORITIZE = compile_rule(
 
 FOREIGN_COMMAND = compile_rule(
     rf"{OPENING}(?:turn|switch|dim|brew|wake me|convert|translate|calculate|define|navigate)",
-    rf"{OPENING}(?:recommend|suggest|transfer|start the|play(?! (?:\w+ )?(?:with|at \w)))",
+    rf"{OPENING}(?:recommend|suggest|transfer|start the)",
+    rf"^(?:{COURTESY} ){{0,8}}play(?! (?:\w+ )?(?:with|at \w)| date)",
     rf"{OPENING}(?:book|reserve|find|get|call|rent) (?:me )?an? (?:\S+ ){{0,2}}"
     r"(?:flight|car|train|hotel|taxi|cab|uber|ride)",
     rf"{OPENING}add \d+ (?:and|to) \d+$",
     rf"{OPENING}(?:make|create|start) (?:me )?an? (?:\S+ ){{0,2}}list(?! :)",
 )
+DEVICE_TOPIC = compile_rule(DEVICE_NOUN)
 FOREIGN_TOPIC = compile_rule(FOREIGN_NOUN)
 PLANNER_TOPIC = compile_rule(
     rf"(?:my|the|to|on|in|onto) {FEW_WORDS}{COLLECTION}", RECORD_NOUN, REMIND

@@ -71,10 +71,13 @@ def is_foreign_request(text: str, details: Details) -> bool:
     if rules.PLANNER_TOPIC.search(text):
         return False
 
-    names_event = details.has_schedule and rules.EVENT_TOPIC.search(text)
-    return bool(
-        rules.FOREIGN_COMMAND.search(text) or (rules.FOREIGN_TOPIC.search(text) and not names_event)
-    )
+    if rules.FOREIGN_COMMAND.search(text):
+        return True
+    if details.has_schedule and rules.EVENT_TOPIC.search(text):
+        return False
+
+    is_likely_plan = details.has_time or rules.OPENING_STRONG_VERB.search(text)
+    return bool((rules.DEVICE_TOPIC if is_likely_plan else rules.FOREIGN_TOPIC).search(text))
 
 
 def is_implied_creation(text: str, details: Details, today: date) -> bool:

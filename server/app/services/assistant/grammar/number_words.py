@@ -35,7 +35,7 @@ def convert_number_words(tokens: list[Token]) -> list[Token]:
 
 
 def read_number(words: list[str]) -> tuple[str, int]:
-    """Return the digits of the number that `words` start with, and its token count.
+    """Returns the digits of the number that `words` start with, and its token count.
 
     A first word that is not a number is returned unchanged.
     """

@@ -15,6 +15,9 @@ class Mask(StrEnum):
     OTHER = "X"
 
 
+MASKED_CHARACTERS = "".join(Mask) + " "
+
+
 def join_alternatives(*patterns: str) -> str:
     return f"(?:{'|'.join(patterns)})"
 
@@ -50,7 +53,7 @@ class Phrase:
         self.text = rule.sub(lambda match: mask * len(match[0]), self.text)
 
     def list_token_offsets(self) -> list[tuple[Token, int]]:
-        """Return each token with the offset of its word in `text`."""
+        """Returns each token with the offset of its word in `text`."""
         token_offsets = []
         offset = 0
         for token in self.tokens:
@@ -59,11 +62,11 @@ class Phrase:
         return token_offsets
 
     def get_remaining_source(self) -> str:
-        """Return the tokens that no rule consumed, in their original spelling."""
+        """Returns the tokens that are not wholly consumed, in their original spelling."""
         parts = []
         previous_end = 0
         for token, offset in self.list_token_offsets():
-            if self.text.startswith(token.word, offset):
+            if self.text[offset : offset + len(token.word)].strip(MASKED_CHARACTERS):
                 spelling = self.source[token.start : token.end]
                 is_attached = token.start == previous_end or spelling in ",.;:!?"
                 parts.append("" if is_attached else " ")

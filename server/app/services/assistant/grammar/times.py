@@ -29,7 +29,11 @@ CERTAIN_TIME = join_alternatives(
     rf"{HOUR}(?: [0-5]\d)? oclock|{HOUR} hundred(?: hour)?",
 )
 # These are times only where the words around them say so.
-BARE_TIME = rf"(?:half {HOUR}|{HOUR}(?:[. ][0-5]\d| - [34][05])?|{HOUR}[0-5]\d(?: hour)?)"
+BARE_TIME = join_alternatives(
+    rf"half {HOUR}|(?<=at ){HOUR} hour",
+    rf"{HOUR}(?:[. ][0-5]\d| - [34][05])?",
+    rf"{HOUR}[0-5]\d(?: hour)?",
+)
 ANY_TIME = join_alternatives(CERTAIN_TIME, BARE_TIME)
 
 QUANTITY_NOUN = join_alternatives(
@@ -44,7 +48,7 @@ BEFORE_BOUNDARY = (
 AFTER_DATE = r"(?:(?<=D )|(?<=D , )|(?<=morning )|(?<=afternoon )|(?<=evening )|(?<=night ))"
 DAY_PART = r"(?:morning|afternoon|evening|night)"
 SUFFIX = r"(?: (?:sharp|ish|exactly|on the dot))?"
-END_VERB = r"(?:, |and )*(?:it )?(?:will )?(?:end|finish)(?:s|es|ing)?(?: it)? (?:at|by)"
+END_VERB = r"(?:, )?(?:and )?(?:it )?(?:will )?(?:end|finish)(?:s|es|ing)?(?: it)? (?:at|by)"
 END_WORD = rf"(?:to|until|through|-(?! [34][05]\b)|{END_VERB})"
 
 RANGE_RULES = [
@@ -111,7 +115,7 @@ class DayPart:
 
 
 def parse_clock_time(text: str) -> ClockTime:
-    """Parse a match of `ANY_TIME`."""
+    """Parses a match of `ANY_TIME`."""
     relative = RELATIVE_TIME.fullmatch(re.sub(r"^half (?=\d)", "half past ", text))
     if relative:
         amount, direction, hour_text = relative.groups()
@@ -141,7 +145,7 @@ def parse_digits(text: str) -> ClockTime:
 
 
 def extract_times(phrase: Phrase) -> tuple[ClockTime | None, ClockTime | None]:
-    """Consume and return the start and the end."""
+    """Consumes and returns the start and the end."""
     for rule in RANGE_RULES:
         if match := phrase.consume_first(rule, Mask.TIME):
             return parse_clock_time(match["start"]), parse_clock_time(match["end"])

@@ -32,7 +32,7 @@ DESTINATION = join_alternatives(
 
 SCHEDULE_WORDS = compile_rule(
     r"(?:(?:that |which |it )?(?:is|are|will be|should be) )?"
-    r"(?:(?:due|scheduled|planned|set|happening|starting|starts?|beginning|begins|held"
+    r"(?:(?:due|scheduled|planned|set(?: up)?|happening|starting|starts?|beginning|begins|held"
     r"|taking place|coming up) )?"
     r"(?:(?:on|at|for|by|from|before|around|about|of|between|sometime|later|no later than"
     r"|the date(?: of)?|this|the|coming) ){0,3}(?:D+|T+)"
@@ -45,7 +45,9 @@ REQUEST_RULES = (
     compile_rule(
         rf"(?:open|go (?:in)?to|check) (?:up )?(?:my |the )?{CALENDAR}(?: app)? (?:and|,)"
     ),
-    compile_rule(rf"let my {CALENDAR} know|my {CALENDAR} needs|get(?= .* on my {CALENDAR})"),
+    compile_rule(
+        rf"(?:let |have )?my {CALENDAR} (?:know|show|needs)", rf"get(?= .* on my {CALENDAR})"
+    ),
     # "please add that to my calendar"
     compile_rule(
         rf"{POLITE}{CREATE_VERB} {PRONOUN}(?: (?:down|in|up))?(?: {DESTINATION})?"
@@ -63,7 +65,7 @@ REQUEST_RULES = (
     ),
     # "mark my calendar"
     compile_rule(
-        rf"{POLITE}(?:{CREATE_VERB}|update)(?: off| out)? (?:my |the )?{CALENDAR}"
+        rf"{POLITE}(?:{CREATE_VERB}|update)(?: off| out)? (?:(?:my|the) {CALENDAR}|calendar)"
         rf"(?! (?:event|entry|invite|item|reminder))(?: with)?(?: {PRONOUN}$)?"
     ),
     # "needs to go on my list"
@@ -89,13 +91,14 @@ REQUEST_RULES = (
         rf"(?: (?:about |of )?{PRONOUN}{AT_CLAUSE_END})?"
     ),
     compile_rule(rf"as an? (?:new )?{GENERIC_NOUN}"),
-    compile_rule(r"please|thanks|thank you(?! (?:note|card|letter|email)s?)"),
+    compile_rule(r"for me(?= [DTX])|please|thanks|thank you(?! (?:note|card|letter|email)s?)"),
 )
 
 COMMAND = re.compile(
-    rf"(?:(?:{MASKED}|{COURTESY}|{WISH}|(?:do not forget|remember) to|to) ){{0,12}}"
+    rf"(?:(?:{MASKED}|{COURTESY}|{WISH}|(?:do not forget|remember) to|to|(?:i |we )?will) ){{0,12}}"
     r"(?:(?:make|take) (?:a )?note(?: of)?|make sure(?: i)?|note to self|save the date|can|could"
-    rf"|{CREATE_VERB}(?: (?:and|or) {CREATE_VERB})?(?: me| us)?(?: (?:up|down|in|off|out|aside))?)"
+    rf"|{CREATE_VERB}(?: (?:and|or) {CREATE_VERB})?(?: me| us| something)?"
+    r"(?: (?:up|down|in|off|out|aside))?)"
     r"(?: |$)"
 )
 LEADING_WORD = join_alternatives(
@@ -104,11 +107,11 @@ LEADING_WORD = join_alternatives(
     WISH,
     REMIND,
     r"note to self|there (?:is|will be)|it is|(?:how|what) about",
-    r"(?:i|we) (?:will )?(?:have got|have|got|need|want|would like)",
+    r"(?:i|we) (?:will )?(?:have got|have|got|need|want|would like)|got(?= an? )",
     r"(?:i am|we are)(?: going to| supposed to| planning to| having)?|(?:i|we) will(?: be)?",
     r"(?:go|going) for|(?:have|do)(?= (?:an?|lunch|dinner|breakfast|coffee|drinks)\b)",
     rf"(?:some )?time(?= for| to| {MASKED})|for us",
-    rf"(?:{GENERIC_NOUN}|{CALENDAR})(?= (?!(?:{MASKED} )*(?:with|at|in) [a-z]))",
+    rf"(?:{GENERIC_NOUN}|calendar)(?= (?!(?:{MASKED} )*(?:with|at|in) [a-z]))",
     r"an?|the|my|our|another|new(?! york| year)|that|this|to|for|about|of|as|is|me|following",
     r"regarding|saying|says|called|named|titled|entitled|labell?ed|with the (?:title|name|subject)",
 )
@@ -117,7 +120,7 @@ TRAILING_WORD = join_alternatives(
     MASKED,
     ASSISTANT_NAME,
     r"[,.;:!?(-]|(?<=[DTX] )(?:\)|on|in|it)",
-    r"and|is|for|to|with|that|at|the|an?|so|okay|ok|too|as well|instead|for me|for us",
+    r"and|is|for|to|with|of|that|at|the|an?|so|okay|ok|too|as well|instead|for me|for us",
     r"(?:will|would|can|could) you|scheduled|added|(?<=time )down",
 )
 TRAILING_FILLER = compile_rule(rf"(?:{TRAILING_WORD}(?: |$)){{1,20}}$")

@@ -25,7 +25,7 @@ WISH = join_alternatives(
     r"(?:i am|we are) going to (?:need|have) to",
     r"(?:i|we) (?:must|should)",
     r"(?:need|have|want|would like) to",
-    r"let us|let me|(?:can|could|may) i",
+    r"let us|let me|(?:can|could|may) i|(?:shall|how about|why do not) we",
     r"(?:be|make) sure (?:to|you|(?:that )?i)",
 )
 
@@ -37,7 +37,7 @@ WEAK_VERB = join_alternatives(
     r"organi[sz]e|save|record|log|note|reserve|slot|register|input|throw|stick|pop|hold|new",
     r"book(?! (?:club|fair|launch|signing|report|group))",
     r"write(?= (?:down|in|on|that|it|this|X))",
-    r"(?:fix|get|keep|start|open|find|send)(?= (?:up |me )?an? (?:new )?"
+    r"(?:fix|get|keep|start|open|find|send)(?= (?:up |me |us )?an? (?:new )?"
     r"(?:meeting|appointment|event|reminder|calendar|time|slot))",
     r"find(?= X| (?:us |me )?(?:some )?time)",
 )
@@ -48,11 +48,11 @@ ERRAND_VERB = join_alternatives(
     r"write|prepare|review|finish|water|feed|take|get|bring|print|file|pack|read|study",
 )
 REMIND = join_alternatives(
-    r"(?:remind|alert|notify|ping|nudge|warn) (?:me|us)",
-    r"inform me(?= about (?:the|my) )",
+    r"(?:remind|alert|notify|ping|nudge|warn|prompt) (?:me|us)",
+    r"inform me(?= about (?:the|my) )|give me a heads up",
     r"remind|(?:be|get) (?:reminded|notified|alerted)|(?:help me )?remember",
-    r"(?:do not|never|must not|can not|not to)(?: want to| let me)? forget",
-    r"(?:tell me|let me know)(?= (?:(?:[DT]+|at|on|in) )*to )",
+    r"(?:(?:i )?do not|never|must not|can not|not to)(?: want to| let me)? forget",
+    r"(?:tell me|let me know)(?= (?:(?:[DTX]+|at|on|in) ){0,4}to )",
 )
 
 CALENDAR = r"(?:calendar|schedule|agenda|diary|planner)"
@@ -73,10 +73,13 @@ EVENT_NOUN = join_alternatives(
     r"flight|trip|vacation|holiday|dentist|doctor'?s?",
 )
 
-# Things that other voice assistants control or look up.
+# Things that other voice assistants control or look up. A plan rarely names the first kind.
+DEVICE_NOUN = join_alternatives(
+    r"playlists?|volume|lights?|lamps?|thermostat|timer|alarms?|contacts",
+    r"weather|temperature|forecast|near me|nearby|headlines|time ?zone",
+)
 FOREIGN_NOUN = join_alternatives(
-    r"playlists?|songs?|music|radio|podcasts?|volume|lights?|lamps?|thermostat|timer|alarms?",
-    r"weather|temperature|forecast|rain|news|jokes?|recipes?|stocks?|traffic|directions",
-    r"near me|nearby|headlines",
-    r"contacts?|tweet|time ?zone|uber|taxi|cab|tickets?|emails?|account|plus",
+    DEVICE_NOUN,
+    r"songs?|music|radio|podcasts?|rain|news|jokes?|recipes?|stocks?|traffic|directions",
+    r"tweet|uber|taxi|cab|tickets?|account|plus",
 )
