@@ -1,7 +1,7 @@
 const { NOW, seedActivity, seedGoalsAndHabits, seedLongText } = require('./goalSceneData');
 const { pressButton } = require('../support/accountActions');
 const { expect, test } = require('../support/fixtures');
-const { openGoalsTab } = require('../support/habits');
+const { createHabit, openGoalsTab } = require('../support/habits');
 const { setNotificationPermission } = require('../support/phone');
 
 const scrollToEnd = async (page) => {
@@ -25,6 +25,7 @@ test('goals and categories', async ({ account, openPhone, capture }) => {
   await capture(page, 'goals-stepper-error');
   await page.getByRole('textbox', { name: 'Current value' }).fill('43');
   await pressButton(page, 'Edit goal');
+  await expect(page.getByText('Delete goal')).toBeVisible();
   await capture(page, 'goals-editor');
   await pressButton(page, 'Close');
 
@@ -46,6 +47,7 @@ test('habits', async ({ account, openPhone, capture }) => {
   await capture(page, 'habits-day-sheet');
   await page.getByRole('radio', { name: 'Skipped' }).click();
   await pressButton(page, 'Edit habit');
+  await expect(page.getByText('Delete habit')).toBeVisible();
   await capture(page, 'habits-editor');
   await setNotificationPermission(page, 'denied');
   await capture(page, 'habits-editor-denied');
@@ -107,4 +109,16 @@ test('long text, offline', async ({ account, openPhone, capture }) => {
   await pressButton(page, 'Back');
   await pressButtonStartingWith(page, 'Swim');
   await capture(page, 'habits-detail-new');
+});
+
+test('one habit', async ({ account, openPhone, capture }) => {
+  await createHabit(account, {
+    title: 'Stretch',
+    fromDate: '2027-01-04',
+    doneDates: ['2027-01-11'],
+  });
+  const page = await openPhone({ account, now: NOW });
+  await expect(page.getByText('Add a habit')).toBeVisible();
+  await scrollToEnd(page);
+  await capture(page, 'habits-tile-one');
 });

@@ -1,10 +1,12 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { RADII, SIZES } from '../../constants/theme';
+import { RADII } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import BareInput from '../common/BareInput';
 import FormRow from '../common/FormRow';
+
+const HIT_SLOP = { top: 5, bottom: 5 };
 
 /** A `FormRow` with a short input bound to the field `name`. Other props go to the input. */
 const GoalInputRow = ({ control, name, icon, label, ...inputProps }) => {
@@ -17,7 +19,8 @@ const GoalInputRow = ({ control, name, icon, label, ...inputProps }) => {
       <BareInput
         ref={ref}
         label={label}
-        variant="headline"
+        variant="buttonCompact"
+        hitSlop={HIT_SLOP}
         returnKeyType="done"
         value={value}
         onChangeText={onChange}
@@ -33,7 +36,7 @@ const createStyles = (palette) =>
   StyleSheet.create({
     input: {
       width: 124,
-      minHeight: SIZES.touchTarget,
+      minHeight: 34,
       paddingHorizontal: 12,
       borderRadius: RADII.valueField,
       borderWidth: 1,

@@ -55,6 +55,7 @@ const GoalStepper = ({ goal, tone, text, value, error, onChangeText }) => {
         variant="muted"
         increaseVariant="solid"
         buttonSize={BUTTON_SIZE}
+        style={styles.stepper}
         onChange={(nextValue) => onChangeText(formatNumber(nextValue))}
       >
         <ProgressRing fraction={value / goal.target} tone={tone} size={ringSize} strokeWidth={15}>
@@ -109,6 +110,7 @@ const GoalStepper = ({ goal, tone, text, value, error, onChangeText }) => {
 };
 
 const styles = StyleSheet.create({
+  stepper: { marginTop: 8 },
   input: { width: '70%', minHeight: 48, marginTop: 10, textAlign: 'center' },
   target: { maxWidth: '74%' },
   change: { maxWidth: '56%', minHeight: SIZES.badge, marginTop: 6 },

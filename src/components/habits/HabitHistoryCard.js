@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 9, rowGap: 4 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  legendCell: { width: 11, borderRadius: 4 },
+  legendCell: { width: 11 },
 });
 
 export default HabitHistoryCard;

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import HabitTileRow from './HabitTileRow';
 import { SPACING } from '../../constants/theme';
+import TileButton from '../common/TileButton';
 
 const ROWS_PER_PAGE = 3;
 const GAP = 5;
@@ -25,9 +28,25 @@ const Page = ({ entries, width }) => (
 
 /** Today's habits, three to a page. Their order is fixed, so that a second tap undoes the first. */
 const HabitTilePages = ({ entries }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const [listWidth, setListWidth] = useState(0);
 
-  if (entries.length <= ROWS_PER_PAGE) return <Page entries={entries} />;
+  if (entries.length <= ROWS_PER_PAGE) {
+    return (
+      <>
+        <Page entries={entries} />
+        {entries.length < ROWS_PER_PAGE && (
+          <TileButton
+            icon="add"
+            tone="streak"
+            label={t('habits.tile.add')}
+            onPress={() => navigation.navigate('HabitEditor')}
+          />
+        )}
+      </>
+    );
+  }
 
   const pageWidth = Math.max(listWidth - GAP - NEXT_PAGE_WIDTH, 0);
 
