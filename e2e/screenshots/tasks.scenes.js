@@ -91,9 +91,11 @@ test('task list', async ({ account, openPhone, capture }) => {
   await startDrag(getTaskRow(page, 'Submit expense report'), { x: -120 });
   await capture(page, 'tasks-swipe');
   await page.mouse.up();
+  await expect(getTaskRow(page, 'Submit expense report')).toBeHidden();
 
   await page.context().setOffline(true);
   await getButton(page, 'Move to today').click();
+  await expect(getTaskRow(page, 'Return library books')).toHaveAccessibleName(/Waiting to sync/);
   await capture(page, 'tasks-offline');
 
   await getTaskRow(page, 'Finish launch brief').hover();

@@ -5,6 +5,8 @@ import TaskTitle from './TaskTitle';
 import { SIZES } from '../../constants/theme';
 import { isTaskDone } from '../../domain/tasks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -14,6 +16,8 @@ import Icon from '../common/Icon';
 const PriorityStatus = ({ task, isRunning }) => {
   const { t } = useTranslation();
   const { formatTime, formatTimeRange } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
+  const isCompact = useIsLargeText() || isNarrow;
 
   if (isTaskDone(task)) {
     return (
@@ -22,10 +26,16 @@ const PriorityStatus = ({ task, isRunning }) => {
       </AppText>
     );
   }
+  if (!task.blockStart) return null;
+
+  const { blockStart, blockEnd } = task;
   if (isRunning) {
-    return <Badge isSolid label={t('tasks.tile.until', { time: formatTime(task.blockEnd) })} />;
+    const labelKey = isCompact ? 'tasks.tile.now' : 'tasks.tile.until';
+    return <Badge isSolid label={t(labelKey, { time: formatTime(blockEnd) })} />;
   }
-  return task.blockStart && <Badge label={formatTimeRange(task.blockStart, task.blockEnd)} />;
+  return (
+    <Badge label={isCompact ? formatTime(blockStart) : formatTimeRange(blockStart, blockEnd)} />
+  );
 };
 
 const PriorityRow = ({ task, isFirst, isRunning, isPending, canToggle, onToggle, onOpen }) => {

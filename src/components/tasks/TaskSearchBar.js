@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../../constants/limits';
 import { RADII, SIZES } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTaskFilterStore } from '../../store/taskFilterStore';
 import BareInput from '../common/BareInput';
@@ -12,6 +13,7 @@ import IconButton from '../common/IconButton';
 const TaskSearchBar = () => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isNarrow = useIsNarrowScreen();
   const searchText = useTaskFilterStore((state) => state.searchText);
   const setSearchText = useTaskFilterStore((state) => state.setSearchText);
 
@@ -20,7 +22,7 @@ const TaskSearchBar = () => {
       <Icon name="search-outline" size={19} color="textSecondary" />
       <BareInput
         label={t('tasks.search.label')}
-        placeholder={t('tasks.search.placeholder')}
+        placeholder={t(isNarrow ? 'tasks.search.label' : 'tasks.search.placeholder')}
         value={searchText}
         onChangeText={setSearchText}
         maxLength={LIMITS.titleLength}
