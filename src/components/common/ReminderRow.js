@@ -2,40 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import OptionRow from './OptionRow';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/dates';
-import { ALL_DAY_REMINDER_MINUTE } from '../../domain/reminders';
+import { describeReminder } from '../../domain/reminderText';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const TIMED_OFFSETS = [0, 5, 10, 15, 30, MINUTES_PER_HOUR, 2 * MINUTES_PER_HOUR, MINUTES_PER_DAY];
 const ALL_DAY_OFFSETS = [0, MINUTES_PER_DAY, 2 * MINUTES_PER_DAY, 7 * MINUTES_PER_DAY];
-
-const describeTimedOffset = (offset, { t }) => {
-  if (offset === 0) return t('common.reminder.atStart');
-  if (offset % MINUTES_PER_DAY === 0)
-    return t('common.reminder.daysBefore', { count: offset / MINUTES_PER_DAY });
-  if (offset % MINUTES_PER_HOUR === 0)
-    return t('common.reminder.hoursBefore', { count: offset / MINUTES_PER_HOUR });
-  return t('common.reminder.minutesBefore', { count: offset });
-};
-
-const describeAllDayOffset = (offset, { t, formatMinuteOfDay }) => {
-  const dayCount = Math.ceil((offset - ALL_DAY_REMINDER_MINUTE) / MINUTES_PER_DAY);
-  const time = formatMinuteOfDay(ALL_DAY_REMINDER_MINUTE - offset + dayCount * MINUTES_PER_DAY);
-
-  if (dayCount === 0) return t('common.reminder.onTheDay', { time });
-  return t('common.reminder.daysBeforeAt', { count: dayCount, time });
-};
 
 /** Picks a reminder: `value` is minutes before the start (before 09:00 if `isAllDay`), or null. */
 const ReminderRow = ({ value = null, isAllDay = false, tone, onChange }) => {
   const { t } = useTranslation();
   const { formatMinuteOfDay } = useFormatters();
 
-  const describeOffset = isAllDay ? describeAllDayOffset : describeTimedOffset;
   const presets = isAllDay ? ALL_DAY_OFFSETS : TIMED_OFFSETS;
   const offsets = [...new Set([...presets, value ?? 0])].sort((first, second) => first - second);
   const options = offsets.map((offset) => ({
     value: offset,
-    label: describeOffset(offset, { t, formatMinuteOfDay }),
+    label: describeReminder({ offset, isAllDay }, { t, formatMinuteOfDay }),
   }));
 
   return (
