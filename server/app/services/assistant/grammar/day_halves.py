@@ -19,7 +19,7 @@ OFFICE_WINDOW = 450
 OFFICE_TITLE = re.compile(r"\b(?:meet|appointment|interview|stand-?up|conference|class)", re.I)
 
 
-def place_in_window(time: ClockTime, window_start: int) -> int:
+def resolve_in_window(time: ClockTime, window_start: int) -> int:
     """Returns the minute of `time`; if it is ambiguous, its first from `window_start` on."""
     if not time.is_ambiguous:
         return time.minute_of_day
@@ -32,17 +32,17 @@ def resolve_start_minute(
     if details.day_part and details.day_part.name == "night" and start.minute_of_day < 300:
         return start.minute_of_day + DAY_MIN
     if details.end and not details.end.is_ambiguous:
-        return place_in_window(start, details.end.minute_of_day - HALF_DAY_MIN) % DAY_MIN
+        return resolve_in_window(start, details.end.minute_of_day - HALF_DAY_MIN) % DAY_MIN
     if details.day_part:
-        return place_in_window(start, DAY_PART_WINDOWS[details.day_part.name])
+        return resolve_in_window(start, DAY_PART_WINDOWS[details.day_part.name])
 
     for pattern, window_start in TITLE_WINDOWS:
         if re.search(rf"\b(?:{pattern})\b", title, re.IGNORECASE):
-            return place_in_window(start, window_start)
-    return place_in_window(start, default_window)
+            return resolve_in_window(start, window_start)
+    return resolve_in_window(start, default_window)
 
 
 def resolve_end_minute(end: ClockTime, start_minute: int) -> int:
     """Returns the first minute after `start_minute` that `end` can mean."""
-    end_minute = place_in_window(end, start_minute + 1)
+    end_minute = resolve_in_window(end, start_minute + 1)
     return end_minute if end_minute > start_minute else end_minute + DAY_MIN

@@ -88,7 +88,7 @@ def resolve_minute(draft: Draft, details: Details, day: date | None, now: dateti
 
     if details.end and not draft.start:
         # With no start to follow, "until 5" is a deadline.
-        return day_halves.place_in_window(details.end, day_halves.OFFICE_WINDOW)
+        return day_halves.resolve_in_window(details.end, day_halves.OFFICE_WINDOW)
     return get_minute_of_day(draft.start) if draft.start else None
 
 
