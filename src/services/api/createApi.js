@@ -4,6 +4,7 @@ import { createHttpClient } from './httpClient';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 /** @typedef {{ teamId: string }} TeamPath */
 /** @typedef {TeamPath & { memberId: string }} MemberPath */
+/** @typedef {{ actionId: string }} ActionPath */
 
 /**
  * @template Request, Response
@@ -15,25 +16,26 @@ const createAuthApi = ({ sendRequest, sendPublicRequest }) => {
 
   return {
     /** @type {Call<Schemas['SignUpRequest'], Schemas['AuthResponse']>} */
-signUp: (body) => postPublic('/auth/signup', body),
+    signUp: (body) => postPublic('/auth/signup', body),
     /** @type {Call<Schemas['SignInRequest'], Schemas['AuthResponse']>} */
-signIn: (body) => postPublic('/auth/signin', body),
+    signIn: (body) => postPublic('/auth/signin', body),
     /** @type {Call<Schemas['AppleSignInRequest'], Schemas['AuthResponse']>} */
-signInWithApple: (body) => postPublic('/auth/apple', body),
+    signInWithApple: (body) => postPublic('/auth/apple', body),
     /** @type {Call<Schemas['ForgotPasswordRequest'], void>} */
-requestPasswordReset: (body) => postPublic('/auth/forgot', body),
+    requestPasswordReset: (body) => postPublic('/auth/forgot', body),
     /** @type {Call<Schemas['ResetPasswordRequest'], Schemas['AuthResponse']>} */
-resetPassword: (body) => postPublic('/auth/reset', body),
+    resetPassword: (body) => postPublic('/auth/reset', body),
     /** @type {Call<Schemas['RefreshTokenRequest'], void>} */
-signOut: (body) => postPublic('/auth/signout', body),
+    signOut: (body) => postPublic('/auth/signout', body),
     /** @type {Call<Schemas['ConfirmEmailRequest'], Schemas['UserRecord']>} */
-confirmEmail: (data) => sendRequest({ method: 'POST', url: '/auth/confirm-email', data }),
+    confirmEmail: (data) => sendRequest({ method: 'POST', url: '/auth/confirm-email', data }),
+    /** @type {Call<void, void>} */
     resendConfirmation: () => sendRequest({ method: 'POST', url: '/auth/resend-confirmation' }),
   };
 };
 
 const createAccountApi = ({ sendRequest }) => ({
-  /** @param {FormData} formData holds the image as the part `file`. */
+  /** @type {Call<FormData, Schemas['UserRecord']>} The image is the part `file`. */
   uploadAvatar: (formData) =>
     sendRequest({
       method: 'PUT',
@@ -41,35 +43,37 @@ const createAccountApi = ({ sendRequest }) => ({
       data: formData,
       headers: { 'Content-Type': 'multipart/form-data' },
     }),
+  /** @type {Call<void, Schemas['UserRecord']>} */
   deleteAvatar: () => sendRequest({ method: 'DELETE', url: '/account/avatar' }),
-  /** @returns {Promise<string>} the JSON document, unparsed. */
+  /** @type {Call<void, string>} Resolves to the JSON of an `ExportDocument`, unparsed. */
   exportData: () => sendRequest({ url: '/export', responseType: 'text', timeout: 0 }),
+  /** @type {Call<void, void>} */
   deleteAccount: () => sendRequest({ method: 'DELETE', url: '/account' }),
 });
 
 const createSyncApi = ({ sendRequest }) => ({
   /** @type {Call<Schemas['Change'][], Schemas['PushResponse']>} */
-pushChanges: (changes) => sendRequest({ method: 'POST', url: '/sync', data: { changes } }),
+  pushChanges: (changes) => sendRequest({ method: 'POST', url: '/sync', data: { changes } }),
   /** @type {Call<number, Schemas['PullResponse']>} */
-pullRecords: (since) => sendRequest({ url: '/sync', params: { since } }),
+  pullRecords: (since) => sendRequest({ url: '/sync', params: { since } }),
 });
 
 const createTeamsApi = ({ sendRequest }) => ({
   /** @type {Call<Schemas['TeamCreateRequest'], Schemas['TeamRecord']>} */
-createTeam: (data) => sendRequest({ method: 'POST', url: '/teams', data }),
+  createTeam: (data) => sendRequest({ method: 'POST', url: '/teams', data }),
   /** @type {Call<TeamPath & Schemas['TeamUpdateRequest'], Schemas['TeamRecord']>} */
-updateTeam: ({ teamId, ...data }) =>
+  updateTeam: ({ teamId, ...data }) =>
     sendRequest({ method: 'PATCH', url: `/teams/${teamId}`, data }),
   /** @type {Call<TeamPath, void>} */
-deleteTeam: ({ teamId }) => sendRequest({ method: 'DELETE', url: `/teams/${teamId}` }),
+  deleteTeam: ({ teamId }) => sendRequest({ method: 'DELETE', url: `/teams/${teamId}` }),
   /** @type {Call<TeamPath & Schemas['InvitationRequest'], Schemas['TeamMemberRecord']>} */
-inviteMember: ({ teamId, ...data }) =>
+  inviteMember: ({ teamId, ...data }) =>
     sendRequest({ method: 'POST', url: `/teams/${teamId}/members`, data }),
   /** @type {Call<MemberPath & Schemas['RoleChangeRequest'], Schemas['TeamMemberRecord']>} */
-updateMember: ({ teamId, memberId, ...data }) =>
+  updateMember: ({ teamId, memberId, ...data }) =>
     sendRequest({ method: 'PATCH', url: `/teams/${teamId}/members/${memberId}`, data }),
   /** @type {Call<MemberPath, void>} */
-removeMember: ({ teamId, memberId }) =>
+  removeMember: ({ teamId, memberId }) =>
     sendRequest({ method: 'DELETE', url: `/teams/${teamId}/members/${memberId}` }),
 });
 
@@ -77,21 +81,26 @@ removeMember: ({ teamId, memberId }) =>
 const ASSISTANT_TIMEOUT_MS = 90_000;
 
 const createAssistantApi = ({ sendRequest }) => ({
+  /** @type {Call<Schemas['MessageRequest'], Schemas['MessageResponse']>} */
   sendMessage: (data) =>
     sendRequest({ method: 'POST', url: '/ai/messages', data, timeout: ASSISTANT_TIMEOUT_MS }),
+  /** @type {Call<ActionPath, Schemas['ChatMessageRecord']>} */
   confirmAction: ({ actionId }) =>
     sendRequest({ method: 'POST', url: `/ai/actions/${actionId}/confirm` }),
+  /** @type {Call<ActionPath, Schemas['ChatMessageRecord']>} */
   discardAction: ({ actionId }) =>
     sendRequest({ method: 'POST', url: `/ai/actions/${actionId}/discard` }),
+  /** @type {Call<void, Schemas['UsageResponse']>} */
   getUsage: () => sendRequest({ url: '/ai/usage' }),
+  /** @type {Call<{ uses24HourClock: boolean }, Schemas['InsightResponse']>} */
   getInsight: (params) => sendRequest({ url: '/ai/insights', params }),
 });
 
 const createBillingApi = ({ sendRequest }) => ({
   /** @type {Call<void, Schemas['PlanOffer'][]>} */
-getPlans: () => sendRequest({ url: '/billing/plans' }),
+  getPlans: () => sendRequest({ url: '/billing/plans' }),
   /** @type {Call<void, Schemas['SubscriptionState']>} */
-getSubscription: () => sendRequest({ url: '/billing/subscription' }),
+  getSubscription: () => sendRequest({ url: '/billing/subscription' }),
 });
 
 /**
