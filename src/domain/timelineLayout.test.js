@@ -73,6 +73,15 @@ test('consecutive blocks keep the full width', () => {
   expect(blocks).toMatchObject([{ columnCount: 1 }, { columnCount: 1 }]);
 });
 
+test('a short block just before another is drawn early and keeps the full width', () => {
+  const blocks = layOutBlocks([
+    { startMinute: 585, endMinute: 600 },
+    { startMinute: 600, endMinute: 660 },
+  ]);
+
+  expect(blocks).toMatchObject([{ topMinute: 580, columnCount: 1 }, { columnCount: 1 }]);
+});
+
 test('zero-length blocks at the same minute sit side by side', () => {
   const segment = { startMinute: 600, endMinute: 600 };
 

@@ -7,7 +7,7 @@ import { isTaskDone } from '../../domain/tasks';
 import Icon from '../common/Icon';
 
 /** The inside of a resting block. `hasCheckbox` leaves room for a `BlockCheckbox` over it. */
-const BlockContent = ({ block, frame, tone, time, detail, hasCheckbox }) => {
+const BlockContent = ({ block, frame, tone, detail, hasCheckbox }) => {
   const height = getContentHeight(frame);
   const isNarrow = isNarrowFrame(frame);
 
@@ -26,7 +26,7 @@ const BlockContent = ({ block, frame, tone, time, detail, hasCheckbox }) => {
       )}
       <BlockText
         title={block.title}
-        time={time}
+        range={block}
         detail={detail}
         frame={frame}
         timeColor={tone.accent}

@@ -16,6 +16,7 @@ import { MOTION, RADII } from '../../constants/theme';
 import { BLOCK_LEFT, BLOCK_RIGHT, getMinuteOffset } from '../../constants/timeline';
 import { getDrawnRange } from '../../domain/timelineLayout';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -59,7 +60,8 @@ const useSnappedRange = (block, draggedRange) => {
 /** The lifted copy of `block`, its live time, and the outline of where it came from. */
 const DraggedBlock = ({ block, mode, draggedRange, timelineWidth }) => {
   const { t } = useTranslation();
-  const { formatMinuteRange, formatDuration } = useFormatters();
+  const { formatDuration } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
   const range = useSnappedRange(block, draggedRange);
@@ -67,7 +69,7 @@ const DraggedBlock = ({ block, mode, draggedRange, timelineWidth }) => {
   const tone = block.task ? 'primary' : 'event';
   const markerField = mode === 'move' ? 'startMinute' : 'endMinute';
   const initialRange = { startMinute: block.startMinute, endMinute: block.endMinute };
-  const frame = { width: timelineWidth - BLOCK_LEFT, ...getVerticalFrame(getDrawnRange(range)) };
+  const frame = { width: timelineWidth, ...getVerticalFrame(getDrawnRange(range)) };
 
   const blockStyle = useAnimatedStyle(() => {
     const { top, height } = getVerticalFrame(getDrawnRange(draggedRange.get() ?? initialRange));
@@ -102,17 +104,19 @@ const DraggedBlock = ({ block, mode, draggedRange, timelineWidth }) => {
           )}
           <BlockText
             title={block.title}
-            time={formatMinuteRange(range.startMinute, range.endMinute)}
+            range={range}
             detail={describeChange({ block, mode, range }, { t, formatDuration })}
             frame={frame}
             titleColor="onAccent"
             timeColor="onAccent"
           />
-          <Icon
-            name={mode === 'move' ? 'reorder-two' : 'chevron-expand'}
-            size={18}
-            color="onAccent"
-          />
+          {!isNarrowScreen && (
+            <Icon
+              name={mode === 'move' ? 'reorder-two' : 'chevron-expand'}
+              size={18}
+              color="onAccent"
+            />
+          )}
         </View>
       </Animated.View>
     </View>

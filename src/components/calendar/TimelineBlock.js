@@ -75,7 +75,6 @@ const TimelineBlock = ({ block, date, timelineWidth, isLifted, createGesture, ..
             block={block}
             frame={frame}
             tone={tone}
-            time={time}
             detail={detail}
             hasCheckbox={hasCheckbox}
           />

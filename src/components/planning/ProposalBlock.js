@@ -33,7 +33,7 @@ const ProposalBlock = ({ block, timelineWidth, onOpen, onDismiss }) => {
           {frame.width >= MIN_ICON_WIDTH && <Icon name="sparkles" size={15} color="ai" />}
           <BlockText
             title={block.title}
-            time={time}
+            range={block}
             detail={block.task.dueDate < today && t('calendar.details.overdue')}
             frame={frame}
             timeColor="ai"
