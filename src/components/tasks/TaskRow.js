@@ -106,7 +106,13 @@ const createStyles = (palette) =>
     card: { marginHorizontal: SPACING.screen },
     first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
     last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-    divider: { height: 1, marginLeft: CHECKBOX_COLUMN_WIDTH, backgroundColor: palette.divider },
+    divider: {
+      position: 'absolute',
+      left: CHECKBOX_COLUMN_WIDTH,
+      right: 0,
+      height: 1,
+      backgroundColor: palette.divider,
+    },
     body: {
       flexDirection: 'row',
       alignItems: 'center',
