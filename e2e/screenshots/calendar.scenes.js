@@ -121,6 +121,7 @@ test('a crowded day, offline', async ({ account, openPhone, capture }) => {
   await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
   await capture(page, 'calendar-plan-unplaced');
   await pressButton(page, 'Confirm');
+  await expect(getBlock(page, 'Water the plants, .*Task')).toBeAttached();
   await capture(page, 'calendar-day-crowded');
 
   await getBlock(page, LONG_TITLE).click();
