@@ -1,228 +1,181 @@
-"""The forms of a single date, each a pattern with the function that resolves it."""
+"""The forms of a single date. Each pattern's named groups are the input of its resolver."""
 
 import re
-from collections.abc import Callable
-from datetime import date, timedelta
 
-from dateutil.relativedelta import relativedelta
-
-from app.services.assistant.grammar.calendar_words import (
-    MONTH,
-    ORDINAL_SUFFIX,
-    WEEKDAY,
-    build_date,
-    get_next_weekday,
-    get_nth_weekday,
-    get_week_start,
-    list_next_dates,
-    parse_month,
-    parse_weekday,
+from app.services.assistant.grammar.calendar_words import MONTH, ORDINAL_SUFFIX, WEEKDAY
+from app.services.assistant.grammar.date_resolvers import (
+    Resolver,
+    resolve_day_in_month,
+    resolve_day_of_month,
+    resolve_day_of_relative_month,
+    resolve_holiday,
+    resolve_month_day,
+    resolve_named_day,
+    resolve_offset,
+    resolve_period,
+    resolve_weekday,
+    resolve_weekday_after_next,
 )
-from app.services.assistant.grammar.durations import (
-    APPROXIMATELY,
-    CALENDAR_LENGTH,
-    parse_calendar_length,
-)
-from app.services.assistant.grammar.holidays import HOLIDAY, get_next_holiday
-from app.services.assistant.grammar.phrase import compile_rule
+from app.services.assistant.grammar.durations import APPROXIMATELY, CALENDAR_LENGTH
+from app.services.assistant.grammar.holidays import HOLIDAY
+from app.services.assistant.grammar.phrase import compile_rule, join_alternatives, join_words
 
-# A resolver returns None for a date that does not exist.
-Resolver = Callable[[re.Match[str], date], date | None]
+# Named groups
 
-FRIDAY, SATURDAY = 4, 5
-DAY_OFFSETS = {"yesterday": -1, "tomorrow": 1}
-PERIOD_OFFSETS = {"last": -1, "next": 1, "following": 1}
-
-NOT_A_QUANTITY = r"(?! (?:am|pm|oclock|hour|minute|(?:15|[2-5]\d) [ap]m)\b)"
-DAY = rf"(?P<day>[0-3]?\d){ORDINAL_SUFFIX}?"
-ORDINAL_DAY = rf"(?P<day>[0-3]?\d){ORDINAL_SUFFIX}"
-YEAR = (
-    r"(?:(?: ,| of| in| -)? (?P<year>20\d\d|20 [2-9]\d|2 thousand(?: and)? \d\d|(?:next|this) year)"
-    rf"{NOT_A_QUANTITY})?"
-)
-WEEKDAY_PREFIX = rf"(?:(?:this |next |coming ){{0,2}}(?P<weekday>{WEEKDAY})(?: ,)? )?"
+DAY_NUMBER = r"(?P<day>[0-3]?\d)"
+DAY = rf"{DAY_NUMBER}{ORDINAL_SUFFIX}?"
+ORDINAL_DAY = rf"{DAY_NUMBER}{ORDINAL_SUFFIX}"
+MONTH_NAME = rf"(?P<month>{MONTH})"
+WEEKDAY_NAME = rf"(?P<weekday>{WEEKDAY})"
+HOLIDAY_NAME = rf"(?P<holiday>{HOLIDAY})"
 WHICH = r"(?:the )?(?P<which>this coming|this|next|last|coming|upcoming|following)"
-# What may follow an ordinal that is a day, as opposed to "the 3rd floor".
-AFTER_DAY = (
-    r"(?= (?:[^a-z]|at|from|to|and|for|with|in|on|by|please|about|that|as|so|i|is|it|we|until"
-    r"|through|around|between|before|instead|called|remind|add|put|my|morning|afternoon|evening"
-    r"|noon|of (?:the|this) month)\b| [^a-z]|$)"
+POSITION = r"(?P<position>[1-4](?:st|nd|rd|th)(?= \w*day)|last|end|beginning|start)"
+
+# Guards, which consume no text
+
+# In "May 3 pm" and "May 3 30 pm", the number is an hour.
+NOT_A_TIME = r"(?! (?:am|pm|oclock|hour|minute|(?:15|[2-5]\d) [ap]m)\b)"
+# "24/7" and "1/2 cup" are no dates.
+NOT_A_FRACTION = r"(?<!24/7)(?! (?:hour|of|cup|inch))"
+RANKED_NOUN = join_words(
+    "floor, level, street, st, avenue, ave, row, hole, page, chapter, draft, edition, grade",
+    "birthday, anniversary, day of, round, train, flight, try, attempt",
 )
-NOT_A_RANK = (
-    r"(?! (?:floor|street|st|avenue|ave|and \w+$|level|hole|page|grade|birthday|anniversary|day of"
-    r"|draft|chapter|round|edition|row|train|flight|try|attempt)\b)"
+# "On the 3rd floor" and "on 5th and Main" are no dates.
+NOT_A_RANK = rf"(?! (?:{RANKED_NOUN}|and \w+$)\b)"
+WORD_AFTER_DAY = join_words(
+    "at, from, to, for, with, in, on, by, about, until, through, around, between, before",
+    "and, that, as, so, i, is, it, we, my, please, instead, called, remind, add, put",
+    "morning, afternoon, evening, noon, of the month, of this month",
 )
+# "The 3rd at noon" is a day, whereas "the 3rd speaker" is not.
+AT_END_OF_DATE = rf"(?= {WORD_AFTER_DAY}\b| [^a-z]|$)"
+# "1 on 1" is a meeting.
+AFTER_ON = r"(?<=on )(?<!1 on )"
+AFTER_PREPOSITION = r"(?:(?<=on )|(?<=by )|(?<=before )|(?<=after )|(?<=until ))"
+
+# Optional parts
+
+YEAR_FORM = join_alternatives(
+    r"20\d\d",
+    r"20 [2-9]\d",  # twenty twenty-eight
+    r"2 thousand(?: and)? \d\d",
+    r"(?:next|this) year",
+)
+OPTIONAL_YEAR = rf"(?:(?: ,| of| in| -)? (?P<year>{YEAR_FORM}){NOT_A_TIME})?"
+OPTIONAL_WEEKDAY = rf"(?:(?:this |next |coming ){{0,2}}{WEEKDAY_NAME}(?: ,)? )?"
+
+# Forms that need several lines
+
+# "3/4", "3/4/27", "3-4-2027". Without a year, "3-4" is a range and "3.4" a time.
+NUMERIC_DATE = (
+    r"(?P<month>[0-3]?\d)(?:/|[-.](?=\d+[-.]))"
+    rf"{DAY_NUMBER}"
+    r"(?:[-/.](?P<year>(?:20)?\d\d))?"
+)
+# After a weekday, a bare number up to 12 is an hour.
+DAY_AFTER_WEEKDAY = join_alternatives(
+    r"the ",  # Friday the 5
+    rf"(?=\d+{ORDINAL_SUFFIX})",  # Friday 5th
+    r"(?=(?:1[3-9]|[23]\d)(?: at|$))",  # Friday 15
+)
+OFFSET = (
+    rf"(?:(?:in|within|after) {APPROXIMATELY}|(?={CALENDAR_LENGTH} (?:from now|later)))"
+    rf"(?P<length>{CALENDAR_LENGTH})"
+    # `dates.apply_shift` reads "in 2 weeks from Friday".
+    r"(?! (?:from|after|before) (?!now|today|\d))"
+    r"(?: from now| from today| later|(?: ')? time)?"
+)
+# The conditional group requires "end of", or a word such as "next", or both.
+PERIOD = rf"(?P<end>(?:the )?end of (?:the )?)?(?:{WHICH} |(?(end)|(?!)))(?P<period>week|month)"
 
 
-def parse_year(text: str, today: date) -> int:
-    if text.endswith("year"):
-        return today.year + text.startswith("next")
-    return 2000 + int(text[-2:])
-
-
-def resolve_month_day(match: re.Match[str], today: date) -> date | None:
-    month = int(match["month"]) if match["month"].isdigit() else parse_month(match["month"])
-    day = int(match["day"])
-    if month > 12:
-        month, day = day, month
-
-    if match["year"]:
-        return build_date(parse_year(match["year"], today), month, day)
-    return next(iter(list_next_dates(today, day=day, month=month)), None) if month else None
-
-
-def resolve_day_of_month(match: re.Match[str], today: date) -> date | None:
-    dates = list_next_dates(today, day=int(match["day"]))
-    weekday = match.groupdict().get("weekday")
-    if weekday:
-        dates = [day for day in dates if day.weekday() == parse_weekday(weekday)]
-    return next(iter(dates), None)
-
-
-def get_month_start(which: str | None, today: date) -> date:
-    return today + relativedelta(months=PERIOD_OFFSETS.get(which or "", 0), day=1)
-
-
-def resolve_day_of_relative_month(match: re.Match[str], today: date) -> date | None:
-    month_start = get_month_start(match["which"], today)
-    return build_date(month_start.year, month_start.month, int(match["day"]))
-
-
-def resolve_day_in_month(match: re.Match[str], today: date) -> date:
-    """Resolves "the last Friday of May" and "the end of next month"."""
-    if match["month"]:
-        month_start = today.replace(month=parse_month(match["month"]), day=1)
-    else:
-        month_start = get_month_start(match["which"], today)
-
-    day = get_day_in_month(match, month_start)
-    if day >= today:
-        return day
-    return get_day_in_month(match, month_start + relativedelta(months=12 if match["month"] else 1))
-
-
-def get_day_in_month(match: re.Match[str], month_start: date) -> date:
-    position = -1 if match["position"] in ("last", "end") else 1
-    if match["position"][0].isdigit():
-        position = int(match["position"][0])
-
-    if match["weekday"]:
-        return get_nth_weekday(month_start, parse_weekday(match["weekday"]), position)
-    return month_start + relativedelta(day=31 if position == -1 else position)
-
-
-def resolve_offset(match: re.Match[str], today: date) -> date:
-    day = today + parse_calendar_length(match["length"])
-    weekday = match["weekday"] or match["later_weekday"]
-    return get_week_start(day) + timedelta(days=parse_weekday(weekday)) if weekday else day
-
-
-def resolve_weekday(match: re.Match[str], today: date) -> date:
-    weekday = parse_weekday(match["weekday"]) if match["weekday"] != "weekend" else SATURDAY
-    which = match["which"] or ""
-
-    if which == "last":
-        return get_next_weekday(today - timedelta(days=7), weekday)
-    if which in PERIOD_OFFSETS:
-        return get_week_start(today) + timedelta(days=7 + weekday)
-    return get_next_weekday(today + timedelta(days=0 if which == "this" else 1), weekday)
-
-
-def resolve_weekday_after_next(match: re.Match[str], today: date) -> date:
-    weekday = 0 if match["weekday"] == "week" else parse_weekday(match["weekday"])
-    return get_week_start(today) + timedelta(days=14 + weekday)
-
-
-def resolve_named_day(match: re.Match[str], today: date) -> date:
-    return today + timedelta(days=DAY_OFFSETS.get(match[0].removesuffix("'s"), 0))
-
-
-def resolve_period(match: re.Match[str], today: date) -> date:
-    """Resolves "next week" to its first day, and "this week" or "end of the week" to its Friday."""
-    offset = PERIOD_OFFSETS.get(match["which"] or "", 0)
-    if match["period"] == "month":
-        return today + relativedelta(months=offset, day=1 if offset else 31)
-
-    week_start = get_week_start(today) + timedelta(weeks=offset)
-    if offset and not match["end"]:
-        return week_start
-    return max(today, week_start + timedelta(days=FRIDAY))
-
-
-def resolve_holiday(match: re.Match[str], today: date) -> date:
-    return get_next_holiday(match["holiday"], today)
+def build_rule(resolve: Resolver, pattern: str) -> tuple[re.Pattern[str], Resolver]:
+    return compile_rule(pattern), resolve
 
 
 # In order of precedence: a rule cannot match text that an earlier rule matched.
-DATE_FORMS: tuple[tuple[str, Resolver], ...] = (
-    (r"(?P<year>20\d\d)[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?)", resolve_month_day),
-    (
-        r"(?:the )?(?P<position>[1-4](?:st|nd|rd|th)(?= \w*day)|last|end|beginning|start)"
-        rf"(?: day| (?P<weekday>{WEEKDAY}))? (?:of|in) "
-        rf"(?:(?P<month>{MONTH})|(?:{WHICH} |the )?month)",
+DATE_RULES = [
+    # "2027-03-04"
+    build_rule(resolve_month_day, r"(?P<year>20\d\d)[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?)"),
+    # "the last Friday of May", "the end of next month"
+    build_rule(
         resolve_day_in_month,
+        rf"(?:the )?{POSITION}(?: day| {WEEKDAY_NAME})? (?:of|in) "
+        rf"(?:{MONTH_NAME}|(?:{WHICH} |the )?month)",
     ),
-    (
-        rf"{WEEKDAY_PREFIX}(?:the )?{ORDINAL_DAY}(?: day)?(?: of| in)? (?P<month>{MONTH}){YEAR}",
+    # "Thursday the 4th of March"
+    build_rule(
         resolve_month_day,
+        rf"{OPTIONAL_WEEKDAY}(?:the )?{ORDINAL_DAY}(?: day)?(?: of| in)? "
+        rf"{MONTH_NAME}{OPTIONAL_YEAR}",
     ),
-    (
-        rf"{WEEKDAY_PREFIX}(?:this |next )?(?P<month>{MONTH})(?: the| [.-])? {DAY}"
-        rf"{NOT_A_QUANTITY}{YEAR}",
+    # "March 4, 2027"
+    build_rule(
         resolve_month_day,
+        rf"{OPTIONAL_WEEKDAY}(?:this |next )?{MONTH_NAME}(?: the| [.-])? "
+        rf"{DAY}{NOT_A_TIME}{OPTIONAL_YEAR}",
     ),
-    (rf"{WEEKDAY_PREFIX}(?:the )?{DAY}(?: of| -)? (?P<month>{MONTH}){YEAR}", resolve_month_day),
-    (
-        rf"{WEEKDAY_PREFIX}(?P<month>[0-3]?\d)(?:/|[-.](?=\d+[-.]))(?P<day>[0-3]?\d)"
-        r"(?:[-/.](?P<year>(?:20)?\d\d))?(?<!24/7)(?! (?:hour|of|cup|inch))",
+    # "4 March"
+    build_rule(
         resolve_month_day,
+        rf"{OPTIONAL_WEEKDAY}(?:the )?{DAY}(?: of| -)? {MONTH_NAME}{OPTIONAL_YEAR}",
     ),
-    (
-        rf"{WEEKDAY_PREFIX}(?:the )?{ORDINAL_DAY}(?: of)? {WHICH} month",
+    # "Thursday 3/4"
+    build_rule(resolve_month_day, rf"{OPTIONAL_WEEKDAY}{NUMERIC_DATE}{NOT_A_FRACTION}"),
+    # "the 4th of next month"
+    build_rule(
         resolve_day_of_relative_month,
+        rf"{OPTIONAL_WEEKDAY}(?:the )?{ORDINAL_DAY}(?: of)? {WHICH} month",
     ),
-    (rf"{WHICH} month(?: on)?(?: the)? {ORDINAL_DAY}", resolve_day_of_relative_month),
-    (
-        rf"(?:this |next )?(?P<weekday>{WEEKDAY})(?: ,)? (?:the |(?=\d+{ORDINAL_SUFFIX})"
-        rf"|(?=(?:1[3-9]|[23]\d)(?: at|$))){DAY}{NOT_A_QUANTITY}",
+    # "next month on the 4th"
+    build_rule(resolve_day_of_relative_month, rf"{WHICH} month(?: on)?(?: the)? {ORDINAL_DAY}"),
+    # "Thursday the 4th"
+    build_rule(
         resolve_day_of_month,
+        rf"(?:this |next )?{WEEKDAY_NAME}(?: ,)? {DAY_AFTER_WEEKDAY}{DAY}{NOT_A_TIME}",
     ),
-    (
-        rf"(?:(?P<weekday>{WEEKDAY}) )?(?:(?:in|within|after) {APPROXIMATELY}"
-        rf"|(?={CALENDAR_LENGTH} (?:from now|later)))(?P<length>{CALENDAR_LENGTH})"
-        r"(?! (?:from|after|before) (?!now|today|\d))(?: from now| from today| later|(?: ')? time)?"
-        rf"(?: on (?P<later_weekday>{WEEKDAY}))?",
+    # "in 3 days", "Friday in 2 weeks", "2 weeks from now on Friday"
+    build_rule(
         resolve_offset,
+        rf"(?:{WEEKDAY_NAME} )?{OFFSET}(?: on (?P<later_weekday>{WEEKDAY}))?",
     ),
-    (rf"(?:the )?(?P<weekday>{WEEKDAY}|week) after next", resolve_weekday_after_next),
-    (rf"(?P<weekday>{WEEKDAY})(?: of| ,| in)? {WHICH} week", resolve_weekday),
-    (rf"{WHICH} week(?:'s| on| ,)? (?P<weekday>{WEEKDAY})", resolve_weekday),
-    (
-        rf"(?:(?<=on )|(?<=by )|(?<=before )|(?<=after )|(?<=until ))(?P<holiday>{HOLIDAY})",
-        resolve_holiday,
-    ),
-    (r"today|tomorrow|yesterday", resolve_named_day),
-    (rf"(?:{WHICH} )?(?<!good )(?<!black )(?P<weekday>{WEEKDAY})", resolve_weekday),
-    (
-        rf"(?:the |(?<=on )|(?<=by )){ORDINAL_DAY}{AFTER_DAY}(?: of the month)?",
+    # "the Friday after next"
+    build_rule(resolve_weekday_after_next, rf"(?:the )?(?P<weekday>{WEEKDAY}|week) after next"),
+    # "Friday of next week"
+    build_rule(resolve_weekday, rf"{WEEKDAY_NAME}(?: of| ,| in)? {WHICH} week"),
+    # "next week on Friday"
+    build_rule(resolve_weekday, rf"{WHICH} week(?:'s| on| ,)? {WEEKDAY_NAME}"),
+    # "on Christmas Eve"
+    build_rule(resolve_holiday, rf"{AFTER_PREPOSITION}{HOLIDAY_NAME}"),
+    build_rule(resolve_named_day, r"today|tomorrow|yesterday"),
+    # "Friday", "next Friday"
+    build_rule(resolve_weekday, rf"(?:{WHICH} )?(?<!good )(?<!black ){WEEKDAY_NAME}"),
+    # "the 4th", "by 4th"
+    build_rule(
         resolve_day_of_month,
+        rf"(?:the |(?<=on )|(?<=by )){ORDINAL_DAY}{AT_END_OF_DATE}(?: of the month)?",
     ),
-    (rf"(?<=on )(?<!1 on )(?:the )?{ORDINAL_DAY}{NOT_A_RANK}", resolve_day_of_month),
-    (rf"(?<=on )(?<!1 on )(?:the )?{DAY}(?= at| [,.]|$)", resolve_day_of_month),
-    (rf"(?:{WHICH}|(?:over|at|on|for) the) (?P<weekday>weekend)", resolve_weekday),
-    (
-        rf"(?P<end>(?:the )?end of (?:the )?)?(?:{WHICH} |(?(end)|(?!)))(?P<period>week|month)",
-        resolve_period,
+    # "on the 4th visit Sam"
+    build_rule(resolve_day_of_month, rf"{AFTER_ON}(?:the )?{ORDINAL_DAY}{NOT_A_RANK}"),
+    # "on the 4 at noon"
+    build_rule(resolve_day_of_month, rf"{AFTER_ON}(?:the )?{DAY}(?= at| [,.]|$)"),
+    # "this weekend", "over the weekend"
+    build_rule(resolve_weekday, rf"(?:{WHICH}|(?:over|at|on|for) the) (?P<weekday>weekend)"),
+    # "next week", "the end of the week"
+    build_rule(resolve_period, PERIOD),
+    build_rule(resolve_named_day, r"(?:the )?end of (?:the )?day|eod"),
+]
+
+# Tried only when no rule above matches, because each can also be part of a title.
+FALLBACK_DATE_RULES = [
+    # "tomorrow's meeting"
+    build_rule(resolve_named_day, r"(?:today|tomorrow)'s"),
+    # "next Friday's meeting"
+    build_rule(resolve_weekday, rf"(?:{WHICH} )?{WEEKDAY_NAME}'s"),
+    # "dinner for Thanksgiving"
+    build_rule(
+        resolve_holiday,
+        rf"(?:for|this|next) {HOLIDAY_NAME}(?= [^a-z]| at| to| on| in|$)",
     ),
-    (r"(?:the )?end of (?:the )?day|eod", resolve_named_day),
-)
-
-# Tried only when no form above matches, because each can also be part of a title.
-FALLBACK_DATE_FORMS: tuple[tuple[str, Resolver], ...] = (
-    (r"(?:today|tomorrow)'s", resolve_named_day),
-    (rf"(?:{WHICH} )?(?P<weekday>{WEEKDAY})'s", resolve_weekday),
-    (rf"(?:for|this|next) (?P<holiday>{HOLIDAY})(?= [^a-z]| at| to| on| in|$)", resolve_holiday),
-)
-
-DATE_RULES = [(compile_rule(pattern), resolve) for pattern, resolve in DATE_FORMS]
-FALLBACK_DATE_RULES = [(compile_rule(pattern), resolve) for pattern, resolve in FALLBACK_DATE_FORMS]
+]

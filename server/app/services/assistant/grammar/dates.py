@@ -9,7 +9,8 @@ from app.services.assistant.grammar.calendar_words import (
     ORDINAL_SUFFIX,
     list_next_dates,
 )
-from app.services.assistant.grammar.date_rules import DATE_RULES, FALLBACK_DATE_RULES, Resolver
+from app.services.assistant.grammar.date_resolvers import Resolver
+from app.services.assistant.grammar.date_rules import DATE_RULES, FALLBACK_DATE_RULES
 from app.services.assistant.grammar.durations import CALENDAR_LENGTH, parse_calendar_length
 from app.services.assistant.grammar.errors import InvalidDateError
 from app.services.assistant.grammar.phrase import Mask, Phrase, compile_rule

@@ -22,6 +22,16 @@ def join_alternatives(*patterns: str) -> str:
     return f"(?:{'|'.join(patterns)})"
 
 
+def join_words(*word_lists: str) -> str:
+    """Returns a pattern for any entry of `word_lists`, each of which is separated by commas."""
+    return join_alternatives(*(word for words in word_lists for word in words.split(", ")))
+
+
+def skip_words(max_count: int) -> str:
+    """Returns a pattern for 0 to `max_count` words of any kind, each with its trailing space."""
+    return rf"(?:\S+ ){{0,{max_count}}}"
+
+
 def compile_rule(*patterns: str) -> re.Pattern[str]:
     """Compiles a rule that matches any of `patterns`, from one token boundary to another."""
     return re.compile(rf"(?<!\S){join_alternatives(*patterns)}(?!\S)")
