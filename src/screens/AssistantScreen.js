@@ -83,7 +83,7 @@ const AssistantScreen = () => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  inset: { marginHorizontal: SPACING.screen, marginBottom: 6 },
+  inset: { marginHorizontal: SPACING.screen },
 });
 
 export default AssistantScreen;

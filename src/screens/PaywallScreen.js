@@ -28,6 +28,7 @@ const PaywallScreen = ({ navigation }) => {
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
+      <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <PaywallHero />
         <View style={[styles.offer, { paddingBottom: insets.bottom + SPACING.screen }]}>
@@ -39,7 +40,6 @@ const PaywallScreen = ({ navigation }) => {
         </View>
       </ScrollView>
 
-      <View style={[styles.statusBarCover, { height: insets.top }]} />
       <IconButton
         icon="close"
         label={t('common.close')}
@@ -58,14 +58,8 @@ const createStyles = (palette) =>
     screen: { flex: 1, backgroundColor: palette.surface },
     content: { flexGrow: 1 },
     offer: { gap: 18, padding: SPACING.sheet, paddingTop: 24 },
-    // The light status bar and Close keep a dark ground when the hero scrolls away.
-    statusBarCover: {
-      position: 'absolute',
-      top: 0,
-      left: 0,
-      right: 0,
-      backgroundColor: palette.focusGradient[0],
-    },
+    // The light status bar and Close keep a dark background when the hero scrolls away.
+    statusBarBackground: { backgroundColor: palette.focusGradient[0] },
     close: {
       position: 'absolute',
       left: SPACING.screen,

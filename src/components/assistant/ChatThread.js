@@ -32,6 +32,8 @@ const ChatThread = ({ messages, isSending, onLoadOlder, children }) => {
       renderItem={renderMessage}
       ListHeaderComponent={children}
       windowSize={7}
+      // On Android, clipping prevents text selection.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={onLoadOlder}

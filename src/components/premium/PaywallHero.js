@@ -1,15 +1,15 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { PREMIUM_MESSAGE_LIMIT } from '../../domain/chat';
 import { PREMIUM_TEAM_LIMITS } from '../../domain/teamLimits';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import FocusGradient from '../common/FocusGradient';
 import Icon from '../common/Icon';
 
 const SideTile = ({ icon, tone, label, style }) => {
@@ -47,16 +47,15 @@ const Illustration = () => {
   );
 };
 
-/** Extends under the status bar. A narrow screen drops the illustration to keep the plans in view. */
+/** A narrow screen drops the illustration to keep the plans in view. */
 const PaywallHero = () => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const insets = useSafeAreaInsets();
+  const palette = usePalette();
   const isNarrow = useIsNarrowScreen();
 
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + 52 }]}>
-      <FocusGradient style={styles.gradient} />
+    <LinearGradient colors={palette.focusGradient} style={styles.hero}>
       {!isNarrow && <Illustration />}
       <AppText role="heading" variant="title1" color="white" align="center">
         {t('premium.title')}
@@ -64,7 +63,7 @@ const PaywallHero = () => {
       <AppText color="focusAccent" align="center">
         {t('premium.tagline')}
       </AppText>
-    </View>
+    </LinearGradient>
   );
 };
 
@@ -76,9 +75,11 @@ const createStyles = (palette) =>
       justifyContent: 'center',
       gap: 4,
       paddingHorizontal: SPACING.sheet,
-      paddingBottom: 28,
+      paddingTop: 56,
+      paddingBottom: 24,
+      borderBottomLeftRadius: RADII.sheet,
+      borderBottomRightRadius: RADII.sheet,
     },
-    gradient: { borderBottomLeftRadius: RADII.sheet, borderBottomRightRadius: RADII.sheet },
     illustration: { flexDirection: 'row', alignItems: 'flex-end', gap: 12, marginBottom: 24 },
     tile: { alignItems: 'center', justifyContent: 'center', padding: 0 },
     centreTile: {

@@ -5,12 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { formatPrice } from '../../domain/subscription';
 import { usePurchaseMutation } from '../../hooks/billingQueries';
 import { useIsOnline } from '../../hooks/syncQueries';
+import { useIsPremium, useSubscriptionQuery } from '../../hooks/userQueries';
 import { useServices } from '../../hooks/useServices';
 import { playSuccessHaptic } from '../../services/haptics';
 import { showToast } from '../../services/toast';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
+
+const useIsCurrentPlan = (plan) => {
+  const { data: subscription } = useSubscriptionQuery();
+  const isPremium = useIsPremium();
+
+  return isPremium && subscription.status === 'active' && subscription.plan === plan?.id;
+};
 
 /** Buys `plan`, which is undefined until the plans load, then returns to the previous screen. */
 const SubscribeButton = ({ plan }) => {
@@ -19,6 +27,7 @@ const SubscribeButton = ({ plan }) => {
   const { billing } = useServices();
   const isOnline = useIsOnline();
   const purchaseMutation = usePurchaseMutation();
+  const isCurrentPlan = useIsCurrentPlan(plan);
 
   if (!billing.canPurchase) {
     return (
@@ -43,9 +52,9 @@ const SubscribeButton = ({ plan }) => {
   return (
     <View style={styles.purchase}>
       <Button
-        label={label}
+        label={isCurrentPlan ? t('premium.paywall.currentPlan') : label}
         isBusy={purchaseMutation.isPending}
-        isDisabled={!plan || !isOnline}
+        isDisabled={!plan || !isOnline || isCurrentPlan}
         onPress={() => purchaseMutation.mutate(plan.id, { onSuccess: handlePurchased })}
         style={styles.button}
       />

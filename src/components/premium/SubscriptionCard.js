@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
@@ -19,7 +20,10 @@ const STATE_BADGES = {
 /** `state` is from `getSubscriptionState`; `endDateText` is the day on which Premium renews or ends. */
 const SubscriptionCard = ({ state, planId, endDateText, isPremium }) => {
   const { t } = useTranslation();
+  const { canPurchase } = useServices().billing;
   const message = t(`premium.subscription.states.${state}.message`, {
+    // A plan that the server's operator set does not renew.
+    context: canPurchase ? undefined : 'noStore',
     plan: isPremium ? t(`premium.plans.${planId}.name`) : undefined,
     date: endDateText,
   });
