@@ -4,7 +4,7 @@ import { listSubtasks, saveSubtasks } from './subtasks';
 import { listOverdueTasks } from './tasks';
 import { loadTaskRights } from './teams';
 import { toLocalDate } from '../domain/dates';
-import { listChangedFields } from '../domain/objects';
+import { listChangedFields, pickChangedFields } from '../domain/objects';
 import {
   buildNextOccurrence,
   getNextOccurrenceId,
@@ -60,13 +60,16 @@ export const editTask = async (transaction, { taskId, changes }, context) => {
   const task = await getRecord(transaction, 'task', taskId);
   if (task === null) throw new Error(`No task record has id=${taskId}`);
 
-  const allChanges = addImpliedChanges(task, changes, context);
+  const allChanges = pickChangedFields(task, addImpliedChanges(task, changes, context));
   const wasDone = isTaskDone(task);
   const isDone = isTaskDone({ status: changes.status ?? task.status });
 
-  if (wasDone && !isDone) await removeNextOccurrence(transaction, task, context);
+  // The server lets a team member delete the copy only while the task is open. Undo reverts in
+  // reverse order, so the copy is created before the completion and removed after the reopening.
+  if (!wasDone && isDone)
+    await createNextOccurrence(transaction, { ...task, ...allChanges }, context);
   const editedTask = await updateRecord(transaction, 'task', taskId, allChanges);
-  if (!wasDone && isDone) await createNextOccurrence(transaction, editedTask, context);
+  if (wasDone && !isDone) await removeNextOccurrence(transaction, task, context);
 
   return editedTask;
 };
