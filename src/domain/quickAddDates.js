@@ -5,6 +5,7 @@ import { addDays, MINUTES_PER_HOUR, toInstant, toLocalDate, toMinuteOfDay } from
 
 const NOON_MINUTE = 12 * MINUTES_PER_HOUR;
 const LAST_AFTERNOON_HOUR = 6;
+const YEAR_OFFSET = { min: -1, max: 100 };
 
 const PREPOSITION_PATTERN = /\b(?:due\s+(?:on\s+|by\s+)?|(?:on|by|at|from)\s+)$/i;
 const RELATIVE_MARKER_PATTERN = /\b(?:in|within|next|from|later)\b/i;
@@ -13,6 +14,12 @@ const RELATIVE_MARKER_PATTERN = /\b(?:in|within|next|from|later)\b/i;
 const AMBIGUOUS_PATTERN = /^(?:sun|sat|wed|mon|weekend|weekday|\d+\/\d+)$/i;
 
 const namesDay = (components) => components.isCertain('day') || components.isCertain('weekday');
+
+/** A date such as "14 July 1789" is the task's subject, and the server would reject it. */
+const isPlausibleYear = ({ start }, today) => {
+  const yearOffset = start.get('year') - Number(today.slice(0, 4));
+  return yearOffset >= YEAR_OFFSET.min && yearOffset <= YEAR_OFFSET.max;
+};
 
 const isIntendedDate = (result, text) => {
   const tags = result.tags();
@@ -82,7 +89,9 @@ export const findDatePhrase = (text, context) => {
   const reference = { instant: new Date(now), timezone: moment.tz(now, timezone).utcOffset() };
   const result = (isDayFirst ? GB : casual)
     .parse(text, reference, { forwardDate: true })
-    .findLast((candidate) => isIntendedDate(candidate, text));
+    .findLast(
+      (candidate) => isPlausibleYear(candidate, context.today) && isIntendedDate(candidate, text),
+    );
   if (!result) return null;
 
   const preposition = PREPOSITION_PATTERN.exec(text.slice(0, result.index));
