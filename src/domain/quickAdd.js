@@ -3,9 +3,10 @@
  * `{ kind, start, end, text, value }`, with `kind` one of priority, tag, repeat and date.
  */
 import { addDays, addMinutes, toInstant } from './dates';
+import { MONDAY_TO_FRIDAY } from './habitSchedule';
 import { findDatePhrase } from './quickAddDates';
 import { getNextOccurrenceDate } from './recurrence';
-import { buildRule, createPattern, WORKING_WEEKDAYS } from './recurrencePattern';
+import { buildRule, createPattern } from './recurrencePattern';
 import { DEFAULT_ESTIMATE_MIN } from './tasks';
 import { LIMITS } from '../constants/limits';
 
@@ -24,7 +25,7 @@ const WEEKDAY_NAMES = [
 ];
 const REPEAT_BY_WORD = {
   day: { frequency: 'daily' },
-  weekday: { frequency: 'weekly', weekdays: WORKING_WEEKDAYS },
+  weekday: { frequency: 'weekly', weekdays: MONDAY_TO_FRIDAY },
   week: { frequency: 'weekly' },
   month: { frequency: 'monthly' },
   year: { frequency: 'yearly' },

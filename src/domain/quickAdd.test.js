@@ -120,6 +120,18 @@ test('a repeat phrase starts on its first occurrence', () => {
   });
 });
 
+test.each([
+  ['weekday', 'FREQ=WEEKLY;BYDAY=MO,TU,WE,TH,FR'],
+  ['week', 'FREQ=WEEKLY;BYDAY=TU'],
+  ['month', 'FREQ=MONTHLY;BYMONTHDAY=12'],
+  ['year', 'FREQ=YEARLY;BYMONTH=1;BYMONTHDAY=12'],
+])('"every %s" sets the rule %s', (word, recurrenceRule) => {
+  expect(parseFields(`Review every ${word} 11am`)).toMatchObject({
+    title: 'Review',
+    recurrenceRule,
+  });
+});
+
 test('a daily repeat starts today', () => {
   expect(parseFields('Stretch every day').dueDate).toBe('2027-01-12');
 });
