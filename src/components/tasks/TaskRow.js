@@ -9,7 +9,7 @@ import TaskDetails from './TaskDetails';
 import TaskTitle from './TaskTitle';
 import { MOTION, RADII, SPACING } from '../../constants/theme';
 import { isTaskDone } from '../../domain/tasks';
-import { getMemberName } from '../../domain/teamDirectory';
+import { findAssignee, getMemberName } from '../../domain/teamDirectory';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -53,7 +53,7 @@ const TaskRow = ({ task, isFirst, isLast, progress, isPending, directory, handle
     [task, directory, handlers, t],
   );
 
-  const assignee = directory.membersById[task.assigneeId];
+  const assignee = findAssignee(task, directory.membersById);
   const assigneeName = assignee && getMemberName(assignee);
   const teamName = directory.teamsById[task.teamId]?.name;
   const details = listTaskDetails({ task, progress, teamName, isPending }, context);
