@@ -8,13 +8,9 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from app.errors import DomainError, ValidationFailedError
 from app.schemas.base import ErrorResponse
-
-MAX_BODY_BYTES = 10 * 1024 * 1024
 
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
     "4XX": {"model": ErrorResponse, "description": "The request was refused"},
@@ -57,24 +53,3 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
-
-
-class JsonBodyLimitMiddleware:
-    """Applies Starlette's body limit and replaces its plain-text 413 with the JSON error."""
-
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = RequestBodyLimitMiddleware(app, MAX_BODY_BYTES)
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_replaced = False
-
-        async def send_or_replace(message: Message) -> None:
-            nonlocal is_replaced
-            if message["type"] == "http.response.start" and message["status"] == 413:
-                is_replaced = True
-                response = build_error_response(413, "body_too_large", "The upload is too large.")
-                await response(scope, receive, send)
-            elif not is_replaced:
-                await send(message)
-
-        await self.app(scope, receive, send_or_replace)

@@ -11,7 +11,7 @@ from app.services.accounts.auth_sessions import purge_expired_sessions
 from app.services.accounts.avatars import purge_orphaned_avatars
 from app.services.accounts.email_codes import purge_expired_codes
 from app.services.subscriptions import expire_subscriptions
-from app.services.sync.erasure import erase_expired_records
+from app.services.sync.erasure import erase_expired_outcomes, erase_expired_records
 from app.settings import Settings
 
 
@@ -29,6 +29,7 @@ def run_credential_purge(database: Database) -> None:
 def run_record_erasure(database: Database) -> None:
     with database.begin_write() as session:
         erase_expired_records(session)
+        erase_expired_outcomes(session)
 
 
 def run_avatar_purge(database: Database, settings: Settings) -> None:

@@ -6,8 +6,9 @@ from contextlib import asynccontextmanager, closing
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from app.body_limit import JsonBodyLimitMiddleware
 from app.database import Database
-from app.error_handlers import ERROR_RESPONSES, JsonBodyLimitMiddleware, register_error_handlers
+from app.error_handlers import ERROR_RESPONSES, register_error_handlers
 from app.jobs import run_scheduler
 from app.realtime import Realtime
 from app.routers import account, ai, auth, avatars, billing, email_codes, health, sync, teams

@@ -8,6 +8,7 @@ from app.instants import get_current_instant
 from app.jobs import run_scheduler
 from app.models.auth_session import AuthSession
 from app.models.email_code import EmailCode
+from app.models.sync import ProcessedChange
 from app.models.tasks import Task
 from tests.accounts.requests import encode_image, pull_by_type, sign_up, upload_avatar
 from tests.sync_client import apply_change, build_delete, create_task
@@ -79,6 +80,18 @@ def test_deleted_record_is_erased_after_30_days(client, database, run_jobs, time
     run_jobs()
 
     assert list_rows(database, Task) == []
+
+
+@pytest.mark.parametrize(("age_in_days", "expected_count"), [(179, 1), (182, 0)])
+def test_change_ids_are_purged_after_180_days(
+    client, database, run_jobs, time_machine, age_in_days, expected_count
+):
+    create_task(client)
+    time_machine.move_to(get_current_instant() + timedelta(days=age_in_days))
+
+    run_jobs()
+
+    assert len(list_rows(database, ProcessedChange)) == expected_count
 
 
 def test_only_old_unreferenced_avatar_files_are_purged(client, settings, run_jobs):

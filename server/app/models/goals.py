@@ -6,7 +6,8 @@ from sqlalchemy import ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.models.base import Base, SyncedRecord
-from app.models.columns import JsonText, UserId, build_sparse_index
+from app.models.column_types import JsonText
+from app.models.columns import UserId, build_sparse_index
 
 Colour = Literal["green", "violet", "teal", "orange", "blue", "red", "amber"]
 

@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import Index
@@ -37,3 +38,4 @@ class ProcessedChange(Base):
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     change_id: Mapped[str] = mapped_column(primary_key=True)
     rejection_code: Mapped[str | None]
+    processed_on: Mapped[date]

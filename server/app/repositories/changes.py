@@ -1,13 +1,14 @@
 """The log of processed changes, which makes a replay harmless."""
 
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import Date, bindparam, delete, insert, select
 from sqlalchemy.orm import Session
 
 from app.models.column_types import UuidText
 from app.models.sync import ProcessedChange
-from app.repositories.records import execute_statement, expand_parameter, is_among_keys
+from app.repositories.statements import execute_statement, expand_parameter, is_among_keys
 
 # The rejection code of each change by `changeId`; None if it was applied.
 Outcomes = dict[str, str | None]
@@ -18,8 +19,12 @@ SELECT_OUTCOMES = select(ProcessedChange.change_id, ProcessedChange.rejection_co
 )
 
 INSERT_OUTCOMES = insert(ProcessedChange).from_select(
-    ["user_id", "change_id", "rejection_code"],
-    select(bindparam("user_id", type_=UuidText), *expand_parameter("outcomes").c),
+    ["user_id", "processed_on", "change_id", "rejection_code"],
+    select(
+        bindparam("user_id", type_=UuidText),
+        bindparam("today", type_=Date),
+        *expand_parameter("outcomes").c,
+    ),
 )
 
 
@@ -29,5 +34,10 @@ def load_outcomes(session: Session, *, user_id: UUID, change_ids: list[str]) -> 
     return {row.change_id: row.rejection_code for row in rows}
 
 
-def insert_outcomes(session: Session, *, user_id: UUID, outcomes: Outcomes) -> None:
-    execute_statement(session, INSERT_OUTCOMES, {"user_id": user_id, "outcomes": outcomes})
+def insert_outcomes(session: Session, *, user_id: UUID, outcomes: Outcomes, today: date) -> None:
+    parameters = {"user_id": user_id, "today": today, "outcomes": outcomes}
+    execute_statement(session, INSERT_OUTCOMES, parameters)
+
+
+def delete_outcomes(session: Session, *, before: date) -> None:
+    session.execute(delete(ProcessedChange).where(ProcessedChange.processed_on < before))

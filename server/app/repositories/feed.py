@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from app.database import mark_feeds_changed
 from app.models.column_types import UuidText
 from app.models.sync import FeedClock, FeedEntry
-from app.repositories.records import execute_statement, expand_parameter
+from app.repositories.statements import execute_statement, expand_parameter
 
 ADVANCE_CLOCK = (
     insert(FeedClock)

@@ -11,18 +11,14 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
-    CursorResult,
     Date,
     Executable,
     Select,
     String,
     TableClause,
-    TableValuedAlias,
     bindparam,
     column,
     delete,
-    func,
     insert,
     select,
     table,
@@ -33,28 +29,11 @@ from sqlalchemy.orm import Session
 from app.instants import format_instant
 from app.models.base import Base
 from app.models.column_types import InstantText, UuidText
-from app.models.columns import JsonText
+from app.repositories.statements import execute_statement, is_among_keys
 
 RowValues = dict[str, Any]
 
 WIRE_TEXT_TYPES = (UuidText, InstantText, Date)
-
-
-def expand_parameter(name: str) -> TableValuedAlias:
-    """Returns a list or dict parameter as a table; unlike `IN (?, ?)` it has no size limit."""
-    return func.json_each(bindparam(name, type_=JsonText)).table_valued("key", "value")
-
-
-def is_among_keys(key_column: ColumnElement[Any]) -> ColumnElement[bool]:
-    return key_column.in_(select(expand_parameter("keys").c.value))
-
-
-def execute_statement(
-    session: Session, statement: Executable, parameters: RowValues | Sequence[RowValues]
-) -> CursorResult[Any]:
-    """Skips the ORM's execution layer, but still writes its pending changes first."""
-    session.flush()
-    return session.connection().execute(statement, parameters)
 
 
 @cache

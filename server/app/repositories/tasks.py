@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, or_, select
+from sqlalchemy import ColumnElement, Row, and_, select
 from sqlalchemy.orm import Session
 
 from app.models.tasks import Task
@@ -14,18 +14,6 @@ def is_personal_task(user_id: UUID) -> ColumnElement[bool]:
 
 def is_active_membership(user_id: UUID) -> ColumnElement[bool]:
     return and_(TeamMember.user_id == user_id, TeamMember.status == "active")
-
-
-def is_visible_task(user_id: UUID) -> ColumnElement[bool]:
-    """Matches the user's personal tasks and all tasks of their teams, deleted ones included."""
-    team_ids = select(TeamMember.team_id).where(is_active_membership(user_id))
-    return or_(is_personal_task(user_id), Task.team_id.in_(team_ids))
-
-
-def is_own_task(user_id: UUID) -> ColumnElement[bool]:
-    """Matches the user's personal tasks and those assigned to them, deleted ones included."""
-    member_ids = select(TeamMember.id).where(is_active_membership(user_id))
-    return or_(is_personal_task(user_id), Task.assignee_id.in_(member_ids))
 
 
 def list_team_task_ids(

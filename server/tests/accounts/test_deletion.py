@@ -1,12 +1,15 @@
+import pytest
 from sqlalchemy import select
 
+from app.errors import InvalidTokenError
 from app.models.base import Base
+from app.services.sync.push import commit_changes
 from tests.accounts.requests import (
     build_headers,
     create_team_with_invitee,
     sign_up,
 )
-from tests.sync_client import get_cursor, pull_records
+from tests.sync_client import build_create, get_cursor, pull_records
 from tests.team_client import create_team, delete_member, invite_member
 
 
@@ -39,6 +42,14 @@ def test_deletion_revokes_the_token(client):
     client.delete("/account")
 
     assert client.get("/sync", params={"since": 0}).status_code == 401
+
+
+def test_push_authenticated_just_before_the_deletion_gets_401(client, database):
+    client.delete("/account")
+    changes = [build_create("task", {"title": "Report"})]
+
+    with pytest.raises(InvalidTokenError):
+        commit_changes(database, user_id=client.user_id, changes=changes)
 
 
 def test_no_row_names_a_deleted_team_owner_and_member(create_demo_client, database):

@@ -41,6 +41,16 @@ def test_new_task_survives_a_refused_invitation_of_its_assignee(owner, team_id):
     assert apply_change(owner, build_create("task", fields))["assigneeId"] is None
 
 
+def test_offline_edit_survives_the_account_deletion_of_the_assignee(owner, team_id, member):
+    task_id = create_task(owner, teamId=team_id)
+    member.delete("/account")
+
+    fields = {"notes": "Call first", "assigneeId": member.member_id}
+    task = apply_change(owner, build_edit("task", task_id, fields))
+
+    assert (task["notes"], task["assigneeId"]) == ("Call first", None)
+
+
 def test_status_change_on_a_reassigned_task_is_rejected_alone(owner, team_id, member):
     task_id = create_task(owner, teamId=team_id, assigneeId=member.member_id)
     apply_change(owner, build_edit("task", task_id, {"assigneeId": owner.member_id}))

@@ -1,5 +1,7 @@
 """A member completes a recurring task that is assigned to them."""
 
+from types import SimpleNamespace
+
 import pytest
 
 from tests.sync_client import (
@@ -70,28 +72,72 @@ def test_two_offline_completions_sync_in_one_batch(owner, member, task_id, build
     assert [result["code"] for result in results] == [None] * 4
 
 
-def test_undo_deletes_the_copy_with_its_subtasks(owner, member, task_id, build_copy):
+def build_status_change(task_id, status, *, minute):
+    return build_edit("task", task_id, {"status": status}, minute=minute)
+
+
+@pytest.fixture
+def completion(owner, member, task_id, build_copy):
+    """The member has completed the task, which created a copy of it and of its subtask."""
     copy = build_copy(task_id)
     subtask_copy = build_subtask_copy(create_subtask(owner, task_id), copy["id"])
-    push_changes(member, copy, subtask_copy)
+    push_changes(member, copy, subtask_copy, build_status_change(task_id, "done", minute=1))
 
-    results = push_changes(
-        member,
-        build_delete("task", copy["id"], minute=2),
-        build_delete("subtask", subtask_copy["id"], minute=2),
+    return SimpleNamespace(
+        copy_id=copy["id"],
+        reopening=build_status_change(task_id, "todo", minute=3),
+        deletions=[
+            build_delete("subtask", subtask_copy["id"], minute=3),
+            build_delete("task", copy["id"], minute=3),
+        ],
     )
+
+
+def test_undo_deletes_the_copy_with_its_subtasks(member, completion):
+    _, *results = push_changes(member, completion.reopening, *completion.deletions)
 
     assert all(result["data"]["deletedAt"] for result in results)
 
 
-@pytest.mark.parametrize("is_create", [True, False])
-def test_completing_again_after_undo_restores_the_copy(member, task_id, build_copy, is_create):
-    copy = build_copy(task_id)
-    push_changes(member, copy, build_delete("task", copy["id"], minute=2))
+def test_member_cannot_delete_the_copy_of_a_task_that_stays_done(member, completion):
+    results = push_changes(member, *completion.deletions)
 
-    again = build_copy(task_id, minute=3, deletedAt=None) | {"isCreate": is_create}
+    assert [result["code"] for result in results] == ["forbidden", "forbidden"]
 
-    assert apply_change(member, again)["deletedAt"] is None
+
+def test_editor_cannot_delete_the_copy_of_another_users_task(editor, completion):
+    assert push_changes(editor, *completion.deletions)[-1]["code"] == "forbidden"
+
+
+@pytest.mark.parametrize("fields", [{"notes": "Use rainwater"}, {"status": "done"}])
+def test_undo_keeps_a_copy_that_has_been_edited(owner, member, completion, fields):
+    apply_change(owner, build_edit("task", completion.copy_id, fields, minute=2))
+
+    _, *results = push_changes(member, completion.reopening, *completion.deletions)
+
+    assert [result["code"] for result in results] == ["forbidden", "forbidden"]
+
+
+def test_completing_again_after_undo_restores_the_copy(member, task_id, build_copy, completion):
+    push_changes(member, completion.reopening, *completion.deletions)
+
+    assert apply_change(member, build_copy(task_id, minute=4))["deletedAt"] is None
+
+
+def test_undo_of_a_reopening_restores_the_copy(member, completion):
+    push_changes(member, completion.reopening, *completion.deletions)
+
+    restoration = build_edit("task", completion.copy_id, {}, minute=4)
+
+    assert apply_change(member, restoration)["deletedAt"] is None
+
+
+def test_member_cannot_reschedule_the_copy_while_restoring_it(member, completion):
+    push_changes(member, completion.reopening, *completion.deletions)
+
+    change = build_edit("task", completion.copy_id, {"dueDate": "2028-01-01"}, minute=4)
+
+    assert push_change(member, change)["code"] == "forbidden"
 
 
 def test_member_cannot_edit_the_copy(member, task_id, build_copy):
@@ -100,13 +146,6 @@ def test_member_cannot_edit_the_copy(member, task_id, build_copy):
     change = build_edit("task", copy["id"], {"dueDate": "2028-01-01"}, minute=2)
 
     assert push_change(member, change)["code"] == "forbidden"
-
-
-def test_member_cannot_delete_a_completed_occurrence(member, task_id, build_copy):
-    copy = apply_change(member, build_copy(task_id))
-    apply_change(member, build_edit("task", copy["id"], {"status": "done"}, minute=2))
-
-    assert push_change(member, build_delete("task", copy["id"], minute=3))["code"] == "forbidden"
 
 
 def test_member_cannot_add_a_subtask_of_their_own_to_the_copy(member, task_id, build_copy):

@@ -13,28 +13,21 @@ UNASSIGNED_VALUES = dict.fromkeys(
 )
 
 
-def is_assignee_stale(
-    reader: RecordReader, *, task: TaskRecord, assignee_id: UUID, is_new: bool
-) -> bool:
+def is_assignee_stale(reader: RecordReader, *, task: TaskRecord, assignee_id: UUID) -> bool:
     """Raises `AssigneeNotInTeamError` for an assignee who cannot have been in the team."""
     member = reader.find_record(TEAM_MEMBER, assignee_id)
     if member and member.team_id == task.team_id:
         return member.status == "removed"
 
-    # The invitation was refused or the account is deleted. A rejection would lose the task.
-    if member is None and is_new and task.team_id:
+    # The invitation was refused or the account is deleted. A rejection would lose the edit.
+    if member is None and task.team_id:
         return True
 
     raise AssigneeNotInTeamError(f"assigneeId={assignee_id} is not in teamId={task.team_id}")
 
 
 def resolve_assignment(
-    reader: RecordReader,
-    *,
-    task: TaskRecord,
-    baseline: TaskRecord | None,
-    actor_id: UUID,
-    is_new: bool,
+    reader: RecordReader, *, task: TaskRecord, baseline: TaskRecord | None, actor_id: UUID
 ) -> TaskRecord:
     """`baseline` is the stored task or, for a new occurrence, its predecessor."""
     if task.assignee_id is None:
@@ -42,7 +35,7 @@ def resolve_assignment(
         cleared_values = {"assigned_by_id": None, "assigned_at": None}
         return task.model_copy(update=cleared_values) if has_assigner else task
 
-    if is_assignee_stale(reader, task=task, assignee_id=task.assignee_id, is_new=is_new):
+    if is_assignee_stale(reader, task=task, assignee_id=task.assignee_id):
         return task.model_copy(update=UNASSIGNED_VALUES)
 
     if baseline and baseline.assignee_id == task.assignee_id:

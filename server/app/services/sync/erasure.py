@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from app.instants import get_current_instant
+from app.repositories.changes import delete_outcomes
 from app.repositories.records import (
     RowValues,
     delete_rows,
@@ -20,6 +21,8 @@ from app.services.sync.record_type import RecordType
 from app.services.sync.record_types import RECORD_TYPES
 
 RETENTION_PERIOD = timedelta(days=30)
+# A device replays a change whose response it lost, which it may do after a long time offline.
+OUTCOME_RETENTION_PERIOD = timedelta(days=180)
 ERASURE_BATCH_SIZE = 1000
 
 
@@ -72,3 +75,7 @@ def erase_expired_records(session: Session) -> int:
             erase_records(session, record_type, ids)
             erased_count += len(ids)
     return erased_count
+
+
+def erase_expired_outcomes(session: Session) -> None:
+    delete_outcomes(session, before=get_current_instant().date() - OUTCOME_RETENTION_PERIOD)

@@ -1,7 +1,8 @@
 """Recognises the next occurrence of a recurring team task.
 
-Whoever may complete a task may create that copy and delete it again. From a user who may not
-edit, the copy takes only its dates and status: the rest comes from the predecessor.
+Whoever may complete a task may create that copy, and delete it again as part of reopening the
+task. From a user who may not edit, the copy takes only its dates and status: the rest comes from
+the predecessor.
 """
 
 from uuid import UUID, uuid5
@@ -10,9 +11,11 @@ from app.schemas.tasks import SubtaskRecord, TaskRecord
 from app.services.rights import get_task_rights
 from app.services.sync.reader import RecordReader
 from app.services.sync.record_types import SUBTASK, TASK
+from app.services.sync.versions import list_edited_names
 from app.services.sync.writer import RecordWriter
 from app.services.sync.writes import ProposedWrite
 
+STATUS_FIELDS = frozenset({"status", "completed_at"})
 INHERITED_FIELDS = frozenset(
     {
         "title",
@@ -50,6 +53,14 @@ def find_completable_predecessor(
 
     rights = get_task_rights(reader, task=previous, user_id=user_id)
     return previous if rights.can_change_status else None
+
+
+def is_undone_occurrence(writer: RecordWriter, *, task: TaskRecord, user_id: UUID) -> bool:
+    """Returns whether `task` is an unedited copy whose predecessor is open again."""
+    predecessor = find_completable_predecessor(writer, task=task, user_id=user_id)
+    if predecessor is None or predecessor.status == "done" or task.status != "todo":
+        return False
+    return list_edited_names(writer.get_versions(TASK, task.id)) <= STATUS_FIELDS
 
 
 def inherit_fields(write: ProposedWrite[TaskRecord], *, predecessor: TaskRecord) -> TaskRecord:

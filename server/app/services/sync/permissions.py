@@ -11,7 +11,7 @@ from app.errors import ForbiddenError
 from app.schemas.tasks import SubtaskRecord, TaskCommentRecord
 from app.schemas.users import UserRecord
 from app.services.rights import check_team_writable, get_task_rights
-from app.services.sync.occurrences import find_source_subtask
+from app.services.sync.occurrences import find_source_subtask, is_undone_occurrence
 from app.services.sync.record_type import RecordT, RecordType
 from app.services.sync.record_types import SUBTASK, TASK, TASK_COMMENT, USER
 from app.services.sync.task_permissions import authorize_task, check_right
@@ -44,6 +44,9 @@ def authorize_subtask(writer: RecordWriter, write: ProposedWrite[SubtaskRecord])
     source = find_source_subtask(writer, subtask=subtask, task=task, user_id=actor_id)
     if source is None or not rights.can_change_status:
         raise ForbiddenError(f"id={subtask.id} is not a copy for the next occurrence")
+    if write.is_delete:
+        is_undo = is_undone_occurrence(writer, task=task, user_id=actor_id)
+        check_right(is_undo, action="delete", record_id=subtask.id)
 
     inherited_names = write.winning_names & {"title", "position"}
     return subtask.model_copy(update={name: getattr(source, name) for name in inherited_names})

@@ -4,11 +4,14 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
+from app.database import Database
 from app.errors import DomainError, ValidationFailedError
 from app.instants import get_current_instant
 from app.repositories.changes import Outcomes, insert_outcomes, load_outcomes
+from app.repositories.users import get_signed_in_user
 from app.schemas.sync import ChangeResult, PushResponse
 from app.services.sync.clamping import TimestampClamp
 from app.services.sync.merge import apply_change
@@ -100,8 +103,19 @@ def push_changes(session: Session, *, user_id: UUID, changes: Sequence[object]) 
     new_outcomes = apply_new_changes(writer, new_changes, user_id=user_id, now=now)
 
     writer.flush()
-    insert_outcomes(session, user_id=user_id, outcomes=new_outcomes)
+    insert_outcomes(session, user_id=user_id, outcomes=new_outcomes, today=now.date())
 
     outcomes = earlier_outcomes | new_outcomes
     results = [build_result(writer, parsed, user_id=user_id, outcomes=outcomes) for parsed in batch]
     return PushResponse(results=results, server_time=get_current_instant())
+
+
+def commit_changes(database: Database, *, user_id: UUID, changes: Sequence[object]) -> PushResponse:
+    try:
+        with database.begin_write() as session:
+            return push_changes(session, user_id=user_id, changes=changes)
+    except IntegrityError:
+        # The account may have been deleted while this request waited for the write lock.
+        with database.begin_read() as session:
+            get_signed_in_user(session, user_id)
+        raise

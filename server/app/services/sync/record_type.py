@@ -55,6 +55,10 @@ class RecordType(Generic[RecordT]):
         return {field.alias or name: name for name, field in fields.items()}
 
     @cached_property
+    def writable_names(self) -> frozenset[str]:
+        return frozenset(self.writable_names_by_alias.values())
+
+    @cached_property
     def references(self) -> list[Reference]:
         return [reference for reference in (self.parent, self.weak_reference) if reference]
 

@@ -4,6 +4,7 @@
 """
 
 from collections.abc import Mapping
+from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -12,7 +13,6 @@ from sqlalchemy.orm import Session
 from app.instants import get_current_instant
 from app.services.sync.merge import apply_change
 from app.services.sync.record_types import RECORD_TYPES_BY_NAME
-from app.services.sync.versions import INSTANT_RESOLUTION
 from app.services.sync.writer import RecordWriter
 from app.services.sync.writes import AcceptedChange
 
@@ -25,8 +25,12 @@ def create_record(
     record_id: UUID,
     fields: Mapping[str, Any],
     server_fields: Mapping[str, Any] | None = None,
+    created_at: datetime | None = None,
 ) -> None:
-    """Changes nothing if the user can already see the record, so it is safe to repeat."""
+    """Changes nothing if the user can already see the record, so it is safe to repeat.
+
+    Pass `created_at` if a device shows the record already, so that its later deletion wins.
+    """
     writer = RecordWriter(session)
     descriptor = RECORD_TYPES_BY_NAME[record_type]
     if writer.find_visible_record(descriptor, record_id, user_id=user_id):
@@ -39,29 +43,8 @@ def create_record(
         record_id=record_id,
         is_create=True,
         fields=dict(fields),
-        updated_at=get_current_instant(),
+        updated_at=created_at or get_current_instant(),
         server_fields=server_fields or {},
-    )
-    apply_change(writer, change)
-    writer.flush()
-
-
-def update_record(
-    session: Session, *, user_id: UUID, record_type: str, record_id: UUID, fields: Mapping[str, Any]
-) -> None:
-    """The edit beats every stored version of `fields`."""
-    writer = RecordWriter(session)
-    descriptor = RECORD_TYPES_BY_NAME[record_type]
-    stored = writer.get_visible_record(descriptor, record_id, user_id=user_id)
-
-    change = AcceptedChange(
-        actor_id=user_id,
-        change_id=str(uuid4()),
-        record_type=descriptor,
-        record_id=record_id,
-        is_create=False,
-        fields=dict(fields),
-        updated_at=max(get_current_instant(), stored.updated_at + INSTANT_RESOLUTION),
     )
     apply_change(writer, change)
     writer.flush()

@@ -11,12 +11,16 @@ from app.services.rights import (
     get_task_rights,
 )
 from app.services.sync.assignment import resolve_assignment
-from app.services.sync.occurrences import find_completable_predecessor, inherit_fields
+from app.services.sync.occurrences import (
+    STATUS_FIELDS,
+    find_completable_predecessor,
+    inherit_fields,
+    is_undone_occurrence,
+)
 from app.services.sync.reader import RecordReader
 from app.services.sync.record_types import TASK
+from app.services.sync.writer import RecordWriter
 from app.services.sync.writes import ProposedWrite
-
-STATUS_FIELDS = frozenset({"status", "completed_at"})
 
 
 def check_right(is_granted: bool, *, action: str, record_id: UUID) -> None:
@@ -49,19 +53,13 @@ def authorize_new_task(reader: RecordReader, write: ProposedWrite[TaskRecord]) -
             task = inherit_fields(write, predecessor=predecessor)
         task = task.model_copy(update={"owner_id": predecessor.owner_id})
 
-    return resolve_assignment(
-        reader, task=task, baseline=predecessor, actor_id=actor_id, is_new=True
-    )
+    return resolve_assignment(reader, task=task, baseline=predecessor, actor_id=actor_id)
 
 
-def check_may_delete(reader: RecordReader, *, task: TaskRecord, user_id: UUID) -> None:
-    rights = get_task_rights(reader, task=task, user_id=user_id)
-    if rights.can_delete:
-        return
-
-    predecessor = find_completable_predecessor(reader, task=task, user_id=user_id)
-    is_undo = predecessor is not None and rights.can_change_status and task.status != "done"
-    check_right(is_undo, action="delete", record_id=task.id)
+def check_may_delete(writer: RecordWriter, *, task: TaskRecord, user_id: UUID) -> None:
+    if not get_task_rights(writer, task=task, user_id=user_id).can_delete:
+        is_undo = is_undone_occurrence(writer, task=task, user_id=user_id)
+        check_right(is_undo, action="delete", record_id=task.id)
 
 
 def authorize_edit(
@@ -75,8 +73,8 @@ def authorize_edit(
     if is_status_change and rights.can_change_status:
         return write.after
 
-    # Completing the predecessor again repeats the create, or restores the copy with an edit.
-    is_recreation = write.is_create or (write.is_restore and write.after.status == "todo")
+    # Completing the predecessor again repeats the create; Undo of a reopening restores the copy.
+    is_recreation = write.is_create or (write.is_restore and not write.edited_names)
     predecessor = find_completable_predecessor(reader, task=stored, user_id=write.actor_id)
     if is_recreation and predecessor:
         return inherit_fields(write, predecessor=predecessor)
@@ -84,19 +82,19 @@ def authorize_edit(
     raise ForbiddenError(f"The user's role does not allow edit on id={stored.id}")
 
 
-def authorize_task(reader: RecordReader, write: ProposedWrite[TaskRecord]) -> TaskRecord:
+def authorize_task(writer: RecordWriter, write: ProposedWrite[TaskRecord]) -> TaskRecord:
     stored, actor_id = write.before, write.actor_id
     if stored is None:
-        return authorize_new_task(reader, write)
+        return authorize_new_task(writer, write)
 
-    check_team_writable(reader, team_id=stored.team_id)
+    check_team_writable(writer, team_id=stored.team_id)
     if write.is_delete:
-        check_may_delete(reader, task=stored, user_id=actor_id)
-    task = authorize_edit(reader, write, stored=stored)
+        check_may_delete(writer, task=stored, user_id=actor_id)
+    task = authorize_edit(writer, write, stored=stored)
 
     if task.team_id != stored.team_id:
-        rights = get_task_rights(reader, task=stored, user_id=actor_id)
+        rights = get_task_rights(writer, task=stored, user_id=actor_id)
         check_right(rights.can_move_out, action="move", record_id=task.id)
-        check_may_add_to_team(reader, task=task, user_id=actor_id)
+        check_may_add_to_team(writer, task=task, user_id=actor_id)
 
-    return resolve_assignment(reader, task=task, baseline=stored, actor_id=actor_id, is_new=False)
+    return resolve_assignment(writer, task=task, baseline=stored, actor_id=actor_id)

@@ -20,6 +20,10 @@ def format_version(updated_at: datetime, change_id: str) -> str:
     return f"{format_instant(updated_at)} {change_id}"
 
 
+def list_edited_names(versions: FieldVersions) -> Set[str]:
+    return versions.keys() - {CREATE_KEY, DELETION_FIELD}
+
+
 def is_newer(versions: FieldVersions, field_name: str, *, version: str, is_create: bool) -> bool:
     create_version = versions.get(CREATE_KEY, "")
     if field_name == DELETION_FIELD:
