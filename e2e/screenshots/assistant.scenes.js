@@ -56,17 +56,19 @@ test('daily limit and offline', async ({ account, openPhone, capture }) => {
   const page = await openAssistant(openPhone, account);
   await sendMessage(page, 'Move the demo prep to 3pm');
   await expect(page.getByText('That’s all 10 for today')).toBeVisible();
-  await capture(page, 'assistant-limit');
-
   await page.context().setOffline(true);
+  await expect(page.getByLabel('Dictate')).toBeDisabled();
   await capture(page, 'assistant-offline');
+
+  await page.context().setOffline(false);
+  await capture(page, 'assistant-limit');
 });
 
 test('insight', async ({ createAccount, openPhone, capture }) => {
-  const account = await createAccount({ plan: 'annual' });
+  const account = await createAccount({ plan: 'annual', wakeHour: 0, sleepHour: 0 });
   await account.createRecord('task', { title: 'Send Q1 budget', dueDate: getDate(-1) });
   const page = await openPhone({ account });
-  await page.getByText('Today’s insight').hover();
+  await page.getByRole('button', { name: 'Plan my day' }).hover();
   await page.mouse.wheel(0, 2000);
   await capture(page, 'insight');
 

@@ -69,9 +69,10 @@ const createStyles = (palette) =>
     footer: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 6,
+      gap: 4,
       minHeight: SIZES.touchTarget,
-      paddingHorizontal: 12,
+      paddingLeft: 12,
+      paddingRight: 8,
       borderBottomLeftRadius: RADII.card - 1,
       borderBottomRightRadius: RADII.card - 1,
       backgroundColor: palette.primary.container,
