@@ -17,6 +17,8 @@ export const useFocusOverviewQuery = () => {
     queryKey: ['focusSession', 'overview', today, timezone],
     relatedTypes: ['task'],
     read: (database) => getFocusOverview(database, { today, timezone }),
+    // The Focus tile keeps the screen awake until it learns that the session has ended.
+    isNeededWhileHidden: true,
   });
 };
 

@@ -11,7 +11,7 @@ import {
 } from '../repositories/habitWrites';
 import { playSuccessHaptic } from '../services/haptics';
 import { useToday } from './useClock';
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalAction, useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 
 export const useHabitEntriesQuery = () => {
@@ -50,9 +50,9 @@ export const useSaveHabitMutation = () =>
       : createHabit(transaction, changes, context),
   );
 
-/** Takes a habit id. */
-export const useToggleHabitMutation = () =>
-  useLocalMutation(toggleHabitCheck, {
+/** Returns `toggleHabit(habitId)`. */
+export const useToggleHabit = () =>
+  useLocalAction(toggleHabitCheck, {
     onSuccess: ({ value: isDone }) => {
       if (isDone) playSuccessHaptic();
     },

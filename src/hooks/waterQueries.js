@@ -2,7 +2,7 @@ import { sumWaterMl } from '../domain/hydration';
 import { deleteWaterLog, listWaterLogs, logWater } from '../repositories/waterLogs';
 import { playLightHaptic, playSuccessHaptic } from '../services/haptics';
 import { useToday } from './useClock';
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalAction, useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 import { useTimezone, useUser } from './useUser';
 
@@ -26,10 +26,10 @@ export const useTodayWater = () => {
 
 /** Returns a function that logs `amountMl` on top of `totalMl`, with the matching haptic. */
 export const useLogWater = ({ totalMl, goalMl }) => {
-  const { mutate } = useLocalMutation(logWater);
+  const addLog = useLocalAction(logWater);
 
   return (amountMl) => {
-    mutate(amountMl);
+    addLog(amountMl);
     if (totalMl < goalMl && totalMl + amountMl >= goalMl) playSuccessHaptic();
     else playLightHaptic();
   };

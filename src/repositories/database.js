@@ -1,6 +1,6 @@
 import { getLocalState } from './localState';
 import { applyMigrations } from './migrations';
-import { createSerialQueue } from '../domain/serialQueue';
+import { createReadWriteQueue } from '../domain/readWriteQueue';
 
 const createTransaction = ({ connection, userId, generateId, clockOffsetMs }) => ({
   userId,
@@ -19,7 +19,7 @@ const createTransaction = ({ connection, userId, generateId, clockOffsetMs }) =>
 /**
  * Opens and migrates the database file of one user.
  *
- * All access shares one queue, because expo-sqlite fails overlapping transactions and shows a
+ * A transaction runs alone, because expo-sqlite fails overlapping transactions and shows a
  * concurrent read uncommitted rows. Inside `write`, use only the transaction: a call on the
  * database would wait for the transaction that made it.
  */
@@ -28,9 +28,9 @@ export const openUserDatabase = async ({ userId, openDatabase, generateId }) => 
   await connection.execAsync('PRAGMA journal_mode = WAL');
   await applyMigrations(connection);
 
-  const enqueue = createSerialQueue();
+  const { enqueueRead, enqueueWrite } = createReadWriteQueue();
   const listeners = new Set();
-  const selectRows = (sql, params = []) => enqueue(() => connection.getAllAsync(sql, params));
+  const selectRows = (sql, params = []) => enqueueRead(() => connection.getAllAsync(sql, params));
   let clockOffsetMs = (await getLocalState({ selectRows }, 'clockOffsetMs')) ?? 0;
 
   const runTransaction = async (work) => {
@@ -58,10 +58,10 @@ export const openUserDatabase = async ({ userId, openDatabase, generateId }) => 
     userId,
     selectRows,
     /** Runs `work(transaction)` atomically, then tells subscribers what changed. */
-    write: (work) => enqueue(() => runTransaction(work)),
+    write: (work) => enqueueWrite(() => runTransaction(work)),
     subscribe,
-    close: () => enqueue(() => connection.closeAsync()),
+    close: () => enqueueWrite(() => connection.closeAsync()),
     /** Call it after `close`. */
-    deleteFile: () => enqueue(deleteFile),
+    deleteFile: () => enqueueWrite(deleteFile),
   };
 };

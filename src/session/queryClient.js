@@ -22,3 +22,10 @@ export const invalidateChangedQueries = async (queryClient, changedTypes) => {
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
 };
+
+/** Refetches the enabled queries that missed a commit, or a first fetch, while they were paused. */
+export const refetchOutdatedQueries = (queryClient) =>
+  queryClient.refetchQueries(
+    { type: 'active', predicate: (query) => query.isStaleByTime(Infinity) },
+    { cancelRefetch: false },
+  );

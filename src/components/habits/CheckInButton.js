@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useToggleHabitMutation } from '../../hooks/habitQueries';
+import { useToggleHabit } from '../../hooks/habitQueries';
 import Badge from '../common/Badge';
 import Button from '../common/Button';
 
@@ -14,7 +14,7 @@ const APPEARANCES = {
 /** Checks `habit` for today, or undoes that check. On an unscheduled day it is a plain label. */
 const CheckInButton = ({ habit, todayStatus }) => {
   const { t } = useTranslation();
-  const toggleMutation = useToggleHabitMutation();
+  const toggleHabit = useToggleHabit();
 
   if (todayStatus === 'unscheduled')
     return <Badge tone="neutral" icon="moon" label={t('habits.restDay')} />;
@@ -28,7 +28,7 @@ const CheckInButton = ({ habit, todayStatus }) => {
       label={t(labelKey)}
       aria-label={t('habits.checkInLabel', { title: habit.title })}
       aria-checked={todayStatus === 'done'}
-      onPress={() => toggleMutation.mutate(habit.id)}
+      onPress={() => toggleHabit(habit.id)}
       style={styles.button}
       {...appearance}
     />

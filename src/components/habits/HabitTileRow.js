@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES } from '../../constants/theme';
-import { useHabitSummary, useToggleHabitMutation } from '../../hooks/habitQueries';
+import { useHabitSummary, useToggleHabit } from '../../hooks/habitQueries';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import Checkbox from '../common/Checkbox';
@@ -16,7 +16,7 @@ const HabitTileRow = ({ entry }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const palette = usePalette();
-  const toggleMutation = useToggleHabitMutation();
+  const toggleHabit = useToggleHabit();
   const { currentStreak } = useHabitSummary(entry);
 
   const { id: habitId, title } = entry.habit;
@@ -46,7 +46,7 @@ const HabitTileRow = ({ entry }) => {
         size={26}
         color={palette.streak.fill}
         ringColor={palette.streak.fill}
-        onChange={() => toggleMutation.mutate(habitId)}
+        onChange={() => toggleHabit(habitId)}
       />
     </TileRow>
   );
