@@ -116,6 +116,14 @@ const moveWeekdays = (weekdays, fromDate, toDate) => {
   return sortWeekdays(weekdays.map((weekday) => (weekday + dayOffset) % DAYS_PER_WEEK));
 };
 
+/** A yearly series that changes month takes its new day: that month may never have the old one. */
+const keepsMonthDay = (pattern, { month, monthDay }) => {
+  if (pattern.monthDay === LAST_POSITION) return true;
+  if (pattern.frequency === 'yearly' && pattern.month !== month) return false;
+
+  return pattern.monthDay > monthDay;
+};
+
 const moveMonthPosition = (pattern, toDate) => {
   const { weekdays, month, monthDay } = createPattern(pattern.frequency, toDate);
 
@@ -125,8 +133,7 @@ const moveMonthPosition = (pattern, toDate) => {
     return { weekdays, month, weekdayOrdinal };
   }
 
-  const isDayPastMonthEnd = pattern.monthDay === LAST_POSITION || pattern.monthDay > monthDay;
-  const keepsDay = isDayPastMonthEnd && isLastDayOfMonth(toDate);
+  const keepsDay = isLastDayOfMonth(toDate) && keepsMonthDay(pattern, { month, monthDay });
   return { month, monthDay: keepsDay ? pattern.monthDay : monthDay };
 };
 
