@@ -4,6 +4,7 @@ import { createClock } from './clock';
 import { createPhone } from './phone';
 import { createRandom } from './random';
 import { setUpServer } from './server';
+import { createEvent, editEvent } from '../src/repositories/eventWrites';
 import { createRecord, deleteRecord, getRecord } from '../src/repositories/records';
 import { editTask } from '../src/repositories/taskWrites';
 
@@ -22,6 +23,13 @@ const syncInOrder = async (...phones) => {
 
 const createTask = async (phone, fields) =>
   (await phone.write((transaction) => createRecord(transaction, 'task', fields))).id;
+
+const createDailyEvent = (phone) => {
+  const times = { start: '2027-03-10T11:00:00.000Z', end: '2027-03-10T12:00:00.000Z' };
+  const fields = { title: 'Yoga', recurrenceRule: 'FREQ=DAILY', ...times };
+
+  return phone.write((transaction, context) => createEvent(transaction, fields, context));
+};
 
 const changeTask = (phone, changes) =>
   phone.write((transaction, context) => editTask(transaction, { taskId, changes }, context));
@@ -116,4 +124,23 @@ test('two offline completions of a recurring task create one next occurrence', a
 
   const dueDates = (await phoneA.listRecords('task')).map(({ dueDate }) => dueDate);
   expect(dueDates).toEqual(['2027-03-10', '2027-03-11']);
+});
+
+test('a rename and a move of one event occurrence both survive', async () => {
+  const { id: eventId, start: originalStart } = await createDailyEvent(phoneA);
+  const changeOccurrence = (phone, changes) =>
+    phone.write((transaction, context) =>
+      editEvent(transaction, { eventId, originalStart, scope: 'this', changes }, context),
+    );
+  const times = { start: '2027-03-10T14:00:00.000Z', end: '2027-03-10T15:00:00.000Z' };
+  await syncInOrder(phoneA, phoneB);
+
+  await changeOccurrence(phoneA, { title: 'Pilates' });
+  clock.advanceMinutes(5);
+  await changeOccurrence(phoneB, { ...times, allDay: false });
+  await syncInOrder(phoneA, phoneB, phoneA);
+
+  expect(await phoneA.listRecords('eventException')).toMatchObject([
+    { title: 'Pilates', ...times },
+  ]);
 });

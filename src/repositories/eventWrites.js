@@ -92,8 +92,16 @@ const editFollowingOccurrences = async (transaction, { event, ...edit }) => {
   await replaceExceptions(transaction, id, revision.exceptions);
 };
 
-const editSingleOccurrence = (transaction, occurrence, changes) =>
-  saveException(transaction, occurrence.eventId, { ...occurrence, isCancelled: false, ...changes });
+/**
+ * Creates the exception with the series' values and then edits it. Of two complete creates the
+ * server would keep only the later, and lose what another offline device changed.
+ */
+const editSingleOccurrence = async (transaction, occurrence, changes) => {
+  const fields = { ...occurrence, isCancelled: false };
+  const { id } = await saveException(transaction, occurrence.eventId, fields);
+
+  await updateRecord(transaction, 'eventException', id, changes);
+};
 
 const requireEventOccurrence = async (transaction, { eventId, originalStart }) => {
   const target = await getEventOccurrence(transaction, { eventId, originalStart });
@@ -129,7 +137,7 @@ export const deleteEvent = async (transaction, { scope, ...identity }) => {
   const { event, occurrence } = target;
 
   if (occurrence.isRecurring && scope === 'this') {
-    await editSingleOccurrence(transaction, occurrence, { isCancelled: true });
+    await saveException(transaction, event.id, { ...occurrence, isCancelled: true });
   } else if (!occurrence.isRecurring || coversWholeSeries(target, scope)) {
     await deleteRecord(transaction, 'event', event.id);
   } else {
