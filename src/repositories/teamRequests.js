@@ -46,11 +46,12 @@ export const createTeam = async (transaction, { name, colour, memberLimit }, { n
   return id;
 };
 
-export const updateTeam = async (transaction, { teamId, name, colour }) =>
+/** `changes` holds `name`, `colour` or both. */
+export const updateTeam = async (transaction, { teamId, changes }) =>
   queueRequest(transaction, {
     operation: 'teams.updateTeam',
-    params: { teamId, name, colour },
-    records: [await buildChangedRecord(transaction, 'team', teamId, { name, colour })],
+    params: { teamId, ...changes },
+    records: [await buildChangedRecord(transaction, 'team', teamId, changes)],
   });
 
 /** Ending the owner's membership takes the team's tasks off Today until a pull removes them. */

@@ -1,8 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { getRecord } from '../repositories/records';
 import { listTeamRecords } from '../repositories/teams';
 import { renderApp } from '../testing/renderApp';
 import { insertTeam, TEAM_ID } from '../testing/teamFixtures';
+import { insertServerRecord } from '../testing/testDatabase';
 
 const waitForever = () => new Promise(() => {});
 
@@ -24,6 +26,20 @@ test('Save stores the new name and colour', async () => {
   await waitFor(async () => {
     const { teams } = await listTeamRecords(database);
     expect(teams).toMatchObject([{ name: 'Launch', colour: 'teal' }]);
+  });
+});
+
+test('a rename keeps a colour that was pulled while the editor was open', async () => {
+  const { user, database } = await renderEditor();
+  await user.paste(await screen.findByLabelText('Team name'), 'Launch');
+  const team = await getRecord(database, 'team', TEAM_ID);
+  await act(() => insertServerRecord(database, 'team', { ...team, colour: 'red' }));
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(async () => {
+    const { teams } = await listTeamRecords(database);
+    expect(teams).toMatchObject([{ name: 'Launch', colour: 'red' }]);
   });
 });
 

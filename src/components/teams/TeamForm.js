@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import TeamConfirmationSheet from './TeamConfirmationSheet';
 import TeamMark from './TeamMark';
 import { COLOUR_TONES } from '../../constants/theme';
+import { pickChangedFields } from '../../domain/objects';
 import { teamSchema } from '../../domain/teamForms';
 import { getTeamLimits } from '../../domain/teamLimits';
 import { useCreateTeamMutation, useUpdateTeamMutation } from '../../hooks/teamMutations';
@@ -31,10 +32,12 @@ const TeamForm = ({ team }) => {
   const { memberCount } = getTeamLimits(useIsPremium());
   const createMutation = useCreateTeamMutation();
   const updateMutation = useUpdateTeamMutation();
+  const saveMutation = team ? updateMutation : createMutation;
   const [confirmation, setConfirmation] = useState(null);
+  const [initialValues] = useState({ name: team?.name ?? '', colour: team?.colour ?? 'green' });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(teamSchema),
-    defaultValues: { name: team?.name ?? '', colour: team?.colour ?? 'green' },
+    defaultValues: initialValues,
   });
   const { field: nameField } = useController({ control, name: 'name' });
   const { field: colourField } = useController({ control, name: 'colour' });
@@ -42,15 +45,19 @@ const TeamForm = ({ team }) => {
   const saveTeam = (values) => {
     const options = { onSuccess: () => leaveEditor() };
 
-    if (team) updateMutation.mutate({ teamId: team.id, ...values }, options);
-    else createMutation.mutate({ ...values, memberLimit: memberCount }, options);
+    if (!team) return createMutation.mutate({ ...values, memberLimit: memberCount }, options);
+
+    const changes = pickChangedFields(initialValues, values);
+    if (Object.keys(changes).length === 0) return leaveEditor();
+
+    return updateMutation.mutate({ teamId: team.id, changes }, options);
   };
 
   return (
     <EditorScreen
       title={t(team ? 'teams.editor.editTitle' : 'teams.editor.newTitle')}
       isDirty={formState.isDirty}
-      isSaving={createMutation.isPending || updateMutation.isPending}
+      isSaving={saveMutation.isPending || saveMutation.isSuccess}
       deleteLabel={t('teams.members.actions.delete')}
       onSave={handleSubmit(saveTeam, playErrorHaptic)}
       onDelete={team && (() => setConfirmation({ action: 'delete' }))}
