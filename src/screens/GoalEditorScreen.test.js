@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listGoals } from '../repositories/goals';
 import { pressLabel } from '../testing/pressLabel';
@@ -31,6 +31,21 @@ test('saving an empty form names each missing field', async () => {
 
   expect(await screen.findByText('Give your goal a name')).toBeOnTheScreen();
   expect(screen.getByText('Enter a number')).toBeOnTheScreen();
+});
+
+test('a second tap on Save before the next render creates no second goal', async () => {
+  const { user, database } = await renderApp({ route: 'GoalEditor' });
+  await user.paste(screen.getByLabelText('Title'), 'Run');
+  await user.paste(screen.getByLabelText('Target'), '100');
+  const saveButton = screen.getByLabelText('Save');
+
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  await waitForEditorClose();
+  expect(await listGoals(database)).toHaveLength(1);
 });
 
 test('a rename keeps progress that was pulled while the editor was open', async () => {

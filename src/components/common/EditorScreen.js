@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +19,6 @@ const EditorScreen = ({
   title,
   isDirty = false,
   isSaving = false,
-  saveLabel,
   deleteLabel,
   onSave,
   onDelete,
@@ -27,23 +27,31 @@ const EditorScreen = ({
   const { t } = useTranslation();
   const { scrollRef, contentRef, errorViews, scrollToError } = useScrollToError();
 
-  const handleSave = async () => {
-    await onSave();
+  // Validation is asynchronous, so a second tap can arrive before `isSaving` has rendered.
+  const isSubmittingRef = useRef(false);
 
-    // The errors of this submission mount in the next frame.
-    requestAnimationFrame(scrollToError);
+  const finishSubmission = () => {
+    isSubmittingRef.current = false;
+    scrollToError();
+  };
+
+  const handleSave = async () => {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+
+    try {
+      await onSave();
+    } finally {
+      // `isSaving` and the errors of this submission render by the next frame.
+      requestAnimationFrame(finishSubmission);
+    }
   };
 
   return (
     <Screen presentation="modal">
       <StackHeader title={title} backIcon="close" backLabel={t('common.close')}>
         {onSave && (
-          <Button
-            isCompact
-            label={saveLabel ?? t('common.save')}
-            isBusy={isSaving}
-            onPress={handleSave}
-          />
+          <Button isCompact label={t('common.save')} isBusy={isSaving} onPress={handleSave} />
         )}
       </StackHeader>
 
