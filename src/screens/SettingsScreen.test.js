@@ -71,6 +71,7 @@ test('denied notifications show a banner that opens the system settings', async 
 test.each([
   ['active', '2027-02-12T12:00:00.000Z', 'Premium, annual'],
   ['past_due', '2027-01-14T12:00:00.000Z', 'Payment overdue'],
+  ['past_due', '2027-01-11T12:00:00.000Z', 'Premium expired'],
   ['canceled', '2027-02-12T12:00:00.000Z', 'Premium until 12 Feb'],
   ['canceled', '2027-01-11T12:00:00.000Z', 'Premium expired'],
   ['expired', null, 'Premium expired'],

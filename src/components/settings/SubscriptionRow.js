@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { toLocalDate } from '../../domain/dates';
+import { getSubscriptionState } from '../../domain/subscription';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsPremium, useSubscriptionQuery } from '../../hooks/userQueries';
 import { useTimezone } from '../../hooks/useUser';
@@ -12,12 +13,13 @@ const SubscriptionRow = ({ onPress }) => {
   const timezone = useTimezone();
   const isPremium = useIsPremium();
   const { data: subscription, isPending } = useSubscriptionQuery();
+  const state = getSubscriptionState(subscription ?? null, isPremium);
 
   const describeSubscription = () => {
-    if (!subscription || subscription.plan === 'free') return t('settings.subscription.free');
-    if (subscription.status === 'past_due') return t('settings.subscription.pastDue');
-    if (!isPremium) return t('settings.subscription.expired');
-    if (subscription.status === 'active') return t(`settings.subscription.${subscription.plan}`);
+    if (state === 'free') return t('settings.subscription.free');
+    if (state === 'past_due') return t('settings.subscription.pastDue');
+    if (state === 'expired') return t('settings.subscription.expired');
+    if (state === 'active') return t(`settings.subscription.${subscription.plan}`);
 
     const lastDate = toLocalDate(subscription.premiumUntil, timezone);
     return t('settings.subscription.canceled', { date: formatDate(lastDate, 'dayMonth') });
@@ -26,7 +28,7 @@ const SubscriptionRow = ({ onPress }) => {
   return (
     <FormRow
       icon="sparkles"
-      tone={subscription?.status === 'past_due' ? 'danger' : 'ai'}
+      tone={state === 'past_due' ? 'danger' : 'ai'}
       label={t('settings.subscription.label')}
       value={isPending ? undefined : describeSubscription()}
       onPress={onPress}
