@@ -10,6 +10,7 @@ import notifee, {
   EventType,
   TriggerType,
 } from '@notifee/react-native';
+import Storage from 'expo-sqlite/kv-store';
 import { Linking, Platform } from 'react-native';
 
 import { LOG_WATER_ACTION_ID, NOTIFICATION_KINDS } from '../constants/notifications';
@@ -18,6 +19,10 @@ import i18n from '../locales';
 
 /** Notifee throws on a timestamp that is not in the future. */
 const MIN_TRIGGER_DELAY_MS = 1000;
+
+/** Android 13, the first version that asks for the permission. */
+const PERMISSION_PROMPT_API_LEVEL = 33;
+const PERMISSION_REQUESTED_KEY = 'hasRequestedNotificationPermission';
 
 const getLogWaterTitle = () => i18n.t('water.addGlass', { amount: GLASS_ML });
 
@@ -34,8 +39,12 @@ const registerChannelsAndCategories = () => {
         sound: 'default',
       })),
     ),
+    // iOS starts React Native only for a scene, so a background action could be lost.
     notifee.setNotificationCategories([
-      { id: 'water', actions: [{ id: LOG_WATER_ACTION_ID, title: getLogWaterTitle() }] },
+      {
+        id: 'water',
+        actions: [{ id: LOG_WATER_ACTION_ID, title: getLogWaterTitle(), foreground: true }],
+      },
     ]),
   ]);
   return registration;
@@ -63,16 +72,29 @@ const toNotifeeNotification = ({ id, kind, title, body, route, fireAt }) => {
   };
 };
 
-const toPermission = (authorizationStatus) => {
+/** Android reports a permission that was never requested as denied. */
+const isAndroidPromptPending = async () =>
+  Platform.OS === 'android' &&
+  Platform.Version >= PERMISSION_PROMPT_API_LEVEL &&
+  (await Storage.getItemAsync(PERMISSION_REQUESTED_KEY)) === null;
+
+const requestPermission = async () => {
+  await notifee.requestPermission();
+  if (Platform.OS === 'android') await Storage.setItemAsync(PERMISSION_REQUESTED_KEY, 'true');
+};
+
+const toPermission = async (authorizationStatus) => {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
-  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+  if (authorizationStatus !== AuthorizationStatus.DENIED) return 'granted';
+
+  return (await isAndroidPromptPending()) ? 'undetermined' : 'denied';
 };
 
 const getSettings = async () => {
   const { authorizationStatus, android } = await notifee.getNotificationSettings();
 
   return {
-    permission: toPermission(authorizationStatus),
+    permission: await toPermission(authorizationStatus),
     canUseExactAlarms: android.alarm !== AndroidNotificationSetting.DISABLED,
   };
 };
@@ -133,7 +155,7 @@ const setEventHandler = (handleEvent) => {
 
 export const notifeeNotifications = {
   getSettings,
-  requestPermission: () => notifee.requestPermission(),
+  requestPermission,
   openSettings: () =>
     Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
   openAlarmSettings: () => notifee.openAlarmPermissionSettings(),

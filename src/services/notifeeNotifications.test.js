@@ -1,5 +1,6 @@
 /** Runs Notifee's own JavaScript, with its validators, over a mock of the native module. */
 import notifee, { AlarmType, AndroidNotificationSetting, EventType } from '@notifee/react-native';
+import Storage from 'expo-sqlite/kv-store';
 import { NativeModules, Platform } from 'react-native';
 
 import { notifeeNotifications } from './notifeeNotifications';
@@ -17,12 +18,23 @@ jest.mock('@notifee/react-native', () => {
     'getNotificationSettings',
     'getTriggerNotifications',
     'removeListeners',
+    'requestPermission',
     'setNotificationCategories',
   ];
   require('react-native').NativeModules.NotifeeApiModule = Object.fromEntries(
     methodNames.map((name) => [name, jest.fn(async () => null)]),
   );
   return jest.requireActual('@notifee/react-native');
+});
+
+jest.mock('expo-sqlite/kv-store', () => {
+  const values = new Map();
+
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => values.set(key, value),
+    clearAsync: async () => values.clear(),
+  };
 });
 
 const nativeModule = NativeModules.NotifeeApiModule;
@@ -52,7 +64,18 @@ const registerEventHandler = () => {
   return { handleEvent, emitEvent: onBackgroundEvent.mock.lastCall[0] };
 };
 
-beforeEach(() => {
+const denyPermission = ({ apiLevel }) => {
+  const settings = { authorizationStatus: 0, android: {} };
+
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  nativeModule.getNotificationSettings.mockResolvedValue(settings);
+  nativeModule.requestPermission.mockResolvedValue(settings);
+};
+
+const getPermission = async () => (await notifeeNotifications.getSettings()).permission;
+
+beforeEach(async () => {
+  await Storage.clearAsync();
   jest.useFakeTimers({ now: new Date('2027-03-10T10:00:00.000Z') });
 });
 
@@ -82,7 +105,7 @@ test('the water notification offers +250 ml', async () => {
     : nativeModule.setNotificationCategories.mock.lastCall[0].find(
         ({ id }) => id === notification.ios.categoryId,
       ).actions;
-  expect(actions).toMatchObject([{ title: '+250 ml' }]);
+  expect(actions).toMatchObject([{ title: '+250 ml', ...(!isAndroid && { foreground: true }) }]);
 });
 
 test('markup in a title stays text', async () => {
@@ -109,6 +132,26 @@ test("the settings follow the system's", async () => {
     permission: 'denied',
     canUseExactAlarms: !isAndroid,
   });
+});
+
+test('on Android 13 a permission that was never requested is undetermined', async () => {
+  denyPermission({ apiLevel: 33 });
+
+  expect(await getPermission()).toBe(isAndroid ? 'undetermined' : 'denied');
+});
+
+test('a refused request leaves the permission denied', async () => {
+  denyPermission({ apiLevel: 33 });
+
+  await notifeeNotifications.requestPermission();
+
+  expect(await getPermission()).toBe('denied');
+});
+
+test('before Android 13 disabled notifications are denied without a request', async () => {
+  denyPermission({ apiLevel: 32 });
+
+  expect(await getPermission()).toBe('denied');
 });
 
 test('an action press reaches the handler with its id', async () => {
