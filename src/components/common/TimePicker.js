@@ -4,8 +4,9 @@ import { useServices } from '../../hooks/useServices';
 const TimePicker = ({ value, onConfirm, onCancel }) => {
   const { DateTimePicker } = useServices();
 
-  // A fixed day without a DST change, so that every wall time can be picked.
-  const time = new Date(2001, 0, 1, 0, value);
+  // 1 January has no DST change, so every wall time can be picked. The year is current because
+  // JavaScript and the system need not agree on a timezone's past UTC offsets.
+  const time = new Date(new Date().getFullYear(), 0, 1, 0, value);
 
   return (
     <DateTimePicker
