@@ -4,23 +4,33 @@ import { createStore } from 'zustand';
 // iOS refuses to present a modal while another one is being dismissed.
 const closingCountStore = createStore(() => 0);
 
+/** UIKit ends a dismissal asynchronously, after React has unmounted the sheet. */
+const NATIVE_DISMISSAL_MS = 50;
+
 const registerClosingSheet = () => {
   closingCountStore.setState((count) => count + 1);
   return () => closingCountStore.setState((count) => count - 1);
 };
 
-/** Calls `callback` once, as soon as no sheet is closing. Returns a function that cancels it. */
+/** Calls `callback` once, as soon as no sheet is closing. Returns an effect's cleanup. */
 const runWhenNoSheetIsClosing = (callback) => {
-  const runIfIdle = (closingCount) => {
+  if (closingCountStore.getState() === 0) {
+    callback();
+    return undefined;
+  }
+
+  let timer = null;
+  const unsubscribe = closingCountStore.subscribe((closingCount) => {
     if (closingCount > 0) return;
 
     unsubscribe();
-    callback();
-  };
+    timer = setTimeout(callback, NATIVE_DISMISSAL_MS);
+  });
 
-  const unsubscribe = closingCountStore.subscribe(runIfIdle);
-  runIfIdle(closingCountStore.getState());
-  return unsubscribe;
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
 };
 
 /**
@@ -43,7 +53,7 @@ export const useSheetPresence = (isVisible) => {
 };
 
 /**
- * Returns `runAfterSheetCloses(callback)`, for opening a modal screen from a sheet. Call it in the
+ * Returns `runAfterSheetCloses(callback)`, to open or close a screen from a sheet. Call it in the
  * handler that closes the sheet, from a component that outlives the sheet.
  */
 export const useAfterSheetCloses = () => {

@@ -49,7 +49,8 @@ const AppleSignIn = () => {
 
       {signIn.isPending ? (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
           color={palette.text}
           style={styles.button}
         />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getCategoryTone } from './categoryPresentation';
 import CategorySheet from './CategorySheet';
@@ -16,11 +16,6 @@ const CategoryRow = ({ control }) => {
   const { data: categories = [] } = useCategoriesQuery();
   const [isCreating, setIsCreating] = useState(false);
 
-  const handleCreate = () => {
-    Keyboard.dismiss();
-    setIsCreating(true);
-  };
-
   const chips = (
     <View style={styles.chips}>
       {categories.map((category) => (
@@ -33,7 +28,7 @@ const CategoryRow = ({ control }) => {
           onPress={() => field.onChange(category.id === field.value ? null : category.id)}
         />
       ))}
-      <Chip icon="add" label={t('categories.new')} onPress={handleCreate} />
+      <Chip icon="add" label={t('categories.new')} onPress={() => setIsCreating(true)} />
     </View>
   );
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useImperativeHandle, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,11 +17,11 @@ import Sheet from '../common/Sheet';
 
 const COLOURS = Object.keys(COLOUR_TONES);
 
-const CategoryForm = ({ category, categories, onSaved, onClose }) => {
+const CategoryForm = ({ ref, category, categories, onSaved, onClose }) => {
   const { t } = useTranslation();
   const saveMutation = useSaveCategoryMutation();
   const deleteMutation = useDeleteWithUndo('category');
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(createCategorySchema(categories.filter(({ id }) => id !== category?.id))),
     defaultValues: {
       name: category?.name ?? '',
@@ -29,6 +30,8 @@ const CategoryForm = ({ category, categories, onSaved, onClose }) => {
   });
   const { field: colourField } = useController({ control, name: 'colour' });
   const isSaving = saveMutation.isPending || saveMutation.isSuccess;
+
+  useImperativeHandle(ref, () => ({ focusName: () => setFocus('name') }));
 
   const handleSaved = ({ value: savedCategory }) => {
     onSaved?.(savedCategory);
@@ -49,7 +52,6 @@ const CategoryForm = ({ category, categories, onSaved, onClose }) => {
         name="name"
         label={t('categories.name')}
         placeholder={t('categories.nameHint')}
-        autoFocus={!category}
         returnKeyType="done"
         onSubmitEditing={handleSave}
       />
@@ -78,14 +80,20 @@ const CategoryForm = ({ category, categories, onSaved, onClose }) => {
 /** Edits `category`, or creates one if it is undefined. `onSaved` receives the saved record. */
 const CategorySheet = ({ isVisible, ...formProps }) => {
   const { t } = useTranslation();
+  const formRef = useRef(null);
+
+  const handleOpen = () => {
+    if (!formProps.category) formRef.current?.focusName();
+  };
 
   return (
     <Sheet
       isVisible={isVisible}
       title={t(formProps.category ? 'categories.edit' : 'categories.new')}
+      onOpen={handleOpen}
       onClose={formProps.onClose}
     >
-      <CategoryForm {...formProps} />
+      <CategoryForm ref={formRef} {...formProps} />
     </Sheet>
   );
 };

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import ConfirmationSheet from './ConfirmationSheet';
+import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 
 /** Asks before the screen is left while `isDirty`, except through `useLeaveEditor`. */
 const DiscardPrompt = ({ isDirty }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const [blockedAction, setBlockedAction] = useState(null);
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
@@ -20,7 +22,7 @@ const DiscardPrompt = ({ isDirty }) => {
 
   const handleDiscard = () => {
     setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
+    if (blockedAction) runAfterSheetCloses(() => navigation.dispatch(blockedAction));
   };
 
   return (

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,9 @@ import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const PAGE_SHEET_TOP_PADDING = 8;
+
+/** Before iOS 26, the status bar above a page sheet is drawn on black. */
+const HAS_BLACK_SHEET_BACKDROP = parseInt(Platform.Version, 10) < 26;
 
 /**
  * The root of a screen: the gradient canvas (from `tone`, if given), padded below the status bar.
@@ -33,6 +37,7 @@ const Screen = ({ tone, presentation, hasBottomInset = false, style, children })
         style={styles.gradient}
       />
       <View style={[styles.content, insetStyle, style]}>{children}</View>
+      {isPageSheet && HAS_BLACK_SHEET_BACKDROP && <StatusBar style="light" />}
       {presentation && <ToastHost isInModal />}
     </View>
   );

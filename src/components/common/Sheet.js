@@ -1,25 +1,22 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
 import SheetContent from './SheetContent';
 import ToastHost from './ToastHost';
 import { MOTION, RADII } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
+import { useScreenBlur } from '../../hooks/useScreenBlur';
 import { useSheetPresence } from '../../hooks/useSheetPresence';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const OPEN_ANIMATION = { ...MOTION.spring, overshootClamping: true };
 
-const MountedSheet = ({
-  isVisible,
-  isSwipeEnabled = true,
-  onClose,
-  onOpen,
-  onHidden,
-  ...contentProps
-}) => {
+/** Android reports a dialog as shown before its window has the focus that the keyboard needs. */
+const OPEN_DELAY_MS = Platform.OS === 'android' ? 150 : 0;
+
+const MountedSheet = ({ isVisible, onClose, onOpen, onHidden, ...contentProps }) => {
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
@@ -32,9 +29,15 @@ const MountedSheet = ({
   });
 
   useEffect(() => {
+    // ActionSheet does not move above a keyboard that was open before it mounted.
+    Keyboard.dismiss();
+
     if (isVisible) sheetRef.current.show();
     else sheetRef.current.hide();
   }, [isVisible]);
+
+  // A tapped notification can navigate while the sheet is open.
+  useScreenBlur(onClose);
 
   // Returning false leaves the decision to the owner of `isVisible`.
   const handleRequestClose = () => {
@@ -45,7 +48,7 @@ const MountedSheet = ({
   return (
     <ActionSheet
       ref={sheetRef}
-      gestureEnabled={isSwipeEnabled}
+      gestureEnabled
       headerAlwaysVisible
       disableElevation
       defaultOverlayOpacity={1}
@@ -55,7 +58,7 @@ const MountedSheet = ({
       containerStyle={styles.container}
       indicatorStyle={styles.handle}
       ExtraOverlayComponent={<ToastHost isInModal />}
-      onOpen={onOpen}
+      onOpen={() => onOpen && setTimeout(onOpen, OPEN_DELAY_MS)}
       onRequestClose={handleRequestClose}
       onClose={onHidden}
     >
@@ -68,6 +71,7 @@ const MountedSheet = ({
  * A bottom sheet. The backdrop, a swipe and Android's back button call `onClose`. `title`,
  * `subtitle` and `headerAction` (default: Close) stay above the scrolling children, and `footer`
  * below them. Children mount on each opening. Render a second sheet inside the first to stack them.
+ * Focus an input in `onOpen`: `autoFocus` does not open Android's keyboard in a dialog.
  */
 const Sheet = ({ isVisible, ...props }) => {
   const { isMounted, unmount } = useSheetPresence(isVisible);

@@ -1,19 +1,51 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal, Text } from 'react-native';
+import { Keyboard, Modal, Text } from 'react-native';
 
 import Button from './Button';
 import Sheet from './Sheet';
 import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import { renderComponent } from '../../testing/renderComponent';
 
-const finishClosing = () => act(() => jest.advanceTimersByTimeAsync(300));
+const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** The closing animation, then the native dismissal that follows the unmount. */
+const finishClosing = async () => {
+  await advanceTimers(200);
+  await advanceTimers(100);
+};
 
 test("Android's back button asks the owner to close the sheet", () => {
   const handleClose = jest.fn();
   renderComponent(<Sheet isVisible title="Filters" onClose={handleClose} />);
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(handleClose).toHaveBeenCalledTimes(1);
+});
+
+test('opening a sheet dismisses the keyboard', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  renderComponent(<Sheet isVisible title="Filters" />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet asks to close when its screen loses the focus', () => {
+  const handleClose = jest.fn();
+  const listeners = {};
+  const addListener = (type, listener) => {
+    listeners[type] = listener;
+  };
+  renderComponent(
+    <NavigationContext value={{ addListener }}>
+      <Sheet isVisible title="Filters" onClose={handleClose} />
+    </NavigationContext>,
+  );
+
+  listeners.blur();
 
   expect(handleClose).toHaveBeenCalledTimes(1);
 });

@@ -8,7 +8,8 @@ const Switch = ({ label, isOn, onChange, isDisabled = false }) => {
 
   return (
     <NativeSwitch
-      aria-label={label}
+      // The native switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={isOn}
       disabled={isDisabled}
       onValueChange={onChange}

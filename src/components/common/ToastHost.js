@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -17,12 +18,18 @@ const TONE_ICONS = {
 };
 const NEUTRAL_ICON = { name: 'information-circle', color: 'onInverse' };
 
-// Clears the tab bar and its raised button.
+// Clears the tab bar and its raised button, or the input bar above the keyboard.
 const BOTTOM_OFFSET = SIZES.tabBar + 22;
+
+const selectKeyboardHeight = ({ isVisible, height }) => (isVisible ? height : 0);
 
 const ToastMessage = ({ message, tone = 'primary', onUndo, onHide }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only, and an edge-to-edge window does not resize.
+  const keyboardHeight = useKeyboardState(selectKeyboardHeight);
+  const marginBottom = Math.max(keyboardHeight - insets.bottom, 0);
 
   const handleUndo = () => {
     onHide();
@@ -30,7 +37,7 @@ const ToastMessage = ({ message, tone = 'primary', onUndo, onHide }) => {
   };
 
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, { marginBottom }]}>
       <Icon size={22} {...(TONE_ICONS[tone] ?? NEUTRAL_ICON)} />
       <AppText variant="item" color="onInverse" numberOfLines={4} style={styles.message}>
         {message}
@@ -66,6 +73,7 @@ const ToastHost = ({ isInModal = false }) => {
       position="bottom"
       config={TOAST_CONFIG}
       visibilityTime={MOTION.toastMs}
+      avoidKeyboard={false}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );

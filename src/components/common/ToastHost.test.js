@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import ToastHost from './ToastHost';
 import { MOTION } from '../../constants/theme';
@@ -40,4 +41,15 @@ test('an expired toast does not return when its modal closes', async () => {
   screen.rerender(<Hosts />);
 
   expect(screen.queryByText('Task deleted')).toBeNull();
+});
+
+test('a toast is positioned above the open keyboard', () => {
+  useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 300 }));
+  renderComponent(<Hosts />);
+
+  act(() => showToast({ message: 'Not saved' }));
+
+  expect(screen.UNSAFE_getByProps({ role: 'status' }).props.style).toContainEqual({
+    marginBottom: 300,
+  });
 });
