@@ -18,11 +18,12 @@ const TOPICS = [
   { key: 'control', icon: 'download', tone: 'streak' },
 ];
 
-const PrivacyScreen = () => {
+/** A modal that opens this screen passes `presentation`: iOS shows it as a page sheet there. */
+const PrivacyScreen = ({ route }) => {
   const { t } = useTranslation();
 
   return (
-    <Screen>
+    <Screen presentation={route.params?.presentation}>
       <StackHeader title={t('settings.privacy.title')} />
       <ScreenScrollView>
         <View style={styles.summary}>

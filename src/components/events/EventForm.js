@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import EventNotesCard from './EventNotesCard';
 import EventOptionsGroup from './EventOptionsGroup';
@@ -23,6 +22,7 @@ import {
 } from '../../hooks/eventMutations';
 import { useLeaveEditor } from '../../hooks/useLeaveEditor';
 import { useScopePrompt } from '../../hooks/useScopePrompt';
+import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import { useTimezone } from '../../hooks/useUser';
 import EditorScreen from '../common/EditorScreen';
 
@@ -31,6 +31,7 @@ const EventForm = ({ fields, occurrence }) => {
   const { t } = useTranslation();
   const timezone = useTimezone();
   const leaveEditor = useLeaveEditor();
+  const runAfterSheetCloses = useAfterSheetCloses();
   const { askScope, scopeSheetProps } = useScopePrompt();
   const createMutation = useCreateEventMutation();
   const editMutation = useEditEventMutation();
@@ -42,14 +43,13 @@ const EventForm = ({ fields, occurrence }) => {
     resolver: zodResolver(eventFormSchema),
   });
 
-  const leaveOnSuccess = { onSuccess: () => leaveEditor() };
+  const leaveOnSuccess = { onSuccess: () => runAfterSheetCloses(leaveEditor) };
   const isSaving = [createMutation, editMutation].some(
     ({ isPending, isSuccess }) => isPending || isSuccess,
   );
 
   const mutateOccurrence = async (mutation, { changes, ...request }) => {
     const { eventId, originalStart, title, isRecurring } = occurrence;
-    Keyboard.dismiss();
 
     const scope = isRecurring ? await askScope({ title, ...request }) : 'all';
     if (scope) mutation.mutate({ eventId, originalStart, scope, changes }, leaveOnSuccess);
