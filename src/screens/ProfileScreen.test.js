@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getUser } from '../repositories/users';
 import { advanceTime, getCurrentRoute, renderApp, setOnline } from '../testing/renderApp';
@@ -31,14 +31,15 @@ test('Keep editing keeps the typed name', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maya L');
 });
 
-test('Discard changes leaves without saving', async () => {
+test('Discard changes leaves without saving, once the sheet has closed', async () => {
   const { user, press, database } = await renderProfile();
 
   await user.paste(screen.getByLabelText('Name'), 'Maya L');
   await press('Back');
   await press('Discard changes');
+  expect(getCurrentRoute().name).toBe('Profile');
 
-  expect(getCurrentRoute().name).toBe('Settings');
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Settings'));
   expect((await getUser(database)).displayName).toBe('Maya');
 });
 
