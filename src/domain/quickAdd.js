@@ -3,8 +3,8 @@
  * `{ kind, start, end, text, value }`, with `kind` one of priority, tag, repeat and date.
  */
 import { addDays, addMinutes, toInstant } from './dates';
-import { MONDAY_TO_FRIDAY } from './habitSchedule';
 import { findDatePhrase } from './quickAddDates';
+import { parseRepeat, REPEAT_PATTERN } from './quickAddRepeats';
 import { getNextOccurrenceDate } from './recurrence';
 import { buildRule, createPattern } from './recurrencePattern';
 import { DEFAULT_ESTIMATE_MIN } from './tasks';
@@ -14,34 +14,11 @@ import { LIMITS } from '../constants/limits';
 const MAX_LINE_LENGTH = 2000;
 
 const PRIORITY_BY_WORD = { high: 'high', medium: 'medium', med: 'medium', low: 'low' };
-const WEEKDAY_NAMES = [
-  'sunday',
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-];
-const REPEAT_BY_WORD = {
-  day: { frequency: 'daily' },
-  weekday: { frequency: 'weekly', weekdays: MONDAY_TO_FRIDAY },
-  week: { frequency: 'weekly' },
-  month: { frequency: 'monthly' },
-  year: { frequency: 'yearly' },
-  ...Object.fromEntries(
-    WEEKDAY_NAMES.map((name, weekday) => [name, { frequency: 'weekly', weekdays: [weekday] }]),
-  ),
-};
 
 const PRIORITY_PATTERN = /(^|\s)(!(high|medium|med|low))(?=\s|$)/gi;
 /** A number such as "#42" is a reference, not a tag. */
 const TAG_PATTERN = /(^|\s)(#(?!\d+\b)([^\s#,]*[^\s#,.!?;:]))/g;
 const PHRASE_PIECE_PATTERN = /(^|\s)((\S+(?:\s\S+)*))/g;
-const REPEAT_PATTERN = new RegExp(
-  `(^|\\s)(every\\s+(${Object.keys(REPEAT_BY_WORD).join('|')}))(?=\\s|$)`,
-  'gi',
-);
 
 /** The groups of `pattern` are the preceding space, the token and the word that holds its value. */
 const findTokens = (text, kind, pattern, readValue) =>
@@ -84,7 +61,7 @@ const tokenizeLine = (text, context, dismissedTexts) => {
     (word) => PRIORITY_BY_WORD[word],
   );
   const tags = findTokens(text, 'tag', TAG_PATTERN, (word) => word);
-  const repeats = findTokens(text, 'repeat', REPEAT_PATTERN, (word) => REPEAT_BY_WORD[word]);
+  const repeats = findTokens(text, 'repeat', REPEAT_PATTERN, parseRepeat);
   const dateText = maskTokens(text, [...priorities, ...tags, ...repeats]);
   const dates = findDateTokens(dateText, context, isAccepted);
 
@@ -92,14 +69,16 @@ const tokenizeLine = (text, context, dismissedTexts) => {
 };
 
 const buildRecurrence = (repeat, fromDate, timezone) => {
-  const rule = buildRule({ ...createPattern(repeat.frequency, fromDate), ...repeat });
+  const pattern = { ...createPattern(repeat.frequency, fromDate), ...repeat };
   const previousDate = addDays(fromDate, -1);
 
-  return {
-    recurrenceRule: rule,
-    recurrenceTimezone: timezone,
-    dueDate: getNextOccurrenceDate({ rule, anchorDate: previousDate, afterDate: previousDate }),
-  };
+  // The interval counts from the first occurrence, so it does not delay that one.
+  const dueDate = getNextOccurrenceDate({
+    rule: buildRule({ ...pattern, interval: 1 }),
+    anchorDate: previousDate,
+    afterDate: previousDate,
+  });
+  return { recurrenceRule: buildRule(pattern), recurrenceTimezone: timezone, dueDate };
 };
 
 const buildBlock = ({ minuteOfDay, durationMin }, dueDate, timezone) => {

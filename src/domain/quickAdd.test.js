@@ -22,6 +22,10 @@ test('one line sets the title, date, block, priority and tags', () => {
 
 test.each([
   ['Pay rent on 1 feb', 'Pay rent', '2027-02-01'],
+  ['Pay rent on the 1st', 'Pay rent', '2027-02-01'],
+  ['Invoice by the 12TH #work', 'Invoice', '2027-01-12'],
+  ['Report friday the 15th', 'Report', '2027-01-15'],
+  ['Clean the 2nd floor tomorrow', 'Clean the 2nd floor', '2027-01-13'],
   ['Report by Friday', 'Report', '2027-01-15'],
   ['Report due 15/1', 'Report', '2027-01-15'],
   ['TOMORROW call the bank', 'call the bank', '2027-01-13'],
@@ -129,6 +133,26 @@ test.each([
   expect(parseFields(`Review every ${word} 11am`)).toMatchObject({
     title: 'Review',
     recurrenceRule,
+  });
+});
+
+test.each([
+  ['every mon', 'FREQ=WEEKLY;BYDAY=MO', '2027-01-18'],
+  ['every Mon, Wed and Friday', 'FREQ=WEEKLY;BYDAY=MO,WE,FR', '2027-01-13'],
+  ['every tues & thurs', 'FREQ=WEEKLY;BYDAY=TU,TH', '2027-01-12'],
+  ['every weekend', 'FREQ=WEEKLY;BYDAY=SU,SA', '2027-01-16'],
+  ['every other monday', 'FREQ=WEEKLY;INTERVAL=2;BYDAY=MO', '2027-01-18'],
+  ['every 3 days', 'FREQ=DAILY;INTERVAL=3', '2027-01-12'],
+  ['every 2 months', 'FREQ=MONTHLY;INTERVAL=2;BYMONTHDAY=12', '2027-01-12'],
+  ['every month on the 1st', 'FREQ=MONTHLY;BYMONTHDAY=1', '2027-02-01'],
+])('"%s" sets the rule %s from %s', (phrase, recurrenceRule, dueDate) => {
+  expect(parseFields(`Gym ${phrase}`)).toMatchObject({ title: 'Gym', recurrenceRule, dueDate });
+});
+
+test('a day of the month combines with a time', () => {
+  expect(parseFields('Dentist on the 20th at 3pm')).toMatchObject({
+    title: 'Dentist',
+    blockStart: '2027-01-20T15:00:00.000Z',
   });
 });
 

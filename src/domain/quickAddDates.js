@@ -13,6 +13,29 @@ const RELATIVE_MARKER_PATTERN = /\b(?:in|within|next|from|later)\b/i;
 /** Also ordinary words or fractions, as in "sun cream", "weekend bag" and "1/2 kg". */
 const AMBIGUOUS_PATTERN = /^(?:sun|sat|wed|mon|weekend|weekday|\d+\/\d+)$/i;
 
+/** "the 1st" at the end or before a time, which leaves "the 2nd floor" in the title. */
+const MONTH_DAY_PATTERN = /\bthe\s+(3[01]|[12]\d|[1-9])(?:st|nd|rd|th)(?=\s*$|\s+(?:at\s|\d))/i;
+
+/** A chrono parser for the next date, from today on, with the named day of the month. */
+const monthDayParser = {
+  pattern: () => MONTH_DAY_PATTERN,
+  extract: ({ option }, match) => {
+    const date = moment.utc(option.today);
+    while (date.date() !== Number(match[1])) date.add(1, 'day');
+
+    return { year: date.year(), month: date.month() + 1, day: date.date() };
+  },
+};
+
+const extendChrono = (chrono) => {
+  const extended = chrono.clone();
+  extended.parsers.push(monthDayParser);
+  return extended;
+};
+
+const DAY_FIRST_CHRONO = extendChrono(GB);
+const MONTH_FIRST_CHRONO = extendChrono(casual);
+
 const namesDay = (components) => components.isCertain('day') || components.isCertain('weekday');
 
 /** A date such as "14 July 1789" is the task's subject, and the server would reject it. */
@@ -85,10 +108,10 @@ const readSchedule = (result, context) => {
  * `date`, `minuteOfDay` and `durationMin` in the wall time of `context.timezone`.
  */
 export const findDatePhrase = (text, context) => {
-  const { now, timezone, isDayFirst } = context;
+  const { now, today, timezone, isDayFirst } = context;
   const reference = { instant: new Date(now), timezone: moment.tz(now, timezone).utcOffset() };
-  const result = (isDayFirst ? GB : casual)
-    .parse(text, reference, { forwardDate: true })
+  const result = (isDayFirst ? DAY_FIRST_CHRONO : MONTH_FIRST_CHRONO)
+    .parse(text, reference, { forwardDate: true, today })
     .findLast(
       (candidate) => isPlausibleYear(candidate, context.today) && isIntendedDate(candidate, text),
     );

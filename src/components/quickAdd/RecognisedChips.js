@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getTokenTone } from './tokenTones';
+import { DEFAULT_ESTIMATE_MIN } from '../../domain/tasks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import { useRuleDescription } from '../../hooks/useRuleDescription';
@@ -39,13 +40,17 @@ const RepeatChip = ({ fields, onRemove }) => {
 /** One removable chip for each field that the line of `draft` sets. */
 const RecognisedChips = ({ draft: { fields, findTokens, removePart } }) => {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatTime } = useFormatters();
+  const { formatRelativeDate, formatTime, formatTimeRange } = useFormatters();
 
   const describeDate = () => {
     const date = formatRelativeDate(fields.dueDate);
     if (!fields.blockStart) return date;
 
-    return t('quickAdd.dateAndTime', { date, time: formatTime(fields.blockStart) });
+    const time =
+      fields.estimateMin === DEFAULT_ESTIMATE_MIN
+        ? formatTime(fields.blockStart)
+        : formatTimeRange(fields.blockStart, fields.blockEnd);
+    return t('quickAdd.dateAndTime', { date, time });
   };
 
   // A date that only follows from a repeat phrase cannot be removed by itself.
