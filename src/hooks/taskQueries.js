@@ -27,6 +27,7 @@ export const useTaskListQuery = (criteria) => {
   return useInfiniteQuery({
     queryKey: ['task', 'list', criteria],
     queryFn: ({ pageParam }) => listTaskPage(database, criteria, pageParam),
+    meta: { relatedTypes: ['teamMember'] },
     initialPageParam: FIRST_TASK_CURSOR,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
@@ -40,6 +41,7 @@ export const useTaskCountsQuery = (criteria) => {
 
   return useLocalQuery({
     queryKey: ['task', 'groupCounts', criteria, today],
+    relatedTypes: ['teamMember'],
     read: (database) => countTasksByGroup(database, criteria, today),
     placeholderData: keepPreviousData,
   });

@@ -1,7 +1,12 @@
+import { MY_MEMBER_IDS_SQL } from './teams';
 import { PERSONAL_TEAM_ID } from '../domain/taskFilters';
 import { normalizeSearchText } from '../domain/text';
 
 const JSON_VALUES = '(SELECT value FROM json_each(?))';
+
+/** A team that the user left or deleted offline keeps its tasks on the device until the next pull. */
+const VISIBLE_TASK_SQL = `deleted_at IS NULL AND (team_id IS NULL OR team_id IN (
+  SELECT team_id FROM team_member WHERE id IN (${MY_MEMBER_IDS_SQL})))`;
 
 const matchAnyValue = (sql, values = []) =>
   values.length > 0 ? [{ sql, params: [JSON.stringify(values)] }] : [];
@@ -19,7 +24,7 @@ const matchDueRange = (range) =>
 /** Returns `{ sql, params }` for a WHERE clause over `task`. Every criterion is optional. */
 export const buildTaskCondition = (criteria) => {
   const conditions = [
-    { sql: 'deleted_at IS NULL', params: [] },
+    { sql: VISIBLE_TASK_SQL, params: [] },
     ...matchAnyValue(`priority IN ${JSON_VALUES}`, criteria.priorities),
     ...matchAnyValue(`status IN ${JSON_VALUES}`, criteria.statuses),
     ...matchAnyValue(

@@ -1,6 +1,7 @@
 import { deleteRecord, updateRecord } from './records';
 import { countTasksByGroup, listTags, listTaskPage, TASK_PAGE_SIZE } from './tasks';
 import { moveOverdueTasksToToday } from './taskWrites';
+import { removeMember } from './teamRequests';
 import { getTimeContext } from '../domain/dates';
 import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
 import { createTestDatabase, insertRecord } from '../testing/testDatabase';
@@ -126,6 +127,18 @@ describe('filters', () => {
     expect(await listTitles({ assigneeIds: [teammate.id] })).toEqual(['Pricing']);
     expect(await listTitles({ teamIds: ['personal'] })).toEqual(['Brief', 'Slides', 'Budget']);
   });
+});
+
+test('the tasks of a team that the user has left are hidden before the next pull', async () => {
+  const { team, membership } = await insertTeam(database, { role: 'editor' });
+  await insertTeamTask(database, team);
+  await insertTask('Personal');
+
+  await database.write((transaction) =>
+    removeMember(transaction, { teamId: team.id, memberId: membership.id }),
+  );
+
+  expect(await listTitles()).toEqual(['Personal']);
 });
 
 describe('tags', () => {
