@@ -1,5 +1,5 @@
-import { LIMITS } from '../constants/limits';
 import { parseDecimal, sumNumbers } from './numbers';
+import { LIMITS } from '../constants/limits';
 
 export const GLASS_ML = 250;
 
@@ -12,9 +12,8 @@ export const getFillFraction = (totalMl, goalMl) => Math.min(totalMl / goalMl, 1
 export const getWaterPercent = (totalMl, goalMl) =>
   totalMl >= goalMl ? 100 : Math.min(Math.round((totalMl / goalMl) * 100), 99);
 
-/** Returns the typed amount in whole millilitres, or null if it is not within the limits. */
-export const parseWaterAmount = (text) => {
+/** Returns the typed amount in whole millilitres, or null if it is not from `min` to `max`. */
+export const parseWaterAmount = (text, { min, max } = LIMITS.waterAmountMl) => {
   const amountMl = Math.round(parseDecimal(text) ?? 0);
-  const { min, max } = LIMITS.waterAmountMl;
   return amountMl >= min && amountMl <= max ? amountMl : null;
 };

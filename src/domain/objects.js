@@ -24,3 +24,5 @@ export const groupItems = (items, getKey) => {
   }
   return groups;
 };
+
+export const hasNullValue = (object) => Object.values(object).includes(null);

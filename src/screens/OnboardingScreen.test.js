@@ -35,6 +35,32 @@ test('the four steps store their answers and request the notification permission
   expect(services.notifications.getState().permission).toBe('granted');
 });
 
+describe('a typed water goal', () => {
+  const typeWaterGoal = async (text) => {
+    const rendered = await renderOnboarding();
+    await rendered.user.paste(screen.getByLabelText('Name'), 'Ada');
+    await continueToStep(rendered.user, 2);
+
+    await rendered.user.paste(screen.getByLabelText('Water goal in ml'), text);
+    return rendered;
+  };
+
+  test('is stored', async () => {
+    const { user, database } = await typeWaterGoal('4320');
+
+    await continueToStep(user, 3);
+
+    expect((await getUser(database)).waterGoalMl).toBe(4320);
+  });
+
+  test('outside the limits shows them and blocks Continue', async () => {
+    await typeWaterGoal('20');
+
+    expect(screen.getByText('Enter 250 to 10000 ml')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+});
+
 test('Continue needs a name', async () => {
   const { user } = await renderOnboarding();
 

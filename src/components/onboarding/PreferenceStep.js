@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import StepScreen from './StepScreen';
+import { hasNullValue } from '../../domain/objects';
 import { useOnboardingStep } from '../../hooks/useOnboardingStep';
 import { useUser } from '../../hooks/useUser';
 import Button from '../common/Button';
@@ -15,7 +16,13 @@ const PreferenceStep = ({ Editor, ...screenProps }) => {
 
   return (
     <StepScreen
-      buttons={<Button label={t('common.continue')} onPress={() => completeStep(changes)} />}
+      buttons={
+        <Button
+          label={t('common.continue')}
+          isDisabled={hasNullValue(changes)}
+          onPress={() => completeStep(changes)}
+        />
+      }
       {...screenProps}
     >
       <Editor

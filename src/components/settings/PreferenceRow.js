@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasNullValue } from '../../domain/objects';
 import { useUpdateUserMutation } from '../../hooks/userQueries';
 import { useUser } from '../../hooks/useUser';
 import Button from '../common/Button';
@@ -21,6 +22,7 @@ const PreferenceRow = ({ Editor, label, saveTone, ...rowProps }) => {
     <Button
       label={t('common.save')}
       tone={saveTone}
+      isDisabled={hasNullValue({ ...changes })}
       onPress={() => updateUser.mutate({ ...changes }, { onSuccess: closeSheet })}
     />
   );
