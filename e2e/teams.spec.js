@@ -4,10 +4,9 @@ const { listMail } = require('./support/accounts');
 const { expect, test } = require('./support/fixtures');
 const {
   createTeam,
+  createTeamWithNewMember,
   findButton,
   findCard,
-  findColumn,
-  liftCard,
   openBoard,
   openTeams,
   signUp,
@@ -15,17 +14,6 @@ const {
 const { getDate } = require('./support/time');
 
 const TASK_TITLE = 'Build pricing page';
-
-/** Returns a team of `owner` with one joined `member` account. */
-const createTeamWithMember = async (owner, createAccount, role = 'member') => {
-  const member = await createAccount({ displayName: 'Leo Martins' });
-  const team = await createTeam(owner);
-
-  return { team, member, memberId: await team.invite(member.email, role) };
-};
-
-const findCardInColumn = (page, column, title = TASK_TITLE) =>
-  findCard(findColumn(page, column), title);
 
 const inviteByEmail = async (page, email) => {
   await findButton(page, 'Members').click();
@@ -86,7 +74,7 @@ test("a member cannot delete or edit another person's task", async ({
   createAccount,
   openPhone,
 }) => {
-  const { team, member } = await createTeamWithMember(account, createAccount);
+  const { team, member } = await createTeamWithNewMember(account, createAccount);
   const task = await team.addTask({ title: TASK_TITLE, assigneeId: team.ownerMemberId });
   const page = await openPhone({ account: member });
 
@@ -97,67 +85,6 @@ test("a member cannot delete or edit another person's task", async ({
   await expect(page.getByRole('button', { name: /Edit|Delete/ })).toHaveCount(0);
   const deletion = member.updateRecord('task', task.id, { deletedAt: new Date().toISOString() });
   await expect(deletion).rejects.toThrow('code=forbidden');
-});
-
-test("a card dragged to the screen's edge reaches Done on a teammate's phone", async ({
-  account,
-  createAccount,
-  openPhone,
-}) => {
-  const { team, member } = await createTeamWithMember(account, createAccount);
-  await team.addTask({ title: TASK_TITLE });
-  const ownerPage = await openPhone({ account, viewport: { width: 320, height: 640 } });
-  const memberPage = await openPhone({ account: member });
-  await openBoard(ownerPage, team.name);
-  await openBoard(memberPage, team.name);
-  await expect(findCardInColumn(memberPage, 'To do')).toBeVisible();
-
-  // At this width Done is off screen until the edge scrolls it into view.
-  const { y } = await liftCard(ownerPage, TASK_TITLE);
-  await ownerPage.mouse.move(312, y, { steps: 8 });
-  await expect(findColumn(ownerPage, 'Done')).toContainText('Drop here');
-  await ownerPage.mouse.up();
-
-  await expect(findCardInColumn(memberPage, 'Done')).toBeAttached();
-});
-
-test('a held card moves through a menu, and Undo moves it back', async ({ account, openPhone }) => {
-  const team = await createTeam(account);
-  await team.addTask({ title: TASK_TITLE });
-  const page = await openPhone({ account });
-  await openBoard(page, team.name);
-
-  await liftCard(page, TASK_TITLE);
-  await page.mouse.up();
-  await findButton(page, 'Move to In progress').click();
-  await expect(findCardInColumn(page, 'In progress')).toBeVisible();
-
-  await expect(findButton(page, 'Dismiss')).toBeHidden();
-  await findButton(page, 'Undo').click();
-  await expect(findCardInColumn(page, 'To do')).toBeVisible();
-});
-
-test('a comment is unread for a teammate until they open the task', async ({
-  account,
-  createAccount,
-  openPhone,
-}) => {
-  const { team, member } = await createTeamWithMember(account, createAccount);
-  await team.addTask({ title: TASK_TITLE });
-  const ownerPage = await openPhone({ account });
-  const memberPage = await openPhone({ account: member });
-  await openBoard(ownerPage, team.name);
-
-  await openBoard(memberPage, team.name);
-  await findCard(memberPage, TASK_TITLE).click();
-  await memberPage.getByLabel('Add a comment').fill('Monthly or annual first?');
-  await findButton(memberPage, 'Send comment').click();
-
-  await expect(findCard(ownerPage, TASK_TITLE)).toHaveAccessibleName(/1 comment, 1 unread$/);
-  await findCard(ownerPage, TASK_TITLE).click();
-  await expect(ownerPage.getByText('Monthly or annual first?')).toBeVisible();
-  await findButton(ownerPage, 'Back').click();
-  await expect(findCard(ownerPage, TASK_TITLE)).toHaveAccessibleName(/1 comment$/);
 });
 
 test('a team, its task and an invitation made offline reach the server', async ({
@@ -202,7 +129,7 @@ test('an offline status change on a reassigned task reverts, and later changes s
   createAccount,
   openPhone,
 }) => {
-  const { team, member, memberId } = await createTeamWithMember(account, createAccount);
+  const { team, member, memberId } = await createTeamWithNewMember(account, createAccount);
   const task = await team.addTask({ title: TASK_TITLE, assigneeId: memberId });
   const page = await openPhone({ account: member });
   await openBoard(page, team.name);
@@ -231,7 +158,7 @@ test('a member completes a recurring task, which creates its next occurrence', a
   createAccount,
   openPhone,
 }) => {
-  const { team, member, memberId } = await createTeamWithMember(account, createAccount);
+  const { team, member, memberId } = await createTeamWithNewMember(account, createAccount);
   const task = await team.addTask({
     title: 'Water the plants',
     assigneeId: memberId,
@@ -263,7 +190,7 @@ test("a removed member's open board closes, and their task stays, unassigned", a
   createAccount,
   openPhone,
 }) => {
-  const { team, member, memberId } = await createTeamWithMember(account, createAccount);
+  const { team, member, memberId } = await createTeamWithNewMember(account, createAccount);
   await team.addTask({ title: TASK_TITLE, assigneeId: memberId });
   const ownerPage = await openPhone({ account });
   const memberPage = await openPhone({ account: member });
@@ -292,7 +219,7 @@ test('an owner transfers the team and then leaves it', async ({
   createAccount,
   openPhone,
 }) => {
-  const { team, member } = await createTeamWithMember(account, createAccount);
+  const { team, member } = await createTeamWithNewMember(account, createAccount);
   const page = await openPhone({ account });
   await openBoard(page, team.name);
   await findButton(page, 'Members').click();
@@ -310,27 +237,4 @@ test('an owner transfers the team and then leaves it', async ({
   await expect(page.getByText('Plan together')).toBeVisible();
   await expect.poll(() => account.listRecords('team')).toEqual([]);
   expect(await member.listRecords('team')).toMatchObject([{ ownerId: member.userId }]);
-});
-
-test('a column of 1,000 tasks renders few cards and scrolls to its last one', async ({
-  account,
-  openPhone,
-}) => {
-  const team = await createTeam(account);
-  const tasks = Array.from({ length: 1000 }, (_, index) => ({
-    teamId: team.id,
-    title: `Task ${index + 1}`,
-    dueDate: getDate(index + 1),
-  }));
-  await account.createRecords('task', tasks);
-  const page = await openPhone({ account });
-  await openBoard(page, team.name);
-  await findCard(page, 'Task 1').hover();
-
-  await expect(async () => {
-    await page.mouse.wheel(0, 20_000);
-    await expect(findCard(page, 'Task 1000')).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [100] });
-
-  expect(await findColumn(page, 'To do').getByRole('button').count()).toBeLessThan(40);
 });

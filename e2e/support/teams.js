@@ -29,6 +29,14 @@ const createTeam = async (owner, { name = 'Website Relaunch', colour = 'violet' 
   return { id, name, ownerMemberId, invite, addTask };
 };
 
+/** Returns a team of `owner` with one joined `member` account. */
+const createTeamWithNewMember = async (owner, createAccount) => {
+  const member = await createAccount({ displayName: 'Leo Martins' });
+  const team = await createTeam(owner);
+
+  return { team, member, memberId: await team.invite(member.email) };
+};
+
 const findButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Finds a team or task card, whose accessible name is its title followed by details. */
@@ -65,6 +73,7 @@ const signUp = async (page, email) => {
 
 module.exports = {
   createTeam,
+  createTeamWithNewMember,
   findButton,
   findCard,
   findColumn,
