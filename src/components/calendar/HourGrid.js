@@ -61,6 +61,7 @@ const HourGrid = ({ onSlotPress }) => {
     <Pressable
       testID="timeline-grid"
       accessible={false}
+      tabIndex={-1}
       disabled={!onSlotPress}
       unstable_pressDelay={PRESS_DELAY_MS}
       onPressIn={handlePressIn}

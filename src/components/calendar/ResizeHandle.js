@@ -20,6 +20,7 @@ const ResizeHandle = ({ block, frame, color, createGesture, ...pressableProps })
       <Pressable
         testID={`resize-handle ${block.title}`}
         accessible={false}
+        tabIndex={-1}
         style={[styles.handle, { top, left, height: bottom - top }]}
         {...pressableProps}
       >

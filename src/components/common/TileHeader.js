@@ -6,14 +6,17 @@ import { SPACING } from '../../constants/theme';
 
 const HEADER_HEIGHT = 32;
 
-/** A text `status` that does not fit wraps to a clipped second line, in place of an ellipsis. */
+/**
+ * A `status` that does not fit wraps to a second line. That line is clipped for a text, in place
+ * of an ellipsis, and shown for an element, which may be a control.
+ */
 const TileHeader = ({ tone, icon, iconColor, title, status }) => {
   const { fontScale } = useWindowDimensions();
   const lineStyle = { height: HEADER_HEIGHT * Math.max(fontScale, 1) };
   const isStatusText = typeof status === 'string';
 
   return (
-    <View style={[styles.header, isStatusText && styles.clipping, lineStyle]}>
+    <View style={[styles.header, isStatusText && [styles.clipping, lineStyle]]}>
       <View style={[styles.group, lineStyle]}>
         <Icon name={icon} size={16} color={iconColor ?? tone} />
         <AppText role="heading" variant="tileTitle" color={tone === 'focus' ? 'white' : 'text'}>
@@ -26,7 +29,7 @@ const TileHeader = ({ tone, icon, iconColor, title, status }) => {
           {status}
         </AppText>
       ) : (
-        <View style={[styles.group, styles.status]}>{status}</View>
+        <View style={styles.group}>{status}</View>
       )}
     </View>
   );
@@ -35,15 +38,15 @@ const TileHeader = ({ tone, icon, iconColor, title, status }) => {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: 6,
     marginBottom: 5,
     paddingHorizontal: SPACING.tile - SPACING.tileInset,
   },
-  clipping: { flexWrap: 'wrap', overflow: 'hidden' },
+  clipping: { overflow: 'hidden' },
   group: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  status: { flex: 1, justifyContent: 'flex-end' },
 });
 
 export default TileHeader;
