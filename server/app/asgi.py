@@ -16,3 +16,5 @@ app = create_app(
 
 # Otherwise each full collection, which a large sync triggers, scans every loaded module again.
 gc.freeze()
+# A page of records allocates tens of thousands of objects, which reference counting frees.
+gc.set_threshold(50_000)

@@ -1,12 +1,13 @@
 """The SQLite engine and its two kinds of transaction."""
 
 import sqlite3
-from collections.abc import Callable, Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from threading import Lock
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Engine, create_engine, event
+from sqlalchemy import Connection, Engine, Executable, create_engine, event
 from sqlalchemy.orm import Session, sessionmaker
 
 FeedListener = Callable[[set[UUID]], None]
@@ -16,7 +17,7 @@ BUSY_TIMEOUT_SECONDS = 30
 
 
 def create_sqlite_engine(database_url: str, *, enforce_foreign_keys: bool = True) -> Engine:
-    # With unlimited overflow a checkout never waits, so the event loop may run short reads.
+    # With unlimited overflow a checkout never waits, so it cannot deadlock the thread pool.
     engine = create_engine(
         database_url,
         pool_size=10,
@@ -50,6 +51,17 @@ class Database:
         self.feed_listener: FeedListener | None = None
         self._create_session = sessionmaker(self.engine, expire_on_commit=False)
         self._write_lock = Lock()
+        self._lookup_lock = Lock()
+        self._lookup_connection: Connection | None = None
+
+    def look_up_value(self, statement: Executable, parameters: Mapping[str, object]) -> Any:
+        """Returns the first value of an index lookup that is short enough for the event loop.
+
+        It keeps its connection, because a checkout costs as much as such a query.
+        """
+        with self._lookup_lock:
+            self._lookup_connection = self._lookup_connection or self.engine.connect()
+            return self._lookup_connection.scalar(statement, parameters)
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
@@ -73,4 +85,7 @@ class Database:
             self.feed_listener(changed_user_ids)
 
     def close(self) -> None:
+        if self._lookup_connection:
+            self._lookup_connection.close()
+            self._lookup_connection = None
         self.engine.dispose()

@@ -4,7 +4,8 @@ from typing import Annotated, cast
 from uuid import UUID
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPBearer
 
 from app.database import Database
 from app.errors import InvalidTokenError
@@ -46,22 +47,24 @@ MailerDependency = Annotated[Mailer, Depends(get_mailer)]
 RateLimiterDependency = Annotated[RateLimiter, Depends(get_rate_limiter)]
 RealtimeDependency = Annotated[Realtime, Depends(get_realtime)]
 AppleKeyProviderDependency = Annotated[AppleKeyProvider, Depends(get_apple_key_provider)]
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+
+
+class UserAuthentication(HTTPBearer):
+    """Extends the security scheme rather than depending on it, which saves a dependency."""
+
+    async def __call__(self, request: HTTPConnection) -> UUID:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        if credentials is None:
+            raise InvalidTokenError
+
+        state, token = request.app.state, credentials.credentials
+        identity = authenticate_token(state.database, settings=state.settings, access_token=token)
+        return identity.user_id
+
+
+CurrentUserId = Annotated[
+    UUID, Depends(UserAuthentication(scheme_name="HTTPBearer", auto_error=False))
 ]
-
-
-async def get_current_user_id(request: Request, credentials: BearerCredentials) -> UUID:
-    if credentials is None:
-        raise InvalidTokenError
-
-    # Read from the state, because each further dependency adds to every request.
-    database, settings = request.app.state.database, request.app.state.settings
-    identity = authenticate_token(database, settings=settings, access_token=credentials.credentials)
-    return identity.user_id
-
-
-CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
 
 
 async def count_client_request(

@@ -51,6 +51,7 @@ def create_api() -> FastAPI:
         title="Daytile",
         version="1.0.0",
         docs=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         lifespan=run_lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,

@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from app.database import mark_feeds_changed
@@ -55,3 +56,12 @@ def test_failed_commit_raises_and_notifies_nobody(database):
     with pytest.raises(IntegrityError):
         write_orphaned_session()
     assert notifications == []
+
+
+def test_lookup_sees_a_commit_made_since_the_previous_lookup(database, client):
+    statement = select(User.water_goal_ml)
+    database.look_up_value(statement, {})
+
+    add_to_water_goal(database, client.user_id)
+
+    assert database.look_up_value(statement, {}) == 2001

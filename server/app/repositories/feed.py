@@ -4,11 +4,11 @@ from collections.abc import Iterable, Mapping, Sequence
 from time import time_ns
 from uuid import UUID
 
-from sqlalchemy import Connection, Row, Select, bindparam, exists, func, select, true
+from sqlalchemy import Row, Select, bindparam, exists, func, select, true
 from sqlalchemy.dialects.sqlite import insert
 from sqlalchemy.orm import Session
 
-from app.database import mark_feeds_changed
+from app.database import Database, mark_feeds_changed
 from app.models.column_types import UuidText
 from app.models.sync import FeedClock, FeedEntry
 from app.repositories.statements import execute_statement, expand_parameter
@@ -83,8 +83,8 @@ def add_feed_entries(
     upsert_feed_entries(session, record_type=record_type, record_ids_by_user=record_ids_by_user)
 
 
-def has_feed_entries(connection: Connection, *, user_id: UUID, since: int) -> bool:
-    return bool(connection.scalar(SELECT_HAS_ENTRIES, {"user_id": user_id, "since": since}))
+def has_feed_entries(database: Database, *, user_id: UUID, since: int) -> bool:
+    return bool(database.look_up_value(SELECT_HAS_ENTRIES, {"user_id": user_id, "since": since}))
 
 
 def list_feed_entries(

@@ -4,6 +4,7 @@ Rows hold ids, instants and dates as wire text, which is how they are stored: Py
 them several times faster than the column types do.
 """
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from functools import cache
@@ -92,9 +93,11 @@ def insert_rows(session: Session, model: type[Base], rows: Sequence[RowValues]) 
 
 
 def update_rows(session: Session, model: type[Base], values_by_id: dict[UUID, RowValues]) -> None:
-    """Every value of `values_by_id` must name the same columns."""
-    rows = [values | {"row_id": str(row_id)} for row_id, values in values_by_id.items()]
-    if rows:
+    rows_by_columns = defaultdict(list)
+    for row_id, values in values_by_id.items():
+        rows_by_columns[frozenset(values)].append(values | {"row_id": str(row_id)})
+
+    for rows in rows_by_columns.values():
         execute_statement(session, build_update(model), rows)
 
 

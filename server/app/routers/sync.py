@@ -1,11 +1,15 @@
-"""Both routes are `async`: a `def` route would switch threads again to serialize its result."""
+"""The most frequent routes, which avoid FastAPI's fixed costs.
+
+A `def` route would switch threads again to serialize its result, and each declared dependency
+costs about a tenth of an empty poll.
+"""
 
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 from fastapi.concurrency import run_in_threadpool
 
-from app.dependencies import CurrentUserId, DatabaseDependency
+from app.dependencies import CurrentUserId, get_database
 from app.schemas.sync import PullResponse, PushRequest, PushResponse
 from app.services.sync import pull, push
 
@@ -15,9 +19,9 @@ Cursor = Annotated[int, Query(ge=0, lt=2**53, description="`nextCursor` of the p
 
 
 @router.get("")
-async def pull_records(
-    database: DatabaseDependency, user_id: CurrentUserId, since: Cursor = 0
-) -> PullResponse:
+async def pull_records(request: Request, user_id: CurrentUserId, since: Cursor = 0) -> PullResponse:
+    database = await get_database(request)
+
     def read_page() -> PullResponse:
         with database.begin_read() as session:
             return pull.pull_records(session, user_id=user_id, since=since)
@@ -27,11 +31,8 @@ async def pull_records(
 
 
 @router.post("")
-async def push_changes(
-    body: PushRequest, database: DatabaseDependency, user_id: CurrentUserId
-) -> PushResponse:
-    def write_changes() -> PushResponse:
-        with database.begin_write() as session:
-            return push.push_changes(session, user_id=user_id, changes=body.changes)
-
-    return await run_in_threadpool(write_changes)
+async def push_changes(request: Request, body: PushRequest, user_id: CurrentUserId) -> PushResponse:
+    database = await get_database(request)
+    return await run_in_threadpool(
+        push.commit_changes, database, user_id=user_id, changes=body.changes
+    )

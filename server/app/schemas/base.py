@@ -11,6 +11,7 @@ from pydantic import (
     BaseModel,
     ConfigDict,
     EmailStr,
+    Field,
     PlainSerializer,
     WithJsonSchema,
 )
@@ -25,12 +26,6 @@ MAX_INSTANT = datetime(9000, 1, 1, tzinfo=UTC)
 list_timezones = cache(available_timezones)
 
 
-def normalize_instant(instant: datetime) -> datetime:
-    if not MIN_INSTANT <= instant < MAX_INSTANT:
-        raise ValueError(f"year must be at least {MIN_INSTANT.year} and below {MAX_INSTANT.year}")
-    return truncate_instant(instant)
-
-
 def check_timezone(timezone: str) -> str:
     if timezone not in list_timezones():
         raise ValueError("timezone must be an IANA name such as Europe/Berlin")
@@ -39,7 +34,8 @@ def check_timezone(timezone: str) -> str:
 
 Instant = Annotated[
     AwareDatetime,
-    AfterValidator(normalize_instant),
+    Field(ge=MIN_INSTANT, lt=MAX_INSTANT),
+    AfterValidator(truncate_instant),
     PlainSerializer(format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

@@ -9,8 +9,7 @@ from tests.sync_client import (
     build_create,
     build_delete,
     build_edit,
-    create_comment,
-    create_subtask,
+    build_instant,
     create_task,
     push_change,
     push_changes,
@@ -133,27 +132,36 @@ def actor(role, owner, team_id, add_member, create_client):
     return add_member(role)
 
 
+def build_peer_records(team_id, assignee_id):
+    """Returns the create of each record by its name on the `board`."""
+    task_fields = {"title": "Report", "teamId": team_id}
+    assigned_fields = task_fields | {"assigneeId": assignee_id}
+    assigned_task = build_create("task", assigned_fields)
+    peer_task = build_create("task", task_fields)
+
+    return {
+        "assigned_task": assigned_task,
+        "peer_task": peer_task,
+        "deleted_task": build_create("task", assigned_fields | {"deletedAt": build_instant()}),
+        "assigned_subtask": build_create("subtask", {"taskId": assigned_task["id"], "title": "A"}),
+        "peer_subtask": build_create("subtask", {"taskId": peer_task["id"], "title": "B"}),
+        "peer_comment": build_create("taskComment", {"taskId": peer_task["id"], "text": "Hi"}),
+    }
+
+
 @pytest.fixture
 def board(actor, team_id, add_member):
     """Records that a peer, who is an editor, created in the team."""
     peer = add_member("editor")
-    assignment = {"teamId": team_id, "assigneeId": getattr(actor, "member_id", None)}
-    assigned_task = create_task(peer, **assignment)
-    peer_task = create_task(peer, teamId=team_id)
-    deleted_task = create_task(peer, **assignment)
-    push_changes(peer, build_delete("task", deleted_task))
+    creates = build_peer_records(team_id, getattr(actor, "member_id", None))
+    results = push_changes(peer, *creates.values())
 
     return SimpleNamespace(
         team_id=team_id,
         path=f"/teams/{team_id}",
         peer_id=peer.member_id,
-        assigned_task=assigned_task,
-        peer_task=peer_task,
-        deleted_task=deleted_task,
         personal_task=create_task(actor),
-        assigned_subtask=create_subtask(peer, assigned_task),
-        peer_subtask=create_subtask(peer, peer_task),
-        peer_comment=create_comment(peer, peer_task),
+        **{name: result["data"]["id"] for name, result in zip(creates, results, strict=True)},
     )
 
 

@@ -41,9 +41,8 @@ def pull_records(session: Session, *, user_id: UUID, since: int) -> PullResponse
 
 def find_empty_page(database: Database, *, user_id: UUID, since: int) -> PullResponse | None:
     """Returns the response if nothing has changed. One index lookup, fit for the event loop."""
-    with database.engine.connect() as connection:
-        if has_feed_entries(connection, user_id=user_id, since=since):
-            return None
+    if has_feed_entries(database, user_id=user_id, since=since):
+        return None
 
     now = get_current_instant()
     return PullResponse(records=[], next_cursor=since, has_more=False, server_time=now)

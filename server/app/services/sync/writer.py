@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from app.repositories.feed import add_feed_entries, upsert_feed_entries
 from app.repositories.records import RowValues, insert_rows, select_ids, select_rows, update_rows
+from app.schemas.records import Record
 from app.services.sync.publishing import list_children, publish_member_profile
 from app.services.sync.reader import RecordReader
 from app.services.sync.record_type import RecordT, RecordType
@@ -19,10 +20,17 @@ from app.services.sync.versions import FieldVersions
 
 @dataclass(slots=True)
 class PendingWrite:
-    is_insert: bool
+    # The record before the batch; None for an insert.
+    stored: Record | None
     # Everyone who could see the record before the batch or after any of its changes.
     recipient_ids: set[UUID] = field(default_factory=set)
     has_changed_audience: bool = False
+
+
+def dump_changed_values(record: Record, *, stored: Record | None) -> RowValues:
+    """Assigning an unchanged value would still rewrite its indexes and check its references."""
+    names = stored and {name for name, value in stored if getattr(record, name) != value}
+    return record.model_dump(mode="json", by_alias=False, include=names)
 
 
 class RecordWriter(RecordReader):
@@ -59,7 +67,7 @@ class RecordWriter(RecordReader):
         self, record_type: RecordType[RecordT], record: RecordT, versions: FieldVersions
     ) -> None:
         previous = self.find_record(record_type, record.id)
-        write = self._writes[record_type].setdefault(record.id, PendingWrite(previous is None))
+        write = self._writes[record_type].setdefault(record.id, PendingWrite(previous))
 
         audience = self.get_audience(record_type, record)
         write.recipient_ids.update(audience)
@@ -88,13 +96,11 @@ class RecordWriter(RecordReader):
         changed_rows: dict[UUID, RowValues] = {}
 
         for record_id, write in self._writes[record_type].items():
-            row = records[record_id].model_dump(mode="json", by_alias=False)
+            row = dump_changed_values(records[record_id], stored=write.stored)
             row["field_versions"] = versions[record_id]
-            if write.is_insert:
+            if write.stored is None:
                 new_rows.append(row)
             else:
-                # Assigning the key, even to itself, makes SQLite check every reference to it.
-                del row["id"]
                 changed_rows[record_id] = row
 
         insert_rows(self.session, record_type.model, new_rows)
