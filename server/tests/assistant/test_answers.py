@@ -45,6 +45,11 @@ def planned_client(client):
         ("am I free at 3?", "Today at 15:00 you have **Demo** (14:30-15:30)."),
         ("am I free tomorrow at 3pm?", "You're free tomorrow at 15:00."),
         ("what's overdue", "You have 1 task overdue: **Invoice**."),
+        ("anything tomorrow morning?", "You have nothing coming up tomorrow morning."),
+        ("find me 3 hours today", "Today you're free 09:45-14:30 and 18:30-23:00."),
+        ("is the passport on my list?", "**Passport** is planned for Thursday."),
+        ("what are my high priority tasks", "High priority: **Demo** and **Passport**."),
+        ("what's due next week", "You have no tasks due next week."),
         ("which tasks are due on Thursday", "You have 1 task due on Thursday: **Passport**."),
         (
             "What should I tackle first today?",

@@ -190,3 +190,42 @@ def test_saying_yes_confirms_nothing(client):
 
     assert "Tap **Confirm**" in send_message(client, "yes please")["text"]
     assert list_records(client, "event") == []
+
+
+def test_amended_reply_states_the_new_start(client):
+    send_message(client, LUNCH)
+
+    text = send_message(client, "Friday instead")["text"]
+
+    assert text.startswith("Now it's **Lunch with Priya** for 1 h, on Friday at 13:00.")
+
+
+def test_name_is_added_to_the_pending_title(client):
+    send_message(client, "Dinner on Friday at 7")
+
+    assert get_payload(client, "with Tom")["title"] == "Dinner with Tom"
+
+
+def test_undated_reminder_gains_its_notification_with_a_time(client):
+    send_message(client, "Remind me to stretch")
+
+    assert get_payload(client, "in 20 minutes")["reminderMin"] == 0
+
+
+def test_undated_meeting_becomes_an_event_with_a_time(client):
+    send_message(client, "Schedule a meeting with Ana")
+
+    payload = get_payload(client, "tomorrow at 3")
+
+    assert payload["start"] == format_january(13, "15:00")
+    assert payload["end"] == format_january(13, "16:00")
+
+
+def test_task_without_a_title_gives_no_card(client):
+    assert send_message(client, "add a task")["actions"] == []
+
+
+def test_series_ends_at_the_start_of_a_named_month(client):
+    payload = get_payload(client, "Yoga every Monday at 6pm until March")
+
+    assert payload["recurrenceRule"] == "FREQ=WEEKLY;BYDAY=MO;UNTIL=20270301T235959"

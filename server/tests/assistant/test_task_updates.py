@@ -1,6 +1,12 @@
 import pytest
 
-from tests.assistant.support import create_blocked_task, format_january, get_payload, send_message
+from tests.assistant.support import (
+    create_blocked_task,
+    create_event,
+    format_january,
+    get_payload,
+    send_message,
+)
 from tests.sync_client import create_task
 from tests.team_client import delete_member
 
@@ -17,6 +23,10 @@ def build_block(day, start, end):
         ("tick off sprnt demo", {"status": "done"}),
         ("cross the demo off my list", {"status": "done"}),
         ("the demo is in progress", {"status": "in_progress"}),
+        ("I've started on the demo", {"status": "in_progress"}),
+        ("I prepared the sprint demo today", {"status": "done"}),
+        ("bump the demo to high", {"priority": "high"}),
+        ("the demo is due on Friday", {"dueDate": "2027-01-15"}),
         ("make the demo high priority", {"priority": "high"}),
         ("the demo is urgent", {"priority": "high"}),
         ("set the priority of the demo to low", {"priority": "low"}),
@@ -148,3 +158,48 @@ def test_removed_member_learns_nothing_of_the_teams_tasks(client, other_client, 
 
     assert send_message(client, "the first one")["actions"] == []
     assert send_message(client, "list my tasks")["text"] == "You have no tasks open."
+
+
+@pytest.mark.parametrize(
+    "text", ["I dropped the plants", "I watered some of the plants", "I watered the plants?"]
+)
+def test_other_past_action_completes_nothing(client, text):
+    create_task(client, title="Water the plants")
+
+    assert send_message(client, text)["actions"] == []
+
+
+@pytest.mark.parametrize(
+    "text", ["move the press note and the passport to Friday", "mark all my tasks as done"]
+)
+def test_change_to_several_tasks_is_refused_whole(client, text):
+    create_task(client, title="Draft the press note")
+    create_task(client, title="Renew passport")
+
+    reply = send_message(client, text)
+
+    assert reply["actions"] == []
+    assert "one task at a time" in reply["text"]
+
+
+def test_title_with_a_conjunction_is_one_task(client):
+    task_id = create_task(client, title="Buy milk and eggs")
+
+    assert get_payload(client, "move milk and eggs to Friday")["taskId"] == task_id
+
+
+def test_change_to_an_event_links_to_its_day(client):
+    create_event(client, "Design review", 14, "11:00", "12:00")
+
+    reply = send_message(client, "move the design review to 4pm")
+
+    assert reply["text"].startswith("**Design review** is an event")
+    assert reply["link"] == {"type": "calendar", "date": "2027-01-14"}
+
+
+def test_reschedule_without_a_date_suggests_complete_requests(client):
+    create_task(client, title="Renew passport")
+
+    suggestion = send_message(client, "reschedule the passport")["suggestions"][0]
+
+    assert get_payload(client, suggestion)["changes"] == {"dueDate": "2027-01-13"}

@@ -7,6 +7,7 @@ from datetime import date, datetime
 
 MAX_LISTED_COUNT = 5
 RELATIVE_DAY_NAMES = {-1: "yesterday", 0: "today", 1: "tomorrow"}
+RELATIVE_WEEK_NAMES = {-1: "last week", 0: "this week", 1: "next week"}
 
 
 def escape_markup(text: str) -> str:
@@ -79,4 +80,9 @@ class TimeFormatter:
     def format_date_range(self, first_date: date, last_date: date) -> str:
         if first_date == last_date:
             return self.format_on_date(first_date)
+
+        week_offset, weekday = divmod((last_date - self.now.date()).days + self.now.weekday(), 7)
+        is_whole_week = weekday == 6 and (last_date - first_date).days == 6
+        if is_whole_week and week_offset in RELATIVE_WEEK_NAMES:
+            return RELATIVE_WEEK_NAMES[week_offset]
         return f"from {self.format_date(first_date)} to {self.format_date(last_date)}"

@@ -5,6 +5,11 @@ from tests.assistant.grammar.support import NOW
 
 MESSAGES = {
     Intent.QUESTION: [
+        "got anything on Friday",
+        "double check that the demo is at 3 tomorrow",
+        "location of my interview on Monday",
+        "make sure I have the recital on my calendar",
+        "I have squash on Friday, is that right",
         "do i have a workshop at 3pm on friday",
         "did i add the dentist to my calendar",
         "Have you added my dentist appointment for Friday?",
@@ -21,6 +26,13 @@ MESSAGES = {
         "how many days until christmas",
     ],
     Intent.DELETE: [
+        "drop squash from Friday",
+        "take my 4pm off",
+        "the concert on Saturday is off",
+        "I'm not seeing Lena tomorrow",
+        "throw out the reminder for Monday",
+        "cancle the interview at 2",
+        "clear my afternoon tomorrow",
         "cancel lunch with bob on friday",
         "take the dentist appointment off my calendar",
         "i need the meeting on friday removed",
@@ -32,6 +44,7 @@ MESSAGES = {
         "forget about the dinner tomorrow",
     ],
     Intent.CHANGE: [
+        "let's have the interview at 2 instead of 11",
         "move my 3pm meeting to 4pm",
         "reschedule dentist for next week",
         "change lunch from tuesday to wednesday",
@@ -41,6 +54,15 @@ MESSAGES = {
         "i did the dishes, check it off",
     ],
     Intent.UNKNOWN: [
+        "order me a curry for 8pm",
+        "Easter falls on March 28",
+        "send a message to Lena",
+        "the museum is closed from 1 to 2",
+        "The lease ended on 30 June",
+        "It's 4 o'clock.",
+        "directions to the stadium at 6pm",
+        "text Lena saying I'm late",
+        "read my emails",
         "wake me up at 6:20 tomorrow",
         "set a timer for 11 minutes",
         "turn off the lights at 10pm",

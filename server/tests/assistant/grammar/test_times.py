@@ -8,6 +8,7 @@ from tests.assistant.grammar.support import NOW, format_start, parse_draft
     [
         ("at 3pm", "01-12 15:00"),
         ("at 8 a.m.", "01-13 08:00"),
+        ("from 8a to 9a", "01-13 08:00"),
         ("@ 4", "01-12 16:00"),
         ("at 14:05", "01-12 14:05"),
         ("at 4.30pm", "01-12 16:30"),

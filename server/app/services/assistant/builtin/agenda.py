@@ -32,8 +32,11 @@ def describe_agenda(request: AssistantRequest, question: Question) -> AssistantR
 
 def describe_empty_agenda(request: AssistantRequest, question: Question, days: list[date]) -> str:
     when = request.formatter.format_date_range(days[0], days[-1])
-    if question.details.day_part or question.details.has_time:
+    day_part = question.details.day_part
+    if question.details.has_time or (day_part and len(days) > 1):
         when = f"at that time {when}"
+    elif day_part:
+        when = f"{when} {day_part.name}".replace("today night", "tonight").replace("today", "this")
 
     is_past = days[-1] < request.now.date()
     return f"You had nothing planned {when}." if is_past else f"You have nothing coming up {when}."
@@ -95,6 +98,10 @@ def describe_named_item(request: AssistantRequest, question: Question) -> Assist
     if indexes := find_title_indexes(question.subject, [title for title, _day in dated_titles]):
         title, day = dated_titles[indexes[0]]
         return AssistantReply(f"{emphasize(title)} is planned for {formatter.format_date(day)}.")
+
+    titles = list(request.planner.list_open_task_titles().values())
+    if indexes := find_title_indexes(question.subject, titles):
+        return AssistantReply(f"{emphasize(titles[indexes[0]])} is on your list, with no due date.")
     return AssistantReply(
         "I couldn't find that in the coming year's calendar or in your open tasks."
     )

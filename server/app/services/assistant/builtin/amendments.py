@@ -7,7 +7,10 @@ from app.services.assistant.builtin import fixed_replies
 from app.services.assistant.builtin.proposals import present_creation
 from app.services.assistant.builtin.task_updates import build_update, present_update
 from app.services.assistant.grammar import changes
+from app.services.assistant.grammar.creations import choose_kind, choose_reminder_min
+from app.services.assistant.grammar.drafts import Draft
 from app.services.assistant.grammar.intents import Intent, read_intent
+from app.services.assistant.grammar.phrase import Phrase
 from app.services.assistant.grammar.task_matching import find_title_indexes
 from app.services.assistant.model import AssistantReply, AssistantRequest
 from app.services.assistant.payloads import build_event_draft, build_task_draft
@@ -55,7 +58,8 @@ def build_amended_reply(
     now = request.now
     if action.type == "update_task":
         task = request.planner.find_open_task(action.payload.task_id)
-        if task is None or change.title or change.kind or change.has_reminder is not None:
+        is_renamed = change.title or change.title_suffix
+        if task is None or is_renamed or change.kind or change.has_reminder is not None:
             return fixed_replies.MISSING_CHANGE
         return present_update(request, build_update(task, change, action.payload.changes, now))
 
@@ -64,5 +68,29 @@ def build_amended_reply(
     else:
         draft = build_task_draft(action.payload, now.tzinfo)
 
-    reply = present_creation(request, changes.apply_change(draft, change, now), opening="Now it's")
+    amended = changes.apply_change(draft, change, now)
+    if amended.start and not draft.start and draft.kind == "task":
+        amended = restore_request(request, amended, change)
+
+    reply = present_creation(request, amended, is_amended=True)
     return fixed_replies.UNCHANGED_DRAFT if reply.payloads == [action.payload] else reply
+
+
+def restore_request(request: AssistantRequest, draft: Draft, change: changes.Change) -> Draft:
+    """Applies what the user first asked for, which a card with no time could not hold.
+
+    "Schedule a meeting" becomes an event, and "remind me to stretch" gains its reminder.
+    """
+    texts = (message.text for message in reversed(request.history) if message.role == "user")
+    source = next((text for text in texts if draft.title.lower() in text.lower()), None)
+    if source is None or change.kind or change.has_reminder is not None:
+        return draft
+
+    text = Phrase(source).text
+    kind = choose_kind(text, change.details) if draft.priority == "medium" else "task"
+    if draft.reminder_min is None:
+        draft = replace(draft, reminder_min=choose_reminder_min(text, kind, change.details))
+    if kind == "task":
+        return draft
+    has_length = change.details.duration_min or change.details.end
+    return replace(draft, kind=kind, duration_min=draft.duration_min if has_length else None)

@@ -9,7 +9,11 @@ from app.services.assistant.builtin import fixed_replies
 from app.services.assistant.builtin.amendments import amend_proposal
 from app.services.assistant.builtin.answers import answer_question, offer_day_plan
 from app.services.assistant.builtin.proposals import propose_creations
-from app.services.assistant.builtin.task_updates import propose_task_update, resolve_choice
+from app.services.assistant.builtin.task_updates import (
+    propose_reported_update,
+    propose_task_update,
+    resolve_choice,
+)
 from app.services.assistant.grammar.errors import InvalidDateError, InvalidTimeError
 from app.services.assistant.grammar.intents import Intent, read_intent
 from app.services.assistant.model import AssistantReply, AssistantRequest
@@ -49,4 +53,7 @@ def continue_conversation(request: AssistantRequest) -> AssistantReply | None:
 
 
 def start_conversation(request: AssistantRequest) -> AssistantReply:
-    return HANDLERS[read_intent(request.text, request.now.date())](request)
+    intent = read_intent(request.text, request.now.date())
+    if intent in (Intent.CREATE, Intent.UNKNOWN) and (reply := propose_reported_update(request)):
+        return reply
+    return HANDLERS[intent](request)

@@ -38,6 +38,9 @@ MISSING_CHANGE = AssistantReply(
     "I can complete a task, move it or change its priority, like “Move the report to Friday”. "
     "For anything else, open it in Tasks or Calendar."
 )
+ONE_TASK_AT_A_TIME = AssistantReply(
+    "I can change one task at a time. Name the first, like “Move the report to Friday”."
+)
 TOO_MANY_ITEMS = AssistantReply(
     f"I can draft up to {MAX_PROPOSAL_COUNT} items at a time. Please send them in smaller groups."
 )

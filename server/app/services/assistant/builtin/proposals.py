@@ -20,16 +20,24 @@ def propose_creations(request: AssistantRequest) -> AssistantReply:
         return fixed_replies.TOO_MANY_ITEMS
 
     if len(drafts) == 1:
-        return present_creation(request, drafts[0], opening="Here's")
+        return present_creation(request, drafts[0])
 
     payloads: list[Payload] = [build_payload(draft, request.now) for draft in drafts]
     sentences = [f"Here are {len(payloads)} drafts.", *list_warnings(request, payloads)]
     return AssistantReply(" ".join([*sentences, "Confirm the ones you want."]), payloads)
 
 
-def present_creation(request: AssistantRequest, draft: Draft, *, opening: str) -> AssistantReply:
+def present_creation(
+    request: AssistantRequest, draft: Draft, *, is_amended: bool = False
+) -> AssistantReply:
     payload = build_payload(draft, request.now)
-    sentences = [f"{opening} {describe_creation(payload)}.", *describe_fit(request, payload)]
+    description = describe_creation(payload)
+    summary = (
+        f"Now it's {description}{describe_start(request, draft)}."
+        if is_amended
+        else f"Here's {description}."
+    )
+    sentences = [summary, *describe_fit(request, payload)]
     suggestions = suggest_amendments(request, payload)
 
     if draft.reminder_min is not None and payload.reminder_min is None:
@@ -51,6 +59,14 @@ def describe_creation(payload: EventPayload | TaskPayload) -> str:
         if slot
         else f"{title} as an all-day event"
     )
+
+
+def describe_start(request: AssistantRequest, draft: Draft) -> str:
+    if draft.first_date is None:
+        return ""
+
+    day = request.formatter.format_on_date(draft.first_date)
+    return f", {day} at {request.formatter.format_time(draft.start)}" if draft.start else f", {day}"
 
 
 def describe_fit(request: AssistantRequest, payload: Payload) -> list[str]:

@@ -6,7 +6,7 @@ from app.models.tasks import Task
 from app.schemas.chat import AppLink
 from app.services.assistant.grammar.questions import Question
 from app.services.assistant.model import AssistantReply, AssistantRequest
-from app.services.assistant.wording import emphasize, format_count, join_phrases
+from app.services.assistant.wording import MAX_LISTED_COUNT, emphasize, format_count, join_phrases
 
 NO_TASKS = AssistantReply("You have no open tasks.")
 
@@ -18,6 +18,8 @@ def describe_tasks(request: AssistantRequest, question: Question) -> AssistantRe
     if "overdue" in question.subject.lower():
         tasks = request.planner.list_open_tasks((date.min, today - timedelta(days=1)))
         titles, qualifier = [task.title for task in tasks], "overdue"
+    elif question.details.priority == "high" and not question.details.has_date:
+        return AssistantReply(describe_high_priority_tasks(request), link=link)
     elif question.details.has_date:
         tasks = request.planner.list_open_tasks((question.first_date, question.last_date))
         when = request.formatter.format_date_range(question.first_date, question.last_date)
@@ -31,6 +33,16 @@ def describe_tasks(request: AssistantRequest, question: Question) -> AssistantRe
     return AssistantReply(
         f"You have {format_count(len(titles), 'task')} {qualifier}: {names}.", link=link
     )
+
+
+def describe_high_priority_tasks(request: AssistantRequest) -> str:
+    tasks = [task for task in request.planner.list_open_tasks() if task.priority == "high"]
+    if not tasks:
+        return "You have no high-priority tasks."
+
+    names = join_phrases([emphasize(task.title) for task in tasks[:MAX_LISTED_COUNT]])
+    label = "High priority and due soonest" if len(tasks) > MAX_LISTED_COUNT else "High priority"
+    return f"{label}: {names}."
 
 
 def describe_priorities(request: AssistantRequest, question: Question) -> AssistantReply:

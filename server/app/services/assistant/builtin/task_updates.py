@@ -2,14 +2,25 @@
 
 from dataclasses import replace
 from datetime import datetime
+from uuid import UUID
 
 from app.models.tasks import Task
 from app.schemas.proposals import TaskChanges, TaskUpdatePayload
 from app.services.assistant.builtin import fixed_replies
 from app.services.assistant.builtin.proposals import describe_fit
+from app.services.assistant.builtin.unclear_updates import (
+    ask_for_change,
+    describe_missing_task,
+    names_several_tasks,
+)
 from app.services.assistant.grammar.changes import Change, apply_change, parse_task_change
 from app.services.assistant.grammar.drafts import Draft
-from app.services.assistant.grammar.task_matching import find_choice_index, find_title_indexes
+from app.services.assistant.grammar.reports import parse_due_statement, parse_past_action
+from app.services.assistant.grammar.task_matching import (
+    MIN_MATCHED_SHARE,
+    find_choice_index,
+    find_title_indexes,
+)
 from app.services.assistant.model import AssistantReply, AssistantRequest
 from app.services.assistant.payloads import add_block, add_time_range, build_task_draft
 from app.services.assistant.wording import MAX_LISTED_COUNT, emphasize, join_phrases
@@ -20,26 +31,50 @@ STATUS_PHRASES = {"done": "mark {title} as done", "in_progress": "mark {title} a
 
 def propose_task_update(request: AssistantRequest) -> AssistantReply:
     change = parse_task_change(request.text, request.now.date())
-    if change.is_empty or not change.subject or change.details.recurrence_rule:
+    if not change.subject or change.details.recurrence_rule:
         return fixed_replies.MISSING_CHANGE
 
     titles = request.planner.list_open_task_titles()
+    if names_several_tasks(request, change, list(titles.values())):
+        return fixed_replies.ONE_TASK_AT_A_TIME
+
+    task_ids = find_task_ids(change.subject, titles)
+    if change.is_empty:
+        return ask_for_change(request, [titles[task_id] for task_id in task_ids])
+    return present_matches(request, change, task_ids) or describe_missing_task(request, change)
+
+
+def propose_reported_update(request: AssistantRequest) -> AssistantReply | None:
+    """Replies to "I watered the plants" only if each of its words is in an open task's title."""
+    today = request.now.date()
+    change = parse_past_action(request.text) or parse_due_statement(request.text, today)
+    if change is None:
+        return None
+
+    titles = request.planner.list_open_task_titles()
+    return present_matches(request, change, find_task_ids(change.subject, titles, min_share=1))
+
+
+def find_task_ids(
+    subject: str, titles: dict[UUID, str], *, min_share: float = MIN_MATCHED_SHARE
+) -> list[UUID]:
     task_ids = list(titles)
-    indexes = find_title_indexes(change.subject, list(titles.values()))
-    found = (
-        request.planner.find_open_task(task_ids[index]) for index in indexes[:MAX_LISTED_COUNT]
-    )
+    indexes = find_title_indexes(subject, list(titles.values()), min_share=min_share)
+    return [task_ids[index] for index in indexes]
+
+
+def present_matches(
+    request: AssistantRequest, change: Change, task_ids: list[UUID]
+) -> AssistantReply | None:
+    found = map(request.planner.find_open_task, task_ids[:MAX_LISTED_COUNT])
     tasks = [task for task in found if task]
     if not tasks:
-        return AssistantReply(
-            f"I couldn't find an open task like {emphasize(change.subject)}. "
-            "I can only change tasks; to change an event, open it in Calendar."
-        )
+        return None
 
     payloads = [build_update(task, change, TaskChanges(), request.now) for task in tasks]
     if len(tasks) == 1:
         return present_update(request, payloads[0])
-    return ask_which_task(request, tasks, payloads, match_count=len(indexes))
+    return ask_which_task(request, tasks, payloads, match_count=len(task_ids))
 
 
 def build_update(

@@ -9,8 +9,8 @@ from app.services.assistant.grammar import durations, times
 from app.services.assistant.grammar.details import PRIORITIES, Details, extract_details
 from app.services.assistant.grammar.drafts import Draft, Kind, apply_details
 from app.services.assistant.grammar.phrase import Mask, Phrase, compile_rule
-from app.services.assistant.grammar.titles import format_title
-from app.services.assistant.grammar.vocabulary import CALENDAR, COURTESY, TASK_LIST, WISH
+from app.services.assistant.grammar.titles import MAX_TITLE_LENGTH, format_title
+from app.services.assistant.grammar.vocabulary import CALENDAR, COURTESY, STARTED, TASK_LIST, WISH
 from app.services.local_time import count_minutes, get_minute_of_day
 
 Status = Literal["done", "in_progress"]
@@ -33,7 +33,7 @@ TARGET_HOUR = compile_rule(
 OLD_VALUE = compile_rule(r"from (?:\S+ ){1,4}?to|(?:instead of|rather than|, not) .*")
 POSTPONED_UNTIL = re.compile(r"\b(?:postpone|delay|defer|push|move|snooze|put off)\b.* (until) ")
 STATUS = compile_rule(
-    r"(?P<in_progress>in progress)|done|completed?|finish(?:ed)?|did"
+    rf"(?P<in_progress>in progress|{STARTED})|done|completed?|finish(?:ed)?|did"
     r"|(?:tick|check|cross|mark|scratch)(?= (?:.* )?off)"
 )
 SCHEDULE_OR_PRIORITY = compile_rule(
@@ -53,6 +53,8 @@ RENAME = re.compile(
     r"|change the (?:title|name) to)\s+[\"“']?(?P<title>\w.*?)[\"”'.]?(?: instead)?$",
     re.IGNORECASE,
 )
+# "with Tom", "it's with Tom and Ann". The capitals tell a name from "with high priority".
+COMPANY = re.compile(r"(?i:(?:it'?s )?with) (?P<names>[A-Z][a-z]+(?: and [A-Z][a-z]+)?)\.?")
 KIND = compile_rule(r"(?:as |it |to )(?:an? )(?P<kind>task|event)")
 REMINDER = compile_rule(
     rf"(?P<removal>no |without an? |remove the )?(?:{durations.REMINDER_NOUN}|remind me)"
@@ -81,6 +83,7 @@ class Change:
     extension_min: int = 0
     status: Status | None = None
     title: str | None = None
+    title_suffix: str = ""
     kind: Kind | None = None
     has_reminder: bool | None = None
 
@@ -110,6 +113,9 @@ def parse_amendment(source: str, today: date) -> Change | None:
     """Returns the change if the message states one and names no item, as in "Friday instead"."""
     if rename := RENAME.match(source):
         return Change(title=format_title(rename["title"]))
+
+    if company := COMPANY.fullmatch(source):
+        return Change(title_suffix=f" with {company['names']}")
 
     phrase = Phrase(source)
     if YES_NO_QUESTION.match(phrase.text):
@@ -165,7 +171,8 @@ def extract_extension_min(phrase: Phrase) -> int:
 
 
 def apply_change(draft: Draft, change: Change, now: datetime) -> Draft:
-    draft = replace(draft, title=change.title or draft.title, kind=change.kind or draft.kind)
+    title = change.title or (draft.title + change.title_suffix)[:MAX_TITLE_LENGTH]
+    draft = replace(draft, title=title, kind=change.kind or draft.kind)
     details = change.details
     if change.has_reminder and details.has_time and draft.start:
         # "Remind me at 2" sets the reminder of an item at 3, and does not move the item.

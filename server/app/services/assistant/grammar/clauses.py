@@ -3,6 +3,7 @@
 import re
 from datetime import date
 
+from app.services.assistant.grammar.calendar_words import WEEKDAY_NAMES
 from app.services.assistant.grammar.details import extract_details
 from app.services.assistant.grammar.errors import InvalidDateError, InvalidTimeError
 from app.services.assistant.grammar.phrase import Phrase
@@ -26,12 +27,16 @@ NEW_REQUEST = re.compile(
     r"\W*(?:(?:and|then|also) )+(?:remind me to|add an? (?:task|to-?do)|i (?:need|have) to) \w",
     re.IGNORECASE,
 )
+WEEKDAY = rf"(?:{'|'.join(WEEKDAY_NAMES)})s?"
+SCHEDULE_WORD = r"(?:\d|(?:at|from|for|with|in|until|starting|mornings?|evenings?|nights?)\b)"
+LAST_WEEKDAY = re.compile(rf"\b{WEEKDAY}$", re.IGNORECASE)
+FIRST_WEEKDAY = re.compile(rf",? (?:and )?{WEEKDAY}(?:$| {SCHEDULE_WORD})", re.IGNORECASE)
 MAX_PIECE_COUNT = 40
 
 
 def split_clauses(source: str, today: date) -> list[str]:
     """Splits only between two parts that each have a title and a date, or a title and a time."""
-    pieces = [piece for piece in PIECE_START.split(source, MAX_PIECE_COUNT) if piece.strip()]
+    pieces = split_pieces(source)
     if len(pieces) < 2:
         return [source]
 
@@ -54,7 +59,21 @@ def split_clauses(source: str, today: date) -> list[str]:
     return clauses
 
 
+def split_pieces(source: str) -> list[str]:
+    """Splits at each separator, except inside a list of weekdays: "every Monday and Thursday"."""
+    pieces: list[str] = []
+    for piece in filter(str.strip, PIECE_START.split(source, MAX_PIECE_COUNT)):
+        if pieces and LAST_WEEKDAY.search(pieces[-1]) and FIRST_WEEKDAY.match(piece):
+            pieces[-1] += piece
+        else:
+            pieces.append(piece)
+    return pieces
+
+
 def starts_item(text: str, facts: set[str], previous_facts: set[str]) -> bool:
+    if facts == {"date", "time"} and facts < previous_facts:
+        # "Dentist on Monday at 3 and Tuesday at 4" repeats the title.
+        return text.lower().lstrip(", ").startswith("and ")
     if "title" not in facts & previous_facts or CONTINUATION.match(text):
         return False
     return len(facts & previous_facts) > 1 or bool(NEW_REQUEST.match(text))

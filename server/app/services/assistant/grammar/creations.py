@@ -24,7 +24,10 @@ from app.services.assistant.grammar.vocabulary import (
 KIND_RULES: tuple[tuple[re.Pattern[str], Kind], ...] = (
     (compile_rule(TASK_NOUN, rf"(?:my|the) {TASK_LIST}|tasks"), "task"),
     (compile_rule(rf"(?:my|the|to|on|in) {CALENDAR}", ENTRY_NOUN, "block|pencil"), "event"),
-    (compile_rule(r"(?:remind \w+|reminder|remember|forget)(?: \S+){0,3} to|due|by D+"), "task"),
+    (
+        compile_rule(r"(?:remind \w+|reminder|alert|remember|forget)(?: \S+){0,3} to|due|by D+"),
+        "task",
+    ),
     (
         compile_rule(
             rf"^(?:\S+ to |add |and )?{ERRAND_VERB}(?! with| me| an? (?:meeting|appointment))"
@@ -32,18 +35,20 @@ KIND_RULES: tuple[tuple[re.Pattern[str], Kind], ...] = (
         "task",
     ),
     (compile_rule(EVENT_NOUN, r"schedule|book|reserve|save the date|i will be|i am"), "event"),
-    (compile_rule(r"(?:remind \w+|reminded) (?:about|of) .*T+"), "event"),
+    (compile_rule(r"(?:remind \w+|reminded) (?:about|of) .*T+", r"miss .*T+"), "event"),
     (compile_rule(REMIND, r"reminder|(?:need|have) to|must"), "task"),
 )
 ASKS_FOR_REMINDER = compile_rule(REMIND, REMINDER_NOUN)
 VERB_IS_TASK = compile_rule(
-    r"(?:remind \w+|reminded|reminder|forget)(?: \S+){0,4} to "
+    r"(?:remind \w+|reminded|reminder|forget|(?:alert|notify|ping|tell) me|a shout)"
+    r"(?: \S+){0,4} to "
     r"(?!(?:add|put|schedule) .*(?:calendar|list))\w+",
     r"^(?:make|book|plan|organi[sz]e) (?:\S+ )?(?:flights?|tickets?|hotel|table|bed|trip)",
 )
 NAMES_TASK_LIST = compile_rule(rf"{TASK_LIST}")
 LIST_SEPARATOR = re.compile(r"\s*[,;](?: and)?\s+|\s+and\s+(?!.*[,;])")
 
+GENERIC_TITLES = {"", "task", "todo", "to-do"}
 DEFAULT_EVENT_REMINDER_MIN = 15
 
 
@@ -52,11 +57,12 @@ def parse_creations(source: str, now: datetime) -> list[Draft]:
     phrases = [Phrase(clause) for clause in split_clauses(source, now.date())]
     stated_details = [extract_details(phrase, now.date()) for phrase in phrases]
 
-    drafts = []
+    drafts: list[Draft] = []
     shared_dates = next((details.dates for details in stated_details if details.dates), ())
     for phrase, details in zip(phrases, stated_details, strict=True):
         shared_dates = details.dates or shared_dates
-        drafts += parse_clause(phrase, inherit_dates(details, shared_dates), now)
+        previous = drafts[-1] if drafts else None
+        drafts += parse_clause(phrase, inherit_dates(details, shared_dates), now, previous)
     return drafts
 
 
@@ -65,17 +71,20 @@ def inherit_dates(details: Details, dates: tuple[date, ...]) -> Details:
     return replace(details, dates=dates) if details.start and not details.has_date else details
 
 
-def parse_clause(phrase: Phrase, details: Details, now: datetime) -> list[Draft]:
+def parse_clause(
+    phrase: Phrase, details: Details, now: datetime, previous: Draft | None
+) -> list[Draft]:
+    """A clause with no title is another occurrence of the `previous` item."""
     text = phrase.text
     kind = choose_kind(text, details)
     title = extract_title(phrase, keeps_verb=bool(VERB_IS_TASK.search(text)))
-    if not title and not details.has_schedule:
+    if not details.has_schedule and title.lower() in GENERIC_TITLES:
         return []
+    if not title and previous:
+        repeated = Draft(previous.kind, previous.title, reminder_min=previous.reminder_min)
+        return [apply_details(repeated, details, now)]
 
-    reminder_min = None
-    if ASKS_FOR_REMINDER.search(text) and details.has_schedule:
-        reminder_min = DEFAULT_EVENT_REMINDER_MIN if kind == "event" and details.has_time else 0
-
+    reminder_min = choose_reminder_min(text, kind, details)
     title = title or ("Event" if kind == "event" else "Reminder")
     is_list = kind == "task" and NAMES_TASK_LIST.search(text) and re.search(r"[,;] ", title)
     titles = (
@@ -86,6 +95,12 @@ def parse_clause(phrase: Phrase, details: Details, now: datetime) -> list[Draft]
         for title in titles
         for item_details in [replace(details, dates=(day,)) for day in details.dates] or [details]
     ]
+
+
+def choose_reminder_min(text: str, kind: Kind, details: Details) -> int | None:
+    if not (ASKS_FOR_REMINDER.search(text) and details.has_schedule):
+        return None
+    return DEFAULT_EVENT_REMINDER_MIN if kind == "event" and details.has_time else 0
 
 
 def choose_kind(text: str, details: Details) -> Kind:

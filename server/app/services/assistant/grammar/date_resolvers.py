@@ -43,6 +43,10 @@ def resolve_month_day(match: re.Match[str], today: date) -> date | None:
     return next(iter(list_next_dates(today, day=day, month=month)), None) if month else None
 
 
+def resolve_month_start(match: re.Match[str], today: date) -> date:
+    return list_next_dates(today, day=1, month=parse_month(match["month"]))[0]
+
+
 def resolve_day_of_month(match: re.Match[str], today: date) -> date | None:
     dates = list_next_dates(today, day=int(match["day"]))
     weekday = match.groupdict().get("weekday")
@@ -52,7 +56,8 @@ def resolve_day_of_month(match: re.Match[str], today: date) -> date | None:
 
 
 def get_month_start(which: str | None, today: date) -> date:
-    return today + relativedelta(months=PERIOD_OFFSETS.get(which or "", 0), day=1)
+    offset = 1 if which and which.endswith("coming") else PERIOD_OFFSETS.get(which or "", 0)
+    return today + relativedelta(months=offset, day=1)
 
 
 def resolve_day_of_relative_month(match: re.Match[str], today: date) -> date | None:

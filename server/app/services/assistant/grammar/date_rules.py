@@ -10,6 +10,7 @@ from app.services.assistant.grammar.date_resolvers import (
     resolve_day_of_relative_month,
     resolve_holiday,
     resolve_month_day,
+    resolve_month_start,
     resolve_named_day,
     resolve_offset,
     resolve_period,
@@ -40,12 +41,14 @@ NOT_A_FRACTION = r"(?<!24/7)(?! (?:hour|of|cup|inch))"
 RANKED_NOUN = join_words(
     "floor, level, street, st, avenue, ave, row, hole, page, chapter, draft, edition, grade",
     "birthday, anniversary, day of, round, train, flight, try, attempt",
+    "time, annual, century, reunion, amendment",
 )
 # "On the 3rd floor" and "on 5th and Main" are no dates.
 NOT_A_RANK = rf"(?! (?:{RANKED_NOUN}|and \w+$)\b)"
 WORD_AFTER_DAY = join_words(
     "at, from, to, for, with, in, on, by, about, until, through, around, between, before",
-    "and, that, as, so, i, is, it, we, my, please, instead, called, remind, add, put",
+    "and, that, as, so, i, is, it, we, my, please, instead, remind, add, put",
+    "called, named, titled, saying, regarding",
     "morning, afternoon, evening, noon, of the month, of this month",
 )
 # "The 3rd at noon" is a day, whereas "the 3rd speaker" is not.
@@ -108,7 +111,7 @@ DATE_RULES = [
     build_rule(
         resolve_month_day,
         rf"{OPTIONAL_WEEKDAY}(?:the )?{ORDINAL_DAY}(?: day)?(?: of| in)? "
-        rf"{MONTH_NAME}{OPTIONAL_YEAR}",
+        rf"(?:this |next |coming ){{0,2}}{MONTH_NAME}{OPTIONAL_YEAR}",
     ),
     # "March 4, 2027"
     build_rule(
@@ -148,6 +151,10 @@ DATE_RULES = [
     build_rule(resolve_weekday, rf"{WHICH} week(?:'s| on| ,)? {WEEKDAY_NAME}"),
     # "on Christmas Eve"
     build_rule(resolve_holiday, rf"{AFTER_PREPOSITION}{HOLIDAY_NAME}"),
+    # "until March"
+    build_rule(
+        resolve_month_start, rf"(?:(?<=until )|(?<=starting )|(?<=starting in )){MONTH_NAME}"
+    ),
     build_rule(resolve_named_day, r"today|tomorrow|yesterday"),
     # "Friday", "next Friday"
     build_rule(resolve_weekday, rf"(?:{WHICH} )?(?<!good )(?<!black ){WEEKDAY_NAME}"),
@@ -173,6 +180,10 @@ FALLBACK_DATE_RULES = [
     build_rule(resolve_named_day, r"(?:today|tomorrow)'s"),
     # "next Friday's meeting"
     build_rule(resolve_weekday, rf"(?:{WHICH} )?{WEEKDAY_NAME}'s"),
+    # "pay rent 25th"; a small ordinal is more often a rank, as in "call Sam first"
+    build_rule(resolve_day_of_month, rf"(?<!'s )(?=\d\d){ORDINAL_DAY}(?= at| [,.]|$)"),
+    # "for the 19th lunch with Sam"
+    build_rule(resolve_day_of_month, rf"(?<=for )the (?=\d\d){ORDINAL_DAY}{NOT_A_RANK}"),
     # "dinner for Thanksgiving"
     build_rule(
         resolve_holiday,

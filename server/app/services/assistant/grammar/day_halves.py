@@ -13,7 +13,8 @@ DAY_PART_WINDOWS = {"morning": 0, "afternoon": 720, "evening": 780, "night": 102
 TITLE_WINDOWS = (
     (r"breakfast|wake|get up|sunrise|morning|(?:to|for) (?:work|school)", 180),
     (r"lunch|brunch|afternoon", 540),
-    (r"dinner|supper|drinks|party|movies?|concert|bar|bed|bedtime|night|evening|happy hour", 780),
+    (r"dinner|supper|drinks|party|bar|bed|bedtime|night|evening|happy hour", 780),
+    (r"movies?|cinema|concert|gig|theat(?:re|er)|opera|pub|poker|trivia|bowling|date with", 780),
 )
 OFFICE_WINDOW = 450
 OFFICE_TITLE = re.compile(r"\b(?:meet|appointment|interview|stand-?up|conference|class)", re.I)

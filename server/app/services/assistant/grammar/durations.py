@@ -27,6 +27,8 @@ TERM = re.compile(
 OFFSET = compile_rule(
     rf"(?:in|after|within) {APPROXIMATELY}(?P<prefixed>{CLOCK_LENGTH})(?: from now| time)?"
     rf"|(?P<suffixed>{CLOCK_LENGTH}) (?:from now|later)"
+    # "remind me in 15 to stretch"
+    r"|(?<=remind me )in (?P<bare_minutes>5|[1-5][05])(?= to [a-z]| about|$)"
 )
 DURATION = compile_rule(
     r"(?:(?:(?:that |which |it )?(?:will |should )?(?:lasts?|lasting|takes?|runs?)(?: for)?|for"
@@ -76,7 +78,11 @@ def parse_calendar_length(length: str) -> relativedelta:
 
 def extract_offset_min(phrase: Phrase) -> int | None:
     match = phrase.consume_first(OFFSET, Mask.TIME)
-    return parse_minutes(match["prefixed"] or match["suffixed"]) if match else None
+    if not match:
+        return None
+    return parse_minutes(
+        match["prefixed"] or match["suffixed"] or f"{match['bare_minutes']} minute"
+    )
 
 
 def extract_duration_min(phrase: Phrase) -> int | None:

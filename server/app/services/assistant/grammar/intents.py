@@ -108,4 +108,6 @@ def is_planned_statement(text: str, details: Details, today: date) -> bool:
         return False
     if statements.PLAN_MARKER.search(text):
         return True
-    return not text.endswith("?") and (details.has_time or not statements.REMARK.search(text))
+    if text.endswith("?") or statements.DESCRIPTION.search(text):
+        return False
+    return details.has_time or not statements.REMARK.search(text)

@@ -29,31 +29,40 @@ MAX_DAY_COUNT = 31
 TOPIC_RULES = {
     Topic.REVIEW: compile_rule(
         r"how (?:did|was|have|has|am i doing|is (?:my|this) week going|productive)",
-        r"did i (?:get done|do|finish|complete|accomplish|achieve)",
+        r"did i (?:get done|do|finish|complete|accomplish|achieve|drink|focus)",
+        r"how are my habits",
         r"review (?:my|last|this) week|recap|look back|weekly summary|summary of last",
     ),
     Topic.PRIORITIES: compile_rule(
         r"should i (?:do|work|tackle|start|begin|focus)|(?:do|tackle) (?:1st|next)",
-        r"most (?:important|urgent)|priorit\w+|(?:sort|rank) my|where do i (?:start|begin)",
+        r"most (?:important|urgent)|priorit\w+(?! tasks)",
+        r"(?:sort|rank) my|where do i (?:start|begin)",
     ),
     Topic.FREE_TIME: compile_rule(
-        r"free|available|availability|gaps?|slots?|busy|(?:have|find|spare) (?:any |some |a )?time"
+        r"free|available|availability|gaps?|slots?|busy",
+        r"(?:have|find|spare) (?:any |some |a )?time",
+        r"when can i (?:fit|squeeze)|find (?:me )?(?:an?|\d+) (?:hour|minute)",
     ),
     Topic.NEXT_EVENT: compile_rule(
         r"what is (?:up )?next(?! \w+day| week)|next (?:event|meeting|appointment|thing)(?: \W)?$"
     ),
-    Topic.SEARCH: compile_rule(r"(?:when|what time|what day) (?:is|are|do i|does|am i)(?! it\b)"),
+    Topic.SEARCH: compile_rule(
+        r"(?:when|what time|what day) (?:is|are|do i|does|am i)(?! (?:it|finish|start|done)\b)",
+        rf"^is (?!there|any).* on my {TASK_LIST}",
+    ),
     Topic.TASKS: compile_rule(TASK_LIST, r"overdue|due|(?:need|have) to (?:do|get done)"),
     Topic.AGENDA: compile_rule(
         CALENDAR,
         r"events?|meetings?|appointments?|plans?|planned|scheduled|happening|coming up|going on",
         r"left|do i have|have i got|am i doing|what is on|anything|look(?:s|ing)? like",
-        r"my (?:day|week)|^(?:and )?(?:what|how) about",
+        r"my (?:day|week)|^(?:and )?(?:what|how) about|(?:do|am) i (?:finish|start|done)",
     ),
 }
 FOREIGN_TOPIC = compile_rule(FOREIGN_NOUN)
 SEARCH_FILLER = compile_rule(
-    r"when|what|time|day|is|are|do|does|am|i|have|next|due|start|scheduled|\W"
+    r"(?:meeting|appointment|seeing)(?= with)",
+    r"when|what|time|day|is|are|do|does|am|i|have|next|due|start|scheduled|\W",
+    rf"on my {TASK_LIST}",
 )
 PERIOD = re.compile(r"(?<!of )\b(?:this|next|last|my|the) (?P<period>weekend|week|month)\b")
 

@@ -10,7 +10,8 @@ NAMED_HOURS = {"noon": 12, "midday": 12, "midnight": 24}
 FRACTION_MINUTES = {"half": 30, "quarter": 15}
 
 MERIDIEM = join_alternatives(
-    r"[ap] ?m|(?<=\d )p|(?<=:\d\d )a(?! [a-z])", r"in the (?:morning|afternoon|evening)"
+    r"[ap] ?m|(?<=\d )p|(?<=:\d\d )a(?! [a-z])|(?<=\d )a(?= (?:to|-) \d)",
+    r"in the (?:morning|afternoon|evening)",
 )
 NAMED_TIME = r"(?:12(?::00)?(?: oclock)? )?(?:noon|midday|midnight)"
 HOUR = r"(?:2[0-4]|[01]?\d)"
@@ -56,6 +57,7 @@ RANGE_RULES = [
     for prefix, start, link, end, suffix in (
         ("between ", ANY_TIME, "(?:and|to|-)", ANY_TIME, NOT_A_QUANTITY),
         ("", ANY_TIME, END_WORD, CERTAIN_TIME, ""),
+        ("", CERTAIN_TIME, END_WORD, rf"{HOUR} a", r"(?= [^a-z]|$)"),
         ("", CERTAIN_TIME, END_WORD, ANY_TIME, NOT_A_QUANTITY),
         ("(?:from |at |(?<=D ))", BARE_TIME, END_WORD, BARE_TIME, NOT_A_QUANTITY),
         ("", BARE_TIME, END_WORD, BARE_TIME, r"(?=(?: on)? [DX]| this | in the )"),
@@ -66,7 +68,7 @@ START_RULES = [
     compile_rule(rf"{prefix}(?P<time>{time}){suffix}{SUFFIX}")
     for prefix, time, suffix in (
         ("(?<!until )", CERTAIN_TIME, ""),
-        ("(?:at|around|at about) ", BARE_TIME, NOT_A_QUANTITY),
+        ("(?:at|around|at about|at like) ", BARE_TIME, NOT_A_QUANTITY),
         ("", BARE_TIME, rf"(?= (?:in the|at|D+) {DAY_PART}| ish)"),
         ("(?:by|from|before|after|about) ", BARE_TIME, BEFORE_BOUNDARY),
         (AFTER_DATE, BARE_TIME, BEFORE_BOUNDARY),

@@ -14,6 +14,7 @@ from app.services.assistant.grammar.vocabulary import (
     CREATED,
     ENTRY_NOUN,
     MASKED,
+    NEW_ITEM,
     REMIND,
     REMINDER_NOUN,
     TASK_LIST,
@@ -26,16 +27,19 @@ PRONOUN = r"(?:it|that|this)(?: (?:date|event|day|1|meeting|appointment))?"
 ABOUT_IT = rf"(?:for|about|of) {PRONOUN}"
 GENERIC_NOUN = join_alternatives(ENTRY_NOUN, REMINDER_NOUN, rf"{TASK_NOUN}s?", "note")
 POLITE_PREFIX = rf"(?:(?:{COURTESY}|{WISH}) ){{0,5}}"
-I_WANT = r"i (?:need|want|would like)"
+I_WANT = r"(?:i (?:need|want|would (?:like|love|appreciate))|^need)"
 HOW_ABOUT = r"(?:how|what) about"
 AT_CLAUSE_END = r"(?= [^a-z\d]| please| thank| so |$)"
 
 INTO = join_words("on ?to, in ?to, to, on, in")
+LIST_POSITION = r"(?:at|on|to) (?:the )?(?:top|bottom|end) of"
 # The "family" of "my family calendar".
 COLLECTION_NAME = r"(?:(?!to )[a-z']+ ){0,2}?"
 DESTINATION = join_alternatives(
     # "on my work calendar", "to tomorrow's list"
-    rf"(?:{INTO}|for|under) (?:my|the|our|D+) {COLLECTION_NAME}(?:{CALENDAR}|{TASK_LIST})",
+    rf"(?:{INTO}|for|under|{LIST_POSITION}) (?:my|the|our|D+) "
+    rf"{COLLECTION_NAME}(?:{CALENDAR}|{TASK_LIST})",
+    r"(?:on|in) there(?= [^a-z]| please| too|$)",
     # "to calendar", "on todo list"
     rf"{INTO} (?:calendar|tasks|reminders|(?=\S+ list|list of){TASK_LIST})",
 )
@@ -49,7 +53,7 @@ SCHEDULE_VERB = join_words(
 )
 SCHEDULE_PREPOSITION = join_words(
     "on, at, for, by, from, before, around, about, of, between, sometime, later, no later than",
-    "the date of, the date, this, the, coming",
+    "the date of, the date, this, the, coming, 1st thing",
 )
 # "which is scheduled for Friday", "at 3 booked"
 SCHEDULE_WORDS = (
@@ -61,7 +65,10 @@ SCHEDULE_WORDS = (
 # The request
 
 ASK_FOR_REMINDER = join_alternatives(
-    rf"(?:{CREATE_VERB}|give|send|get|have|leave)(?: up)?(?: me)?", I_WANT, HOW_ABOUT, "with|as"
+    rf"(?:{CREATE_VERB}|give|send|get|have|leave)(?: up)?(?: me)?(?: up)?",
+    I_WANT,
+    HOW_ABOUT,
+    "with|as",
 )
 REMINDER_MODIFIER = join_words("an?, the, another, new, calendar", MASKED)
 
@@ -74,7 +81,15 @@ REQUEST_RULES = (
     ),
     compile_rule(
         # "let my calendar know"
-        rf"(?:let |have )?my {CALENDAR} (?:know|show|needs)",
+        rf"(?:let |have )?my {CALENDAR} (?:to )?(?:know|show|say)",
+        # "tell my calendar", "have my calendar [remind me]"
+        rf"(?:tell|have|ask) my {CALENDAR}(?! (?:to )?(?:be )?(?:{CREATED}|updated))",
+        # "update my list with", "one more thing for my list"
+        rf"update my {TASK_LIST} (?:with|to include|by adding)",
+        rf"{NEW_ITEM} for my {TASK_LIST}",
+        # "my list needs [milk] added to it"
+        rf"my (?:{CALENDAR}|{TASK_LIST}) needs(?! (?:to be )?(?:{CREATED}|updated))",
+        rf"{CREATED} (?:to|on) it$",
         # "get [jury duty on my calendar]"
         rf"get(?= .* on my {CALENDAR})",
     ),
@@ -87,7 +102,7 @@ REQUEST_RULES = (
         # "add to my calendar"
         rf"{POLITE_PREFIX}{CREATE_VERB}(?: {PRONOUN})?(?: down)? {DESTINATION}",
         # "shopping list:"
-        rf"^{TASK_LIST} :",
+        rf"^{TASK_LIST}(?: :|(?= add ))",
     ),
     # "and I need it added to my list", "my calendar should be updated with this"
     compile_rule(
@@ -118,14 +133,20 @@ REQUEST_RULES = (
     ),
     # "can you remind me about it"
     compile_rule(
-        rf"{POLITE_PREFIX}(?:to |that will |so i )?(?!remember){REMIND}(?: later| again)?"
+        rf"{POLITE_PREFIX}(?:to |that will |so i )?(?!remember){REMIND}(?: later| again| at a later time)?"
         rf"(?: (?:about |of )?{PRONOUN}{AT_CLAUSE_END})?"
+    ),
+    compile_rule(
+        # "[a meeting] set up [with Sam]"
+        rf"(?:(?<=meeting )|(?<=appointment )){CREATED}(?= with| for| [DTX])",
+        # "[a birthday] reminder [for Max]"
+        r"(?<=[a-z] )(?<! an )(?<!new )(?<!the )(?<! a )reminder(?= for| [DTX]|$)",
     ),
     # "as a new task"
     compile_rule(rf"as an? (?:new )?{GENERIC_NOUN}"),
     compile_rule(
         "for me(?= [DTX])",
-        "please|thanks",
+        "please|thanks|um+|uh+|erm",
         "thank you(?! (?:note|card|letter|email)s?)",
     ),
 )
@@ -138,7 +159,7 @@ BEFORE_COMMAND = join_alternatives(
 COMMAND_VERB = join_alternatives(
     r"(?:make|take) (?:a )?note(?: of)?",
     r"make sure(?: i)?",
-    join_words("note to self, save the date, can, could"),
+    join_words("note to self, save the date, can(?! you), could(?! you)"),
     # "create and add", "put me down"
     rf"{CREATE_VERB}(?: (?:and|or) {CREATE_VERB})?(?: me| us| something)?"
     r"(?: (?:up|down|in|off|out|aside))?",
@@ -150,8 +171,10 @@ STATEMENT_OPENING = join_alternatives(
     join_words("note to self, there is, there will be, it is"),
     HOW_ABOUT,
     r"(?:i|we) (?:will )?(?:have got|have|got|need|want|would like)",
-    r"got(?= an? )",
-    r"(?:i am|we are)(?: going to| supposed to| planning to| having)?",
+    r"(?:got|need)(?= an? )",
+    r"plans (?:to|for)",
+    r"or so|so (?:that )?i can|i (?:can |will )?remember",
+    r"(?:i am|we are)(?: going to| scheduled| booked| supposed to| planning to| having)?",
     r"(?:i|we) will(?: be)?",
 )
 EMPTY_VERB = join_alternatives(
@@ -162,6 +185,7 @@ EMPTY_NOUN = join_alternatives(
     # "some time [for reading]"
     rf"(?:some )?time(?= for| to| {MASKED})",
     "for us",
+    rf"1(?= {GENERIC_NOUN})",
     # "event [pool party]", but the noun stays in "event with Amy"
     rf"(?:{GENERIC_NOUN}|calendar)(?= (?!(?:{MASKED} )*(?:with|at|in) [a-z]))",
 )
@@ -197,7 +221,10 @@ TRAILING_WORD = join_alternatives(
     r"(?<=time )down",
     r"(?:will|would|can|could) you",
     join_words("and, is, for, to, with, of, that, at, the, an?, so, okay, ok, too, as well"),
-    join_words("instead, for me, for us, scheduled, added"),
+    join_words("instead, for me, for us, scheduled, added, save the date, or so, or whatever"),
+    join_words("later on, later, sometime, at some point"),
+    # "[party on Friday, please] add"
+    r"(?<=[DTX,] )(?:add|save|schedule|book)",
 )
 # "[lunch] for me, will you?"
 TRAILING_FILLER = compile_rule(rf"(?:{TRAILING_WORD}(?: |$)){{1,20}}$")

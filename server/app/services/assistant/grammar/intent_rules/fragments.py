@@ -14,7 +14,7 @@ OPENING_WORD = join_alternatives(
     WISH,  # I need to
     rf"(?:for |on |at )?{MASKED}",  # on Friday
     rf"(?:for|on|in|to) (?:my|the) {COLLECTION}",  # on my list
-    rf"{COLLECTION} [:,]",  # calendar:
+    rf"{COLLECTION}(?: [:,]|(?= add ))",  # calendar:
 )
 # From the start of a message to its main verb.
 OPENING = rf"^(?:{OPENING_WORD} ){{0,8}}"

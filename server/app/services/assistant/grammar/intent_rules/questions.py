@@ -51,7 +51,8 @@ YES_NO_OPENER = join_words(
     "is, are, was, were, does, did, do you, have you, has, will my, will the"
 )
 SHOW_VERB = join_words(
-    "show, list, tell, display, give me, open, find, search, look, view, know, hear, repeat",
+    "show, (?<!todo )list, tell, display, give me, open, search, look, view, know, hear, repeat",
+    "find(?! us X+)",
     "recite, confirm, describe, verify, pull up, bring up, go over, go through, summari[sz]e",
     "provide, walk me through, brief me, keep me",
 )
@@ -73,8 +74,12 @@ QUESTION = compile_rule(
     rf"{OPENING}{READ_VERB} {READ_PARTICLE}",
     # "check my calendar"
     rf"{OPENING}(?:{READ_VERB}|do) {FEW_WORDS}{READ_OBJECT}",
+    # "got anything tomorrow", "double check that", "time of my flight"
+    rf"{OPENING}(?:got any\w*|double (?:- )?check|(?:time|date|location|address) of)",
+    # "make sure I have the party on my calendar"
+    rf"{OPENING}make sure (?:that )?i have .* (?:on|in) my {COLLECTION}",
     # "..., right?", "..., don't I?"
-    r"(?:, (?:right|correct)|(?:do|did|is|are|have) not (?:i|we|it))(?: \?)?$",
+    r"(?:(?:,|is that) (?:right|correct)|(?:do|did|is|are|have) not (?:i|we|it))(?: \?)?$",
     # Anywhere in the message: "at 3 am I free", "on Friday what do I have"
     r"(?:do|did|have|am) i (?:have|got|free|busy|need|\w+ing)",
     r"what (?:is|are|do|time|i have)",

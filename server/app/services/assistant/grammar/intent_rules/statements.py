@@ -8,13 +8,16 @@ NOT_A_PLAN = compile_rule(
     # The past: "it was on Monday", "we moved in on the 3rd"
     join_words("was, were, had, went, did, ago, saw, met, came, forgot, used to"),
     r"(?:i|we|he|she|they|it) \w+[^e]ed",
+    r"ended|started|began|happened|opened|closed|died|took place",
     # A query: "meetings on Friday", "my calendar tomorrow"
     QUESTION_WORD,
     join_words("events, meetings, appointments, reminders"),
     rf"(?<!on )(?<!in )(?<!to )(?:my|the) (?:{CALENDAR}|reminder)",
     # An observation: "it is 3pm here", "it will be sunny tomorrow"
-    r"^it is T+ \w+$",
+    r"^it is T+(?: \w+)?(?: \W)?$",
     r"^(?:you|it will be)",
+    # General knowledge: "Easter falls on a Sunday"
+    r"falls on|(?:is|are) (?:celebrated|observed)",
 )
 PLAN_MARKER = compile_rule(
     EVENT_NOUN,
@@ -25,6 +28,8 @@ PLAN_MARKER = compile_rule(
     # "Sam is arriving on Friday", "I'm off on Friday"
     r"(?:am|are|is) (?:(?!feeling)\w+ing|off|out|away|on|scheduled|booked)",
 )
+# Without a `PLAN_MARKER`, this states a fact: "the store is open from 9 to 5".
+DESCRIPTION = compile_rule(r"(?:is|are) (?!(?:at|on|from|in|an?|the|my|our)\b|[a-z]+'s)[a-z]+")
 # Without a `PLAN_MARKER` or a time, these make a message small talk: "I love Fridays".
 REMARK = compile_rule(
     join_words(r"is, are, am, feel\w*, love, like, hate, hope, think, you, not"),

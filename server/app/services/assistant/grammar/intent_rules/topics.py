@@ -17,7 +17,7 @@ from app.services.assistant.grammar.vocabulary import (
 
 FOREIGN_VERB = join_words(
     "turn, switch, dim, brew, wake me, convert, translate, calculate, define, navigate",
-    "recommend, suggest, transfer, start the",
+    "recommend, suggest, transfer, start the, order me",
 )
 BOOKING_VERB = join_words("book, reserve, find, get, call, rent")
 TRAVEL_NOUN = join_words("flight, car, train, hotel, taxi, cab, uber, ride")
@@ -29,6 +29,12 @@ FOREIGN_COMMAND = compile_rule(
     rf"{COURTEOUS_OPENING}play(?! (?:\w+ )?(?:with|at \w)| date)",
     # "book me a cheap flight"
     rf"{OPENING}{BOOKING_VERB} (?:me )?an? {skip_words(2)}{TRAVEL_NOUN}",
+    # "email Sam saying hello"
+    rf"{COURTEOUS_OPENING}(?:send|email|text|write|reply) {skip_words(6)}(?:saying|and say)",
+    # "send a text to Sam", with no date or time
+    rf"{COURTEOUS_OPENING}send an? (?:text|message|sms|tweet) [^DT]*$",
+    # "traffic on my way home"
+    rf"{OPENING}(?:traffic|news|directions) (?:on|to|for|in|at|from|about|update)",
     # "add 5 and 7"
     rf"{OPENING}add \d+ (?:and|to) \d+$",
     # "make a new packing list"
