@@ -12,7 +12,6 @@ export const LIMITS = {
   tagCount: 20,
   tagLength: 40,
   mailCodeLength: 8,
-  avatarBytes: 5_000_000,
   minBlockMinutes: 5,
   passwordLength: { min: 8, max: 128 },
   waterGoalMl: { min: 250, max: 10_000 },

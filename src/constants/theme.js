@@ -11,7 +11,6 @@ const SHARED_COLORS = {
   focus: createTone('#A5EFC1', 'rgba(255, 255, 255, 0.14)', '#A5EFC1', '#0C2B1B'),
   streakButton: createTone('#FFB454', '#FFB454', '#FFB454', '#3D1C00'),
   glassGradient: ['#55CBEC', '#1093B8'],
-  glassWave: '#A5E3F5',
   avatars: [
     { background: '#BDE8F4', text: '#064E66' },
     { background: '#C9DCFF', text: '#143F8C' },

@@ -1,6 +1,6 @@
 /** Geometry of the day timeline, in points. */
 export const POINTS_PER_MINUTE = 1;
-export const TIMELINE_TOP_PADDING = 14;
+const TIMELINE_TOP_PADDING = 14;
 export const BLOCK_LEFT = 62;
 export const BLOCK_RIGHT = 14;
 export const BLOCK_GAP = 4;

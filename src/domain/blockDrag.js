@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY } from './dates';
+import { getEdgeScrollVelocity } from './edgeScroll';
 import { clampNumber } from './numbers';
 import { LIMITS } from '../constants/limits';
 
@@ -8,9 +9,7 @@ export const SNAP_MINUTES = 15;
 const MIN_OFFSET_MINUTES = 4;
 const MIN_DURATION_MINUTES = LIMITS.minBlockMinutes;
 
-const EDGE_SIZE = 56;
 const MIN_EDGE_TRANSLATION = 8;
-const MAX_SCROLL_POINTS_PER_MS = 0.5;
 
 const snapMinute = (minute, minMinute, maxMinute) => {
   'worklet';
@@ -57,8 +56,6 @@ export const getEdgeScrollSpeed = ({ y, translationY, height }) => {
   'worklet';
   if (Math.abs(translationY) < MIN_EDGE_TRANSLATION) return 0;
 
-  const depth = translationY < 0 ? EDGE_SIZE - y : y - (height - EDGE_SIZE);
-  if (depth <= 0) return 0;
-
-  return Math.sign(translationY) * Math.min(depth / EDGE_SIZE, 1) * MAX_SCROLL_POINTS_PER_MS;
+  const velocity = getEdgeScrollVelocity(y, height);
+  return Math.sign(velocity) === Math.sign(translationY) ? velocity : 0;
 };

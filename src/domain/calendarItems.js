@@ -16,9 +16,9 @@ import { isTaskDone } from './tasks';
 // A calendar item is `{ type, key, title, start, end }`: an event occurrence, or a `task` with
 // its time block ('task') or with a block that Plan my day suggests ('proposal').
 
-export const toEventItem = (occurrence) => ({ ...occurrence, type: 'event' });
+const toEventItem = (occurrence) => ({ ...occurrence, type: 'event' });
 
-export const toTaskItem = (task) => ({
+const toTaskItem = (task) => ({
   type: 'task',
   key: task.id,
   title: task.title,

@@ -34,6 +34,8 @@ export const getWeekStart = (date, firstWeekday) => {
   return addDays(date, -dayIndex);
 };
 
+export const getDayOfMonth = (date) => Number(date.slice(8));
+
 export const getMonthStart = (date) => `${date.slice(0, 7)}-01`;
 
 /** A day that the target month lacks becomes that month's last day. */

@@ -18,7 +18,7 @@ export const compareUrgency = (first, second) =>
   compareStrings(first.dueDate, second.dueDate);
 
 /** Returns the parts of `range` that `busyRanges` leave free, each starting on a 5-minute mark. */
-export const listFreeRanges = (range, busyRanges) => {
+const listFreeRanges = (range, busyRanges) => {
   const boundaries = busyRanges.filter(({ start }) => start < range.end).sort(compareStarts);
   const freeRanges = [];
   let start = roundUpToGrid(range.start);
@@ -95,7 +95,9 @@ export const planDay = ({ tasks, busyRanges, range, now }) => {
   const unplacedTasks = [];
   for (const task of [...tasks].sort(compareUrgency)) {
     const hasRoom = findPacking([...placedTasks, task], capacities) !== null;
-    (hasRoom ? placedTasks : unplacedTasks).push(task);
+
+    if (hasRoom) placedTasks.push(task);
+    else unplacedTasks.push(task);
   }
 
   const rangeIndexesByTask = findPacking(placedTasks, capacities);

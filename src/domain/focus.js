@@ -1,6 +1,6 @@
 /** The focus timer, as pure functions of a stored session and `now`. Nothing here counts ticks. */
 import { addMilliseconds, MS_PER_SECOND } from './dates';
-import { clampNumber } from './numbers';
+import { clampNumber, padTwoDigits } from './numbers';
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -12,7 +12,7 @@ const countSecondsBetween = (start, end) => (Date.parse(end) - Date.parse(start)
 export const getPlannedSec = ({ plannedMin }) => plannedMin * SECONDS_PER_MINUTE;
 
 /** For a running or paused session. Paused time does not count. */
-export const getElapsedSec = (session, now) => {
+const getElapsedSec = (session, now) => {
   const elapsedSec = countSecondsBetween(session.startedAt, session.pausedAt ?? now);
   return clampNumber(elapsedSec - session.pausedSec, 0, getPlannedSec(session));
 };
@@ -55,5 +55,5 @@ export const getFocusTransition = (session, action, now) => {
 export const formatCountdown = (totalSec) => {
   const minutes = Math.floor(totalSec / SECONDS_PER_MINUTE);
   const seconds = totalSec % SECONDS_PER_MINUTE;
-  return `${String(minutes).padStart(2, '0')}:${String(seconds).padStart(2, '0')}`;
+  return `${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
 };

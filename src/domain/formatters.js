@@ -6,10 +6,9 @@ import {
   MINUTES_PER_HOUR,
   toMinuteOfDay,
 } from './dates';
+import { padTwoDigits } from './numbers';
 
 const RELATIVE_DAY_KEYS = { '-1': 'format.yesterday', 0: 'format.today', 1: 'format.tomorrow' };
-
-const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 const createTimeFormatters = ({ t, timezone, uses24HourClock }) => {
   const periods = { am: ` ${t('format.am')}`, pm: ` ${t('format.pm')}` };

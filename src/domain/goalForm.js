@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { LIMITS } from '../constants/limits';
 import { parseDecimal } from './numbers';
+import { LIMITS } from '../constants/limits';
 
 /** With at most two decimals, a comma before three digits can only separate thousands. */
 const GROUPED_NUMBER_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;

@@ -1,14 +1,8 @@
 import { countDaysBetween } from './dates';
-import { clampNumber } from './numbers';
+import { clampNumber, getProgressPercent } from './numbers';
 
 const GOAL_DECIMAL_COUNT = 2;
 const GOAL_SCALE = 10 ** GOAL_DECIMAL_COUNT;
-
-/** Returns an integer from 0 to 100; 100 only when `value` has reached `total`. */
-export const getProgressPercent = (value, total) => {
-  if (value >= total) return 100;
-  return Math.min(Math.round((value / total) * 100), 99);
-};
 
 export const getGoalPercent = ({ current, target }) => getProgressPercent(current, target);
 

@@ -1,8 +1,8 @@
 import { addDays, getWeekday, listDates } from './dates';
-import { getProgressPercent } from './goals';
 import { countDoneChecks, findFirstDoneDate, getCheckState } from './habitCheckLog';
 import { matchesSchedule } from './habitSchedule';
 import { computeStreaks } from './habitStreaks';
+import { getProgressPercent } from './numbers';
 
 const RECENT_DAY_COUNT = 7;
 const COMPLETION_RATE_DAY_COUNT = 30;

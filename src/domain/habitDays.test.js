@@ -1,6 +1,6 @@
-import { buildCheckLog, buildHabit } from '../testing/habitFactories';
 import { getHabitStartDate, getHabitStatistics, summarizeHabit } from './habitDays';
 import { MONDAY_TO_FRIDAY } from './habitSchedule';
+import { buildCheckLog, buildHabit } from '../testing/habitFactories';
 
 const TODAY = '2027-01-12';
 const habit = buildHabit({ fromDate: '2027-01-07', daysOfWeek: MONDAY_TO_FRIDAY });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { LIMITS } from '../constants/limits';
 import { EVERY_DAY, sortWeekdays } from './habitSchedule';
+import { LIMITS } from '../constants/limits';
 
 export const habitFormSchema = z.object({
   title: z

@@ -1,6 +1,6 @@
-import { buildCheckLog, buildHabit } from '../testing/habitFactories';
 import { listDates } from './dates';
 import { buildHeatMap, getHeatMapFirstDate } from './habitHeatMap';
+import { buildCheckLog, buildHabit } from '../testing/habitFactories';
 
 const TODAY = '2027-01-12';
 const habit = buildHabit({ fromDate: '2026-01-01' });

@@ -1,8 +1,9 @@
 import { getWeekday, MINUTES_PER_HOUR } from './dates';
+import { padTwoDigits } from './numbers';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
-export const WEEKEND = [0, 6];
+const WEEKEND = [0, 6];
 
 export const SCHEDULE_PRESETS = {
   everyDay: EVERY_DAY,
@@ -58,5 +59,5 @@ export const parseReminderTime = (reminderTime) => {
 
 export const toReminderTime = (minuteOfDay) =>
   [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR]
-    .map((part) => String(part).padStart(2, '0'))
+    .map(padTwoDigits)
     .join(':');

@@ -1,6 +1,6 @@
-import { buildHabit } from '../testing/habitFactories';
 import { getWeekStart, listDates } from './dates';
 import { buildScheduleFields, isScheduledOn, listWeekdays } from './habitSchedule';
+import { buildHabit } from '../testing/habitFactories';
 
 test.each([0, 1])('a Monday habit is on Monday when the week starts on weekday %i', (first) => {
   const habit = buildHabit({ daysOfWeek: [1] });

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { buildCheckLog, buildHabit } from '../testing/habitFactories';
 import { addDays, listDates } from './dates';
 import { EVERY_DAY, matchesSchedule, MONDAY_TO_FRIDAY } from './habitSchedule';
 import { buildStreakFields, computeStreaks } from './habitStreaks';
+import { buildCheckLog, buildHabit } from '../testing/habitFactories';
 
 const dailyHabit = buildHabit();
 const weekdayHabit = buildHabit({ daysOfWeek: MONDAY_TO_FRIDAY });

@@ -1,7 +1,7 @@
 import { isBlockRunning, isTaskDone } from './tasks';
 import { compareStrings } from './text';
 
-export const MAX_PRIORITY_COUNT = 5;
+const MAX_PRIORITY_COUNT = 5;
 
 /** Open before done, a running block first, then by block and by age. */
 const compareTasks = (first, second, now) =>

@@ -1,16 +1,17 @@
 import { RRule } from 'rrule';
 
 import {
-  DAYS_PER_WEEK,
-  MS_PER_DAY,
-  MS_PER_MINUTE,
   addDays,
   addMilliseconds,
   addMonths,
   countDaysBetween,
   countDaysInMonth,
+  DAYS_PER_WEEK,
+  getDayOfMonth,
   getMonthStart,
   getWeekday,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
   toInstant,
   toLocalDate,
   toMinuteOfDay,
@@ -107,7 +108,7 @@ export const endRuleBefore = (rule, date) => {
   return [...parts, buildUntilPart(addDays(date, -1))].join(';');
 };
 
-const isLastDayOfMonth = (date) => Number(date.slice(8)) === countDaysInMonth(date);
+const isLastDayOfMonth = (date) => getDayOfMonth(date) === countDaysInMonth(date);
 
 const moveWeekdays = (weekdays, fromDate, toDate) => {
   if (weekdays.includes(getWeekday(toDate))) return weekdays;

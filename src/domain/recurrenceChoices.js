@@ -1,5 +1,4 @@
 import { MONDAY_TO_FRIDAY } from './habitSchedule';
-import { findOccurrenceDate } from './recurrence';
 import {
   LAST_POSITION,
   buildRule,
@@ -7,6 +6,7 @@ import {
   getWeekdayOrdinal,
   isInLastWeekOfMonth,
 } from './recurrencePattern';
+import { findFirstOccurrenceDate } from './seriesDates';
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'];
 export const INTERVAL_LIMITS = { min: 1, max: 99 };
@@ -40,5 +40,5 @@ export const listMonthlyPatterns = (pattern, anchorDate) => {
 /** Returns the first date on or after `anchorDate` that `pattern` matches, ignoring its end. */
 export const getFirstOccurrenceDate = (pattern, anchorDate) => {
   const rule = buildRule({ ...pattern, untilDate: null });
-  return findOccurrenceDate({ rule, anchorDate, fromDate: anchorDate });
+  return findFirstOccurrenceDate(rule, anchorDate);
 };

@@ -1,6 +1,6 @@
 import { RRule } from 'rrule';
 
-import { DAYS_PER_WEEK, countDaysInMonth, getWeekday } from './dates';
+import { countDaysInMonth, DAYS_PER_WEEK, getDayOfMonth, getWeekday } from './dates';
 import { sortWeekdays } from './habitSchedule';
 
 /**
@@ -24,12 +24,12 @@ const FEBRUARY = 2;
 
 /** Returns which of the month's Mondays, Tuesdays, ... `date` is; a fifth counts as the last. */
 export const getWeekdayOrdinal = (date) => {
-  const ordinal = Math.ceil(Number(date.slice(8)) / DAYS_PER_WEEK);
+  const ordinal = Math.ceil(getDayOfMonth(date) / DAYS_PER_WEEK);
   return ordinal === 5 ? LAST_POSITION : ordinal;
 };
 
 export const isInLastWeekOfMonth = (date) =>
-  Number(date.slice(8)) + DAYS_PER_WEEK > countDaysInMonth(date);
+  getDayOfMonth(date) + DAYS_PER_WEEK > countDaysInMonth(date);
 
 /** Returns the pattern that repeats `anchorDate` at `frequency`, without an end. */
 export const createPattern = (frequency, anchorDate) => ({
@@ -37,7 +37,7 @@ export const createPattern = (frequency, anchorDate) => ({
   interval: 1,
   weekdays: [getWeekday(anchorDate)],
   month: Number(anchorDate.slice(5, 7)),
-  monthDay: Number(anchorDate.slice(8)),
+  monthDay: getDayOfMonth(anchorDate),
   weekdayOrdinal: null,
   untilDate: null,
 });

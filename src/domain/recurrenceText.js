@@ -4,7 +4,8 @@ import { LAST_POSITION } from './recurrencePattern';
 
 const LEAP_YEAR = 2028;
 
-const describeWeekdays = (weekdays, { formatWeekday, firstWeekday }) => {
+/** "Monday", or "Mon, Wed, Fri" in the order of the phone's week. */
+export const describeWeekdays = (weekdays, { formatWeekday, firstWeekday }) => {
   if (weekdays.length === 1) return formatWeekday(weekdays[0], 'long');
 
   return listWeekdays(firstWeekday)

@@ -1,4 +1,5 @@
 import { toLocalDate } from './dates';
+import { toAllDayDate } from './eventTimes';
 import { createFormatters } from './formatters';
 import { groupItems } from './objects';
 
@@ -18,7 +19,7 @@ const describeTimeRange = (start, end, { t, formatters, timezone }) =>
 const describeOccurrence = ({ allDay, start, end }, context) => {
   if (!allDay) return describeTimeRange(start, end, context);
 
-  const day = context.formatters.formatRelativeDate(start.slice(0, 10));
+  const day = context.formatters.formatRelativeDate(toAllDayDate(start));
   return context.t('reminders.allDay', { day });
 };
 

@@ -1,5 +1,6 @@
 /** A reminder is `{ id, kind, fireAt, subject }`; `subject` is the record that it is about. */
 import { addMinutes, listDates, MINUTES_PER_HOUR, toInstant, toLocalDate } from './dates';
+import { toAllDayDate } from './eventTimes';
 import { getEndTime } from './focus';
 import { isScheduledOn, parseReminderTime } from './habitSchedule';
 import { compareStrings } from './text';
@@ -30,7 +31,7 @@ const listFocusReminders = ({ focusSessions }) =>
     }));
 
 const getReminderBase = ({ allDay, start }, timezone) =>
-  allDay ? toInstant(start.slice(0, 10), ALL_DAY_REMINDER_MINUTE, timezone) : start;
+  allDay ? toInstant(toAllDayDate(start), ALL_DAY_REMINDER_MINUTE, timezone) : start;
 
 const listEventReminders = ({ occurrences, user }) =>
   occurrences

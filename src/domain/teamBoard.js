@@ -9,8 +9,6 @@ const MIN_COLUMN_WIDTH = 158;
 const MAX_COLUMN_SCALE = 1.6;
 const COLUMN_GAP = 8;
 const BOARD_MARGIN = 16;
-const EDGE_WIDTH = 56;
-const MAX_SCROLL_POINTS_PER_MS = 0.5;
 
 export const getTotalTaskCount = (counts) => counts.todo + counts.in_progress + counts.done;
 
@@ -31,15 +29,5 @@ export const getBoardGeometry = (viewportWidth, fontScale) => {
 export const getColumnIndexAt = (contentX, { margin, gap, columnWidth }) => {
   'worklet';
   const index = Math.floor((contentX - margin + gap / 2) / (columnWidth + gap));
-  return Math.min(Math.max(index, 0), LAST_COLUMN_INDEX);
-};
-
-/** Returns points per millisecond, negative to the left, growing as `pointerX` nears an edge. */
-export const getEdgeScrollVelocity = (pointerX, viewportWidth) => {
-  'worklet';
-  const leftDepth = Math.max(EDGE_WIDTH - pointerX, 0);
-  const rightDepth = Math.max(pointerX - (viewportWidth - EDGE_WIDTH), 0);
-  const depthFraction = Math.min(Math.max((rightDepth - leftDepth) / EDGE_WIDTH, -1), 1);
-
-  return depthFraction * MAX_SCROLL_POINTS_PER_MS;
+  return clampNumber(index, 0, LAST_COLUMN_INDEX);
 };

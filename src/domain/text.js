@@ -15,3 +15,6 @@ export const normalizeSearchText = (text) =>
 
 /** Orders by code unit, which for dates and instants is chronological. */
 export const compareStrings = (first, second) => Number(first > second) - Number(first < second);
+
+/** Joins the `details` that are present into one line: "Event · 1 hour". */
+export const joinDetails = (details) => details.filter(Boolean).join(' · ');

@@ -9,14 +9,15 @@ import {
   toMinuteOfDay,
 } from './dates';
 import { sumWaterMl } from './hydration';
+import { countWakingHours } from './wakingHours';
 
 const DAY_COUNT = 7;
 
 /** A `sleepHour` at or before `wakeHour` is on the next day, so minutes may exceed 1439. */
 const listSlotMinutes = ({ wakeHour, sleepHour, waterReminderMin }) => {
   const wakeMinute = wakeHour * MINUTES_PER_HOUR;
-  const sleepMinute = sleepHour * MINUTES_PER_HOUR + (sleepHour <= wakeHour ? MINUTES_PER_DAY : 0);
-  const slotCount = Math.ceil((sleepMinute - wakeMinute) / waterReminderMin) - 1;
+  const wakingMinutes = countWakingHours({ wakeHour, sleepHour }) * MINUTES_PER_HOUR;
+  const slotCount = Math.ceil(wakingMinutes / waterReminderMin) - 1;
 
   return Array.from(
     { length: slotCount },

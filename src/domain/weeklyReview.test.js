@@ -1,7 +1,7 @@
-import { buildCheckLog, buildHabit } from '../testing/habitFactories';
 import { listDates } from './dates';
 import { findWeeklyHighlight } from './weeklyHighlight';
 import { buildWeeklyReview, listReviewDates, selectPreviewWeek } from './weeklyReview';
+import { buildCheckLog, buildHabit } from '../testing/habitFactories';
 
 const WEEK_START = '2027-01-11';
 

@@ -1,14 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { translateErrorCode } from '../locales';
 import { useToday } from './useClock';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
-import { showToast } from '../services/toast';
-
-const showErrorToast = ({ code }) =>
-  showToast({ message: translateErrorCode(code), tone: 'danger' });
+import { showErrorToast, showToast } from '../services/toast';
 
 /** For a request that changes the user record on the server: stays pending until it is pulled. */
 const useUserRequestMutation = (options) => {

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { translateErrorCode } from '../locales';
+import { useServices } from './useServices';
 import { NETWORK_ERROR_CODE, UNEXPECTED_RESPONSE_CODE } from '../services/api/ApiError';
 import { getDeviceTimezone } from '../services/deviceLocale';
-import { useServices } from './useServices';
 
 const addTimezone = (body) => ({ ...body, timezone: getDeviceTimezone() ?? 'UTC' });
 

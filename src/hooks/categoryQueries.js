@@ -1,7 +1,7 @@
-import { listCategories } from '../repositories/categories';
-import { createRecord, updateRecord } from '../repositories/records';
 import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
+import { listCategories } from '../repositories/categories';
+import { createRecord, updateRecord } from '../repositories/records';
 
 export const useCategoriesQuery = () =>
   useLocalQuery({ queryKey: ['category', 'list'], read: listCategories });

@@ -1,7 +1,7 @@
-import { editGoal, listGoals } from '../repositories/goals';
-import { createRecord } from '../repositories/records';
 import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
+import { editGoal, listGoals } from '../repositories/goals';
+import { createRecord } from '../repositories/records';
 
 export const useGoalsQuery = () => useLocalQuery({ queryKey: ['goal', 'list'], read: listGoals });
 

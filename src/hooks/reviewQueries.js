@@ -1,13 +1,13 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { getWeekStart } from '../domain/dates';
-import { buildWeeklyReview, listReviewDates, selectPreviewWeek } from '../domain/weeklyReview';
-import { listDailyActivity } from '../repositories/dailyActivity';
-import { listHabitLogs } from '../repositories/habits';
 import { useToday } from './useClock';
 import { useFirstWeekday } from './useFormatters';
 import { useLocalQuery } from './useLocalQuery';
 import { useUser } from './useUser';
+import { getWeekStart } from '../domain/dates';
+import { buildWeeklyReview, listReviewDates, selectPreviewWeek } from '../domain/weeklyReview';
+import { listDailyActivity } from '../repositories/dailyActivity';
+import { listHabitLogs } from '../repositories/habits';
 
 export const useWeeklyReviewQuery = (weekStart) => {
   const today = useToday();

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
+import { useLocalQuery } from './useLocalQuery';
 import { countPendingChanges, listPendingIds } from '../repositories/outbox';
 import { configureConnectivity, subscribeToConnectivity } from '../services/connectivity';
 import { useSyncStore } from '../store/syncStore';
-import { useLocalQuery } from './useLocalQuery';
 
 const NO_IDS = new Set();
 

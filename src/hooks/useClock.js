@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
+import { useTimezone } from './useUser';
 import { MS_PER_MINUTE, toLocalDate } from '../domain/dates';
 import { subscribeToForeground } from '../services/appState';
 import { useClockStore } from '../store/clockStore';
-import { useTimezone } from './useUser';
 
 /** Returns the current instant and renders again each minute. */
 export const useNow = () => useClockStore((state) => state.now);

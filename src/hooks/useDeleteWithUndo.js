@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLocalMutation } from './useLocalMutation';
 import { deleteRecord } from '../repositories/records';
 import { showToast } from '../services/toast';
-import { useLocalMutation } from './useLocalMutation';
 
 /** Returns a mutation that takes `{ id, name }`, deletes that record of `type` and offers Undo. */
 export const useDeleteWithUndo = (type) => {

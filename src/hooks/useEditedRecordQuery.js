@@ -1,5 +1,5 @@
-import { getRecord } from '../repositories/records';
 import { useLocalQuery } from './useLocalQuery';
+import { getRecord } from '../repositories/records';
 
 /**
  * Reads a record once for an editor. The result stays fixed while the editor is open, so that

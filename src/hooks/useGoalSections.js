@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import { groupByCategory } from '../domain/goalSections';
 import { useCategoriesQuery } from './categoryQueries';
 import { useGoalsQuery } from './goalQueries';
 import { useHabitEntriesQuery } from './habitQueries';
+import { groupByCategory } from '../domain/goalSections';
 
 /** Returns categories, goals and habit entries, and `sections`, which is null until all load. */
 export const useGoalSections = () => {

@@ -1,6 +1,6 @@
+import { useServices } from './useServices';
 import { refreshNotificationPermission } from '../session/notificationPermission';
 import { useNotificationStore } from '../store/notificationStore';
-import { useServices } from './useServices';
 
 /** `permission` is 'granted', 'denied', 'undetermined', or null until the system has answered. */
 export const useNotificationPermission = () => {

@@ -1,7 +1,7 @@
-import { getSubscription, getUser, updateUser } from '../repositories/users';
-import { useClockStore } from '../store/clockStore';
 import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
+import { getSubscription, getUser, updateUser } from '../repositories/users';
+import { useClockStore } from '../store/clockStore';
 
 export const useUserQuery = () => useLocalQuery({ queryKey: ['user'], read: getUser });
 

@@ -1,5 +1,5 @@
-import { getDayRange } from '../domain/dates';
 import { MY_TASK_CONDITION } from './teams';
+import { getDayRange } from '../domain/dates';
 
 /** Each subquery is one index range scan per day. A running or paused session is not counted. */
 const SELECT_ACTIVITY_SQL = `

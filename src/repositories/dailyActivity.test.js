@@ -1,6 +1,6 @@
-import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 import { listDailyActivity } from './dailyActivity';
 import { deleteRecord } from './records';
+import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 
 const RANGE = { dates: ['2027-03-13', '2027-03-14', '2027-03-15'], timezone: 'America/New_York' };
 const NOON = '2027-03-13T17:00:00.000Z';

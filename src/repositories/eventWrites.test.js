@@ -17,7 +17,9 @@ const buildTimes = (date, startTime, endTime) => ({
 
 const insertSeries = async (recurrenceRule, times, context = CONTEXT) => {
   const fields = { title: 'Yoga', recurrenceRule, ...times };
-  ({ id: eventId } = await database.write((tx) => createEvent(tx, fields, context)));
+  ({ id: eventId } = await database.write((transaction) =>
+    createEvent(transaction, fields, context),
+  ));
 };
 
 const editOccurrence = (originalStart, scope, changes) =>

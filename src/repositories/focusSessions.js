@@ -1,7 +1,7 @@
-import { getDayRange } from '../domain/dates';
-import { getFocusTransition, hasElapsed } from '../domain/focus';
 import { createRecord, deleteRecord, getRecord, selectRecords, updateRecord } from './records';
 import { MY_TASK_CONDITION } from './teams';
+import { getDayRange } from '../domain/dates';
+import { getFocusTransition, hasElapsed } from '../domain/focus';
 
 const MAX_FOCUS_TASK_COUNT = 30;
 

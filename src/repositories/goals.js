@@ -1,5 +1,5 @@
-import { clampNumber } from '../domain/numbers';
 import { getRecord, selectRecords, updateRecord } from './records';
+import { clampNumber } from '../domain/numbers';
 
 export const listGoals = (source) =>
   selectRecords(source, 'SELECT data FROM goal WHERE deleted_at IS NULL ORDER BY created_at, id');

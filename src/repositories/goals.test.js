@@ -1,5 +1,5 @@
-import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 import { editGoal } from './goals';
+import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 
 test.each([
   ['a lower target', { target: 30 }, 30],

@@ -1,9 +1,9 @@
 import { v5 as uuidv5 } from 'uuid';
 
-import { buildScheduleFields } from '../domain/habitSchedule';
-import { buildStreakFields } from '../domain/habitStreaks';
 import { getHabitLog } from './habits';
 import { createRecord, deleteRecord, getRecord, updateRecord, upsertRecord } from './records';
+import { buildScheduleFields } from '../domain/habitSchedule';
+import { buildStreakFields } from '../domain/habitStreaks';
 
 /** Deterministic, so that two devices that check the same day write one record. */
 export const getHabitCheckId = (habitId, date) => uuidv5(date, habitId);

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
+import { getHabitLog, listChecksInRange } from './habits';
+import { editHabit, getHabitCheckId, setHabitCheck, toggleHabitCheck } from './habitWrites';
+import { getRecord } from './records';
+import { storeServerRecords } from './serverRecords';
 import { addDays, getTimeContext, listDates, toInstant } from '../domain/dates';
 import { summarizeHabit } from '../domain/habitDays';
 import { EVERY_DAY } from '../domain/habitSchedule';
 import { insertServerChecks, insertServerHabit } from '../testing/habitFactories';
 import { createTestDatabase } from '../testing/testDatabase';
-import { getHabitLog, listChecksInRange } from './habits';
-import { editHabit, getHabitCheckId, setHabitCheck, toggleHabitCheck } from './habitWrites';
-import { getRecord } from './records';
-import { storeServerRecords } from './serverRecords';
 
 let database;
 

@@ -1,5 +1,5 @@
-import { getDayRange } from '../domain/dates';
 import { createRecord, deleteRecord, selectRecords } from './records';
+import { getDayRange } from '../domain/dates';
 
 /** Returns the logs from `firstDate` to `lastDate` in the user's timezone, newest first. */
 export const listWaterLogs = (source, { firstDate, lastDate, timezone }) =>

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import EditorScreen from '../components/common/EditorScreen';
+import EditorPlaceholder from '../components/common/EditorPlaceholder';
 import EmptyState from '../components/common/EmptyState';
-import ErrorState from '../components/common/ErrorState';
-import Skeleton from '../components/common/Skeleton';
 import EventForm from '../components/events/EventForm';
 import { getDefaultEventTimes } from '../domain/eventForm';
 import { useEventOccurrenceQuery } from '../hooks/eventQueries';
@@ -19,11 +17,11 @@ const NewEventEditor = ({ initialValues }) => {
 
 const StoredEventEditor = ({ eventId, originalStart }) => {
   const { t } = useTranslation();
-  const { data, isPending, isError, refetch } = useEventOccurrenceQuery({ eventId, originalStart });
+  const query = useEventOccurrenceQuery({ eventId, originalStart });
 
   // The form outlives a deletion that syncs in meanwhile, so that what was typed can be saved.
   const [opened, setOpened] = useState(null);
-  if (!opened && data && !data.event.deletedAt) setOpened(data);
+  if (!opened && query.data && !query.data.event.deletedAt) setOpened(query.data);
 
   if (opened) {
     const { event, occurrence } = opened;
@@ -33,18 +31,14 @@ const StoredEventEditor = ({ eventId, originalStart }) => {
   }
 
   return (
-    <EditorScreen title={t('events.editTitle')}>
-      {isPending && <Skeleton count={3} height={120} />}
-      {isError && <ErrorState onRetry={refetch} />}
-      {!isPending && !isError && (
-        <EmptyState
-          icon="calendar-clear"
-          tone="event"
-          title={t('events.missing.title')}
-          message={t('events.missing.message')}
-        />
-      )}
-    </EditorScreen>
+    <EditorPlaceholder title={t('events.editTitle')} query={query}>
+      <EmptyState
+        icon="calendar-clear"
+        tone="event"
+        title={t('events.missing.title')}
+        message={t('events.missing.message')}
+      />
+    </EditorPlaceholder>
   );
 };
 

@@ -51,7 +51,11 @@ test('a longer duration previews the overlap that it causes', async () => {
 test('saving keeps a field that changed elsewhere while the editor was open', async () => {
   const { user, database } = await renderEditor();
   await user.paste(screen.getByLabelText('Title'), 'Design review');
-  await act(() => database.write((tx) => updateRecord(tx, 'event', EVENT_ID, { notes: 'Room 4' })));
+  await act(() =>
+    database.write((transaction) =>
+      updateRecord(transaction, 'event', EVENT_ID, { notes: 'Room 4' }),
+    ),
+  );
 
   await closeWith(user, 'Save');
 

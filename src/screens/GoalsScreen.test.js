@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { listDates } from '../domain/dates';
 import { listGoals } from '../repositories/goals';
+import { findButton } from '../testing/findButton';
 import { insertServerChecks, insertServerHabit } from '../testing/habitFactories';
 import { getCurrentRoute, renderApp, TEST_TODAY } from '../testing/renderApp';
 import { insertServerRecord } from '../testing/testDatabase';
@@ -14,8 +15,6 @@ const RUN_GOAL = {
   unit: 'km',
   deadline: '2027-01-31',
 };
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 const findCheckIn = () => screen.findByRole('checkbox', { name: 'Check in: Meditate' });
 

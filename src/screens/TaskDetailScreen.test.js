@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { findButton } from '../testing/findButton';
 import { getCurrentRoute, renderApp } from '../testing/renderApp';
 import { insertComment, insertTeam, insertTeamTask, TEAM_TASK_ID } from '../testing/teamFixtures';
 
@@ -16,8 +17,6 @@ const renderDetail = ({ role = 'member', comment } = {}) =>
       if (comment) await insertComment(database, task, comment);
     },
   });
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 test('a member changes the status of their own task but has no Edit button', async () => {
   const { user } = await renderDetail();

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { MOTION } from '../constants/theme';
 import { getRecord } from '../repositories/records';
 import { advanceTime, renderApp, setOnline, TEST_NOW, TEST_TODAY } from '../testing/renderApp';
+import { runAccessibilityAction } from '../testing/runAccessibilityAction';
 import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
 import { insertRecord } from '../testing/testDatabase';
 
@@ -21,9 +22,6 @@ const renderTasks = (tasks, options) =>
 const getRowName = (title) => ({ name: new RegExp(`^${title}, `) });
 const findRow = (title) => screen.findByRole('button', getRowName(title));
 const queryRow = (title) => screen.queryByRole('button', getRowName(title));
-
-const runAction = (row, actionName) =>
-  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
 
 const waitForTask = (database, expectedFields) =>
   waitFor(async () =>
@@ -65,7 +63,7 @@ test('tasks are grouped by due date', async () => {
 test('a completed task stays in its row for a moment, then moves to Done', async () => {
   const { database } = await renderTasks([REPORT]);
 
-  runAction(await findRow('Report'), 'toggle');
+  runAccessibilityAction(await findRow('Report'), 'toggle');
 
   await waitForTask(database, { status: 'done' });
   expect(screen.queryByRole('heading', { name: 'Done' })).toBeNull();
@@ -76,7 +74,7 @@ test('a completed task stays in its row for a moment, then moves to Done', async
 test('a task deleted by a screen reader returns with Undo', async () => {
   const { user } = await renderTasks([REPORT]);
 
-  runAction(await findRow('Report'), 'delete');
+  runAccessibilityAction(await findRow('Report'), 'delete');
   await waitFor(() => expect(queryRow('Report')).toBeNull());
   await user.press(await screen.findByRole('button', { name: 'Undo' }));
 

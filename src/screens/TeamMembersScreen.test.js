@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { findButton } from '../testing/findButton';
 import { getCurrentRoute, renderApp } from '../testing/renderApp';
 import { insertTeam, TEAM_ID } from '../testing/teamFixtures';
 
@@ -10,8 +11,6 @@ const renderMembers = ({ routes, ...teamFields } = {}) =>
     routes,
     seed: (database) => insertTeam(database, { id: TEAM_ID, ...teamFields }),
   });
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 test('a refused invitation disappears, with the reason in a toast', async () => {
   const refusal = { status: 403, data: { code: 'member_limit_reached', message: 'No seat' } };

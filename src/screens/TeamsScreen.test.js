@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { findButton } from '../testing/findButton';
 import { getCurrentRoute, renderApp, setOnline } from '../testing/renderApp';
 import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 test("a team's card sums up its members and tasks", async () => {
   await renderApp({

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { findButton } from '../testing/findButton';
 import { advanceTime, getCurrentRoute, renderApp, setOnline, TEST_NOW } from '../testing/renderApp';
 import { buildPage } from '../testing/stubSyncApi';
 import { buildServerRecord, insertRecord } from '../testing/testDatabase';
@@ -10,8 +11,6 @@ const seedWater =
   (amountMl, loggedAt = TEST_NOW) =>
   (database) =>
     insertRecord(database, 'waterLog', { amountMl, loggedAt });
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 describe('water', () => {
   test('+250 ml adds a glass to the meter', async () => {

@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { translateErrorCode } from '../locales';
+
 let activeToast = null;
 
 const presentToast = (toast) => {
@@ -22,6 +24,10 @@ export const showToast = (toast) => {
   AccessibilityInfo.announceForAccessibility(toast.message);
   presentToast(toast);
 };
+
+/** Shows the user's text for the `code` of an API error or a rejected change. */
+export const showErrorToast = ({ code }) =>
+  showToast({ message: translateErrorCode(code), tone: 'danger' });
 
 /** Moves the active toast to the host below, after the modal that showed it has unmounted. */
 export const restoreToast = () => {

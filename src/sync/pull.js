@@ -1,6 +1,6 @@
+import { measureClockOffset, updateClockOffset } from './clockOffset';
 import { storeServerRecords } from '../repositories/serverRecords';
 import { getPullCursor, markFirstPullCompleted, setPullCursor } from '../repositories/syncState';
-import { measureClockOffset, updateClockOffset } from './clockOffset';
 
 /** Stores the next page of the feed together with its cursor, and returns the page. */
 export const pullPage = async ({ database, api }) => {

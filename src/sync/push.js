@@ -1,3 +1,4 @@
+import { measureClockOffset, updateClockOffset } from './clockOffset';
 import {
   CHANGE_OPERATION,
   listOldestOutboxRows,
@@ -6,7 +7,6 @@ import {
 } from '../repositories/outbox';
 import { storeServerRecords } from '../repositories/serverRecords';
 import { UNEXPECTED_RESPONSE_CODE } from '../services/api/ApiError';
-import { measureClockOffset, updateClockOffset } from './clockOffset';
 
 const MAX_BATCH_CHANGE_COUNT = 500;
 

@@ -1,8 +1,8 @@
+import { buildServerRecord, insertServerRecord } from './testDatabase';
 import { BLOCK_DAY_COUNT, getBlock, toBlockIndex, toDayNumber } from '../domain/habitCheckLog';
 import { EVERY_DAY } from '../domain/habitSchedule';
 import { getHabitCheckId } from '../repositories/habitWrites';
 import { storeServerRecords } from '../repositories/serverRecords';
-import { buildServerRecord, insertServerRecord } from './testDatabase';
 
 export const buildHabit = ({ fromDate = '2027-01-01', daysOfWeek = EVERY_DAY, ...fields } = {}) =>
   buildServerRecord({

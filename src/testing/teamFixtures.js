@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { insertServerRecord } from './testDatabase';
 import { RECORD_TYPES } from '../repositories/recordTypes';
 
-export const insertMember = (database, team, fields) =>
+const insertMember = (database, team, fields) =>
   insertServerRecord(database, 'teamMember', {
     teamId: team.id,
     userId: randomUUID(),

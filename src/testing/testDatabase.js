@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { createDatabaseOpener } from './sqlJsDatabase';
 import { openUserDatabase } from '../repositories/database';
 import { createRecord } from '../repositories/records';
 import { storeServerRecords } from '../repositories/serverRecords';
-import { createDatabaseOpener } from './sqlJsDatabase';
 
 export const TEST_USER_ID = '11111111-1111-4111-8111-111111111111';
 

@@ -1,8 +1,8 @@
-import { useSyncStore } from '../../store/syncStore';
+import FormattersProvider from './FormattersProvider';
 import { useUserQuery } from '../../hooks/userQueries';
 import { TimezoneContext, UserContext } from '../../hooks/useUser';
+import { useSyncStore } from '../../store/syncStore';
 import FirstSyncPlaceholder from '../sync/FirstSyncPlaceholder';
-import FormattersProvider from './FormattersProvider';
 
 const selectAwaitsFirstPage = ({ firstPullRecordCount, hasFailed }) =>
   firstPullRecordCount === 0 && !hasFailed;

@@ -9,8 +9,8 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Icon from '../common/Icon';
+import PendingIcon from '../common/PendingIcon';
 import MemberAvatar from '../teams/MemberAvatar';
-import PendingIcon from '../teams/PendingIcon';
 import PriorityBadge from '../teams/PriorityBadge';
 
 const getDueColor = (task, today) => {

@@ -11,8 +11,9 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION } from '../../constants/theme';
+import { getEdgeScrollVelocity } from '../../domain/edgeScroll';
 import { STATUSES } from '../../domain/tasks';
-import { getColumnIndexAt, getEdgeScrollVelocity } from '../../domain/teamBoard';
+import { getColumnIndexAt } from '../../domain/teamBoard';
 import { playMediumHaptic, playSelectionHaptic } from '../../services/haptics';
 
 const MOVE_THRESHOLD = 10;

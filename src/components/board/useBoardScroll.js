@@ -8,6 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clampNumber } from '../../domain/numbers';
 import { getBoardGeometry, LAST_COLUMN_INDEX } from '../../domain/teamBoard';
 
 /** The board's horizontal scrolling. The columns share the scroll range evenly. */
@@ -22,8 +23,7 @@ export const useBoardScroll = () => {
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
 
   useAnimatedReaction(
-    () =>
-      Math.round(Math.min(Math.max(scrollX.get() / (maxScrollX || 1), 0), 1) * LAST_COLUMN_INDEX),
+    () => Math.round(clampNumber(scrollX.get() / (maxScrollX || 1), 0, 1) * LAST_COLUMN_INDEX),
     (index, previousIndex) => {
       if (previousIndex !== null && index !== previousIndex) scheduleOnRN(setCurrentIndex, index);
     },

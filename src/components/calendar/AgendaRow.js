@@ -11,6 +11,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Checkbox from '../common/Checkbox';
 import Icon from '../common/Icon';
+import PendingIcon from '../common/PendingIcon';
 
 const ROW_PADDING = 14;
 const TIME_WIDTHS = { clock24: 50, clock12: 66 };
@@ -72,7 +73,7 @@ const AgendaRow = ({ item, date, hasDivider, onOpen, onToggle }) => {
             {details}
           </AppText>
         </View>
-        {item.isPending && <Icon name="cloud-offline-outline" size={16} color="textSecondary" />}
+        {item.isPending && <PendingIcon size={16} />}
         <View style={styles.trailing}>
           {!item.task && <Icon name="calendar-clear-outline" size={18} color="event" />}
         </View>

@@ -4,7 +4,7 @@ import { getContentHeight, getLeadingWidth, isNarrowFrame } from './blockFrame';
 import BlockText, { TWO_LINE_HEIGHT } from './BlockText';
 import ItemBar from './ItemBar';
 import { isTaskDone } from '../../domain/tasks';
-import Icon from '../common/Icon';
+import PendingIcon from '../common/PendingIcon';
 
 /** The inside of a resting block. `hasCheckbox` leaves room for a `BlockCheckbox` over it. */
 const BlockContent = ({ block, frame, tone, detail, hasCheckbox }) => {
@@ -32,9 +32,7 @@ const BlockContent = ({ block, frame, tone, detail, hasCheckbox }) => {
         timeColor={tone.accent}
         isDone={Boolean(block.task) && isTaskDone(block.task)}
       />
-      {!isNarrow && block.isPending && (
-        <Icon name="cloud-offline-outline" size={14} color="textSecondary" />
-      )}
+      {!isNarrow && block.isPending && <PendingIcon />}
     </View>
   );
 };

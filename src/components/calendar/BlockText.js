@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { isNarrowFrame } from './blockFrame';
-import { joinDetails } from './itemText';
 import { TIMELINE_MAX_FONT_SCALE } from '../../constants/timeline';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '../../constants/theme';
+import { getDayOfMonth } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
@@ -16,7 +17,7 @@ const CalendarLeaf = ({ date }) => {
         {formatDate(date, 'shortMonth')}
       </AppText>
       <AppText variant="title2" maxFontSizeMultiplier={1} style={styles.day}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </AppText>
     </View>
   );

@@ -6,10 +6,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import BlockCheckbox from './BlockCheckbox';
 import BlockContent from './BlockContent';
 import { getBlockFrame, getBlockHitSlop } from './blockFrame';
-import { describeOtherDays, describeProgress, joinDetails } from './itemText';
+import { describeOtherDays, describeProgress } from './itemText';
 import ResizeHandle from './ResizeHandle';
 import { getDraggedRange, SNAP_MINUTES } from '../../domain/blockDrag';
 import { MINUTES_PER_DAY } from '../../domain/dates';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import ItemBar from './ItemBar';
-import { joinDetails } from './itemText';
 import { countDaysBetween, DAYS_PER_WEEK, getWeekday } from '../../domain/dates';
 import { getStartDate } from '../../domain/eventTimes';
+import { joinDetails } from '../../domain/text';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';

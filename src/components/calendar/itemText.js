@@ -2,8 +2,7 @@
 import { addDays, countMinutesBetween, MINUTES_PER_DAY } from '../../domain/dates';
 import { toAllDayDate } from '../../domain/eventTimes';
 import { ALL_DAY_REMINDER_MINUTE } from '../../domain/reminders';
-
-export const joinDetails = (details) => details.filter(Boolean).join(' · ');
+import { joinDetails } from '../../domain/text';
 
 /** An axis label: "14:00", or "2 PM" on a 12-hour clock. */
 export const formatHour = (minute, { formatMinuteOfDay, uses24HourClock }) =>

@@ -1,4 +1,5 @@
 import { COLOUR_TONES } from '../../constants/theme';
+import { joinDetails } from '../../domain/text';
 
 /** `category` is null or undefined for an uncategorised item. */
 export const getCategoryTone = (category) => COLOUR_TONES[category?.colour] ?? 'primary';
@@ -10,5 +11,5 @@ export const describeCategoryContent = (t, { goalCount, habitCount }) => {
     habitCount > 0 && t('categories.habitCount', { count: habitCount }),
   ];
 
-  return parts.filter(Boolean).join(' · ') || t('categories.noContent');
+  return joinDetails(parts) || t('categories.noContent');
 };

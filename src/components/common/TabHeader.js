@@ -1,10 +1,11 @@
+import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import { SIZES } from '../../constants/theme';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
-/** The header of a tab: `label` over `title`, then children (buttons). It has no screen margin. */
+/** The header of a tab: `label` over `title` (text or an element), then buttons. It has no margin. */
 const TabHeader = ({ label, title, titleVariant, style, children }) => {
   const defaultVariant = useIsNarrowScreen() ? 'greeting' : 'title1';
 
@@ -19,15 +20,19 @@ const TabHeader = ({ label, title, titleVariant, style, children }) => {
         >
           {label}
         </AppText>
-        <AppText
-          role="heading"
-          variant={titleVariant ?? defaultVariant}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.3}
-        >
-          {title}
-        </AppText>
+        {isValidElement(title) ? (
+          title
+        ) : (
+          <AppText
+            role="heading"
+            variant={titleVariant ?? defaultVariant}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </AppText>
+        )}
       </View>
       {children}
     </View>

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { countDaysBetween } from '../../domain/dates';
 import { getFormDuration } from '../../domain/eventForm';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import ItemBar from '../calendar/ItemBar';
-import { joinDetails } from '../calendar/itemText';
 import AppText from '../common/AppText';
 import BareInput from '../common/BareInput';
 import Card from '../common/Card';

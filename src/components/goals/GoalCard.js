@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import PendingIcon from './PendingIcon';
 import { getGoalPace, getGoalPercent, isGoalCompleted } from '../../domain/goals';
 import { useToday } from '../../hooks/useClock';
 import { useGoalAmountFormatter } from '../../hooks/useGoalAmountFormatter';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
+import PendingIcon from '../common/PendingIcon';
 import ProgressBar from '../common/ProgressBar';
 
 const describeDeadline = (t, dayCount) => {

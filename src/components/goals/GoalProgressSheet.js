@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import GoalPacePanel from './GoalPacePanel';
 import GoalStepper from './GoalStepper';
 import { createProgressSchema } from '../../domain/goalForm';
+import { joinDetails } from '../../domain/text';
 import { useSaveGoalMutation } from '../../hooks/goalQueries';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
@@ -50,7 +51,7 @@ const GoalProgressSheet = ({ goal, category, isVisible, onClose }) => {
     <Sheet
       isVisible={isVisible}
       title={goal.title}
-      subtitle={[category?.name, dueText].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([category?.name, dueText])}
       headerAction={
         <IconButton
           icon="create-outline"

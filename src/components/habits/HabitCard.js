@@ -13,8 +13,8 @@ import { useScheduleDescription } from '../../hooks/useScheduleDescription';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
+import PendingIcon from '../common/PendingIcon';
 import PressableScale from '../common/PressableScale';
-import PendingIcon from '../goals/PendingIcon';
 
 const RecentDay = ({ day, isToday }) => {
   const { formatWeekday } = useFormatters();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import DayMark from './DayMark';
-import PagingButtons from './PagingButtons';
 import { addDays } from '../../domain/dates';
 import { getCheckState } from '../../domain/habitCheckLog';
 import { matchesSchedule } from '../../domain/habitSchedule';
@@ -9,6 +8,7 @@ import { useSetHabitCheckMutation } from '../../hooks/habitQueries';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import OptionSheet from '../common/OptionSheet';
+import PagingButtons from '../common/PagingButtons';
 
 const buildOptions = (t, { isScheduled, isToday }) => {
   const buildOption = (value, key, status) => ({

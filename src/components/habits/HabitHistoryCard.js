@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import HabitDaySheet from './HabitDaySheet';
 import HeatMap from './HeatMap';
 import HeatMapCell from './HeatMapCell';
-import PagingButtons from './PagingButtons';
 import { getHabitStartDate } from '../../domain/habitDays';
 import { buildHeatMap, getHeatMapFirstDate, HEAT_MAP_WEEK_COUNT } from '../../domain/habitHeatMap';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import PagingButtons from '../common/PagingButtons';
 
 const LEGEND_ITEMS = [
   { key: 'missed', status: 'missed' },

@@ -5,7 +5,7 @@ import { RADII } from '../../constants/theme';
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../domain/dates';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
-import PagingButtons from '../habits/PagingButtons';
+import PagingButtons from '../common/PagingButtons';
 
 const WeekSwitcher = ({ weekStart, currentWeekStart, isInProgress, onChange }) => {
   const { t } = useTranslation();

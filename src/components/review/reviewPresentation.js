@@ -1,4 +1,10 @@
-import { addDays, DAYS_PER_WEEK, getMonthStart, getWeekday } from '../../domain/dates';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  getMonthStart,
+  getWeekday,
+} from '../../domain/dates';
 
 const getDirection = (change) => {
   if (change === 0) return 'same';
@@ -29,6 +35,6 @@ export const formatWeekRange = (weekStart, formatDate) => {
   const endText = formatDate(weekEnd, 'dayMonth');
 
   if (getMonthStart(weekStart) === getMonthStart(weekEnd))
-    return `${Number(weekStart.slice(-2))}–${endText}`;
+    return `${getDayOfMonth(weekStart)}–${endText}`;
   return `${formatDate(weekStart, 'dayMonth')} – ${endText}`;
 };

@@ -6,8 +6,7 @@ import { useDeleteAccountMutation } from '../../hooks/authMutations';
 import { useIsOnline } from '../../hooks/syncQueries';
 import { useTeamDirectory } from '../../hooks/teamQueries';
 import { useSession } from '../../hooks/useSession';
-import { translateErrorCode } from '../../locales';
-import { showToast } from '../../services/toast';
+import { showErrorToast, showToast } from '../../services/toast';
 import ConfirmationSheet from '../common/ConfirmationSheet';
 import ErrorState from '../common/ErrorState';
 import FormRow from '../common/FormRow';
@@ -30,10 +29,9 @@ const DeleteAccountRow = () => {
 
   // A success unmounts this component, which would drop the callbacks of `mutate`.
   const handleConfirm = () =>
-    deleteAccount.mutateAsync().then(
-      () => showToast({ message: t('settings.deleteAccount.deleted') }),
-      ({ code }) => showToast({ message: translateErrorCode(code), tone: 'danger' }),
-    );
+    deleteAccount
+      .mutateAsync()
+      .then(() => showToast({ message: t('settings.deleteAccount.deleted') }), showErrorToast);
 
   return (
     <>

@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import AffectedTeams from './AffectedTeams';
-import { getMemberName } from '../../domain/teamDirectory';
+import { getMemberName, listActiveMembers } from '../../domain/teamDirectory';
 
 const isOwner = (member) => member.role === 'owner';
 
 /** What deleting the account does to `teams`, the user's entries of the team directory. */
 const DeletionConsequences = ({ teams }) => {
   const { t } = useTranslation();
-  const ownedTeams = teams.filter((team) => isOwner(team.membership));
-  const joinedTeams = teams.filter((team) => !isOwner(team.membership));
+  const ownedTeams = teams.filter((team) => team.rights.isOwner);
+  const joinedTeams = teams.filter((team) => !team.rights.isOwner);
 
-  const describeOwnedTeam = ({ members }) => {
-    const activeMembers = members.filter((member) => member.status === 'active');
-    return t('settings.deleteAccount.memberCount', { count: activeMembers.length });
-  };
+  const describeOwnedTeam = (team) =>
+    t('settings.deleteAccount.memberCount', { count: listActiveMembers(team).length });
 
   // The owner's member record can arrive in a later page of a pull.
   const describeJoinedTeam = ({ members }) => {

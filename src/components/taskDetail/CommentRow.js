@@ -9,9 +9,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTimezone } from '../../hooks/useUser';
 import AppText from '../common/AppText';
+import PendingIcon from '../common/PendingIcon';
 import PressableScale from '../common/PressableScale';
 import MemberAvatar from '../teams/MemberAvatar';
-import PendingIcon from '../teams/PendingIcon';
 
 /** A comment bubble. `author` is undefined once the account is deleted. */
 const CommentRow = ({ comment, author, isOwn, isPending, onSelect }) => {

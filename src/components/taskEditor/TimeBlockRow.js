@@ -8,6 +8,7 @@ import {
   changeBlockStart,
   REMOVED_BLOCK,
 } from '../../domain/taskSchedule';
+import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
 import FormRow from '../common/FormRow';
@@ -28,7 +29,7 @@ const BlockSummary = ({ values: { blockStart, blockEnd, dueDate }, timezone, onR
   return (
     <View style={styles.summary}>
       <AppText variant="footnote" color="textSecondary" style={styles.summaryText}>
-        {parts.filter(Boolean).join(' · ')}
+        {joinDetails(parts)}
       </AppText>
       <TextAction
         label={t('tasks.editor.remove')}

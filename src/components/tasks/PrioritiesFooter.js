@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails } from '../../domain/text';
 import { useTaskFilterStore } from '../../store/taskFilterStore';
 import TextAction from '../common/TextAction';
 
@@ -24,7 +25,7 @@ const PrioritiesFooter = ({ otherCount, overdueCount, children }) => {
   return (
     <View style={styles.footer}>
       <TextAction
-        label={parts.filter(Boolean).join(' · ') || t('tasks.tile.allTasks')}
+        label={joinDetails(parts) || t('tasks.tile.allTasks')}
         trailingIcon="chevron-forward"
         variant="caption"
         tone="neutral"

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import MemberAvatar from './MemberAvatar';
-import PendingIcon from './PendingIcon';
 import RoleBadge from './RoleBadge';
 import { RADII } from '../../constants/theme';
 import { getMemberName } from '../../domain/teamDirectory';
@@ -10,6 +9,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Icon from '../common/Icon';
+import PendingIcon from '../common/PendingIcon';
 
 const MemberStatus = ({ member, isManageable }) => {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import PendingIcon from './PendingIcon';
 import ReadOnlyNotice from './ReadOnlyNotice';
 import RoleBadge from './RoleBadge';
 import TeamAvatars from './TeamAvatars';
@@ -15,6 +14,7 @@ import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
+import PendingIcon from '../common/PendingIcon';
 
 const describeMembers = (t, team) => {
   const activeCount = listActiveMembers(team).length;

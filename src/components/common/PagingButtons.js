@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import IconButton from '../common/IconButton';
+import IconButton from './IconButton';
 
 /** Previous and next buttons around optional children. They call `onStep` with -1 and 1. */
 const PagingButtons = ({
