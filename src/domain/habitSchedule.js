@@ -3,7 +3,7 @@ import { padTwoDigits } from './numbers';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
-const WEEKEND = [0, 6];
+export const WEEKEND = [0, 6];
 
 export const SCHEDULE_PRESETS = {
   everyDay: EVERY_DAY,
