@@ -1,9 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
 
 from app.services.assistant import actions
-from tests.assistant.support import list_records, send_message
+from tests.assistant.support import format_january, list_records, send_message
 from tests.sync_client import apply_change, build_delete, create_task
 
 EVENT_TEXT = "add lunch with a colleague tomorrow 1pm"
@@ -38,6 +39,18 @@ def test_confirm_creates_an_ai_event_with_the_actions_id(client):
     [event] = list_records(client, "event")
     assert event == event | action["payload"] | {"id": action["id"], "source": "ai"}
     assert message["actions"] == [action | {"state": "confirmed"}]
+
+
+def test_deletion_before_a_late_confirm_wins(client, clock):
+    action = propose_action(client)
+    clock.shift(timedelta(minutes=10))
+    post_verdict(client, action, "confirm")
+
+    deleted_at = format_january(12, "09:42")
+    deletion = build_delete("event", action["id"])
+    deletion |= {"updatedAt": deleted_at, "fields": {"deletedAt": deleted_at}}
+
+    assert apply_change(client, deletion)["deletedAt"] is not None
 
 
 def test_confirm_creates_a_task(client):

@@ -197,7 +197,7 @@ def test_amended_reply_states_the_new_start(client):
 
     text = send_message(client, "Friday instead")["text"]
 
-    assert text.startswith("Now it's **Lunch with Priya** for 1 h, on Friday at 13:00.")
+    assert text.startswith("Now it's **Lunch with Priya** for 1 hour, on Friday at 13:00.")
 
 
 def test_name_is_added_to_the_pending_title(client):

@@ -49,7 +49,9 @@ def resolve_action(
         raise ActionAlreadyResolvedError(f"action_id={action_id} has state={action.state}")
 
     if state == "confirmed":
-        create_proposed_record(session, user_id=user_id, action=action)
+        create_proposed_record(
+            session, user_id=user_id, action=action, proposed_at=message.created_at
+        )
     set_action_state(session, message=message, action_id=action_id, state=state, now=now)
     return message
 
@@ -71,7 +73,10 @@ def get_action(
     return message, ACTION_ADAPTER.validate_python(action)
 
 
-def create_proposed_record(session: Session, *, user_id: UUID, action: ProposedAction) -> None:
+def create_proposed_record(
+    session: Session, *, user_id: UUID, action: ProposedAction, proposed_at: datetime
+) -> None:
+    """Dates the record at `proposed_at`, so that edits after an offline confirm win."""
     # The device applies an update itself, with the same rules as a tap.
     if action.type == "update_task":
         return
@@ -84,6 +89,7 @@ def create_proposed_record(session: Session, *, user_id: UUID, action: ProposedA
         record_id=action.id,
         fields=action.payload.model_dump(mode="json"),
         server_fields={"source": "ai"} if is_event else {},
+        created_at=proposed_at,
     )
 
 

@@ -26,7 +26,7 @@ def format_duration(minute_count: int) -> str:
     hours, minutes = divmod(minute_count, 60)
     if not hours:
         return f"{minutes} min"
-    return f"{hours} h {minutes} min" if minutes else f"{hours} h"
+    return f"{hours}h {minutes:02}m" if minutes else format_count(hours, "hour")
 
 
 def join_phrases(

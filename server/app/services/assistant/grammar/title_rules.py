@@ -133,7 +133,8 @@ REQUEST_RULES = (
     ),
     # "can you remind me about it"
     compile_rule(
-        rf"{POLITE_PREFIX}(?:to |that will |so i )?(?!remember){REMIND}(?: later| again| at a later time)?"
+        rf"{POLITE_PREFIX}(?:to |that will |so i )?(?!remember){REMIND}"
+        r"(?: later| again| at a later time)?"
         rf"(?: (?:about |of )?{PRONOUN}{AT_CLAUSE_END})?"
     ),
     compile_rule(
