@@ -26,6 +26,19 @@ test('a tapped date opens its day, and the agenda then shows that date', async (
   expect(await screen.findByLabelText('Review, 11:00–12:00, Event · 1 hour')).toBeOnTheScreen();
 });
 
+test('a day that was opened as today gives way to the next one at midnight', async () => {
+  await renderApp({
+    route: 'Calendar',
+    params: { date: TEST_TODAY },
+    now: `${TEST_TODAY}T23:59:00.000Z`,
+  });
+  await screen.findByRole('heading', { name: /^Tue.* 12 Jan/ });
+
+  await advanceTime(2 * 60_000);
+
+  expect(await screen.findByRole('heading', { name: /^Wed.* 13 Jan/ })).toBeOnTheScreen();
+});
+
 test('a long agenda shows the most urgent tasks first and the rest on request', async () => {
   const { user } = await renderApp({
     route: 'Calendar',
