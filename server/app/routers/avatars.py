@@ -13,7 +13,7 @@ from app.services.accounts.avatar_images import encode_avatar
 
 router = APIRouter(tags=["account"])
 
-# Decoding a large image takes tens of megabytes, so uploads take turns.
+# Decoding a large image takes tens of megabytes, so only one upload is decoded at a time.
 DECODE_LIMITER = CapacityLimiter(1)
 
 # A new avatar gets a new URL.

@@ -8,7 +8,9 @@ from app.errors import NotFoundError
 from app.instants import get_current_instant
 from app.models.teams import Team, TeamMember, TeamRole
 from app.repositories.records import select_ids
+from app.repositories.teams import list_seat_emails
 from app.schemas.teams import TeamMemberRecord
+from app.services.plans import get_plan
 from app.services.rights import check_team_owner, check_team_writable, get_membership
 from app.services.sync.assignment import UNASSIGNED_VALUES
 from app.services.sync.erasure import rewrite_references
@@ -50,12 +52,18 @@ def save_member(session: Session, member: TeamMember) -> None:
     publish_records(session, TEAM_MEMBER, [member.id])
 
 
+def check_plan_covers_team(session: Session, *, team_id: UUID, user_id: UUID) -> None:
+    plan = get_plan(session, user_id=user_id, now=get_current_instant())
+    has_enough_seats = len(list_seat_emails(session, team_id=team_id)) <= plan.member_limit
+    if not (has_enough_seats and can_own_another_team(session, user_id=user_id)):
+        raise NewOwnerLimitReachedError(f"The new owner's plan does not cover team_id={team_id}")
+
+
 def transfer_ownership(session: Session, *, team: Team, member: TeamMember) -> None:
     new_owner_id, former_owner_id = member.user_id, team.owner_id
     if new_owner_id is None:
         raise MemberNotActiveError(f"member_id={member.id} has not joined the team")
-    if not can_own_another_team(session, user_id=new_owner_id):
-        raise NewOwnerLimitReachedError(f"The plan of member_id={member.id} allows no more teams")
+    check_plan_covers_team(session, team_id=team.id, user_id=new_owner_id)
 
     # The former owner is saved first, because a unique index allows one owner at a time.
     former_owner = get_membership(RecordReader(session), team_id=team.id, user_id=former_owner_id)

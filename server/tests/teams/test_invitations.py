@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from app.models.user import User
-from app.services.team_membership import accept_invitations
+from app.services.team_invitations import accept_invitations
 from tests.sync_client import create_comment, create_task, pull_records
 from tests.team_client import delete_member, invite_member, list_members, post_invitation
 

@@ -1,7 +1,14 @@
 from concurrent.futures import ThreadPoolExecutor
 
 from tests.sync_client import create_comment, create_task, get_cursor, pull_records
-from tests.team_client import create_team, delete_member, list_members, patch_role, post_team
+from tests.team_client import (
+    create_team,
+    delete_member,
+    invite_member,
+    list_members,
+    patch_role,
+    post_team,
+)
 
 
 def get_roles(client, team_id):
@@ -69,6 +76,19 @@ def test_transfer_beyond_the_plan_of_the_new_owner_is_refused(owner, team_id, me
 
     response = patch_role(owner, team_id, member.member_id, "owner")
 
+    assert response.json()["code"] == "new_owner_limit_reached"
+
+
+def test_transfer_of_more_seats_than_the_new_owners_plan_has_is_refused(
+    owner, team_id, member, set_plan
+):
+    set_plan(owner)
+    for index in range(4):
+        invite_member(owner, team_id, f"invitee{index}@example.com")
+
+    response = patch_role(owner, team_id, member.member_id, "owner")
+
+    assert response.status_code == 403
     assert response.json()["code"] == "new_owner_limit_reached"
 
 

@@ -7,7 +7,7 @@ from app.instants import get_current_instant
 from app.models.user import User
 from app.repositories.users import find_user_by_email, publish_user
 from app.services.accounts.errors import EmailTakenError
-from app.services.team_membership import accept_invitations
+from app.services.team_invitations import accept_invitations
 from app.settings import Settings
 
 

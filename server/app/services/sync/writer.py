@@ -29,7 +29,7 @@ class PendingWrite:
 
 def dump_changed_values(record: Record, *, stored: Record | None) -> RowValues:
     """Assigning an unchanged value would still rewrite its indexes and check its references."""
-    names = stored and {name for name, value in stored if getattr(record, name) != value}
+    names = {name for name, value in stored if getattr(record, name) != value} if stored else None
     return record.model_dump(mode="json", by_alias=False, include=names)
 
 
