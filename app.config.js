@@ -33,7 +33,8 @@ module.exports = {
   },
   plugins: [
     'expo-apple-authentication',
-    'expo-localization',
+    // The app is English only, and its drag geometry assumes a left-to-right layout.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

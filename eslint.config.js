@@ -40,6 +40,7 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      'import/named': 'error',
       'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
@@ -78,7 +79,10 @@ module.exports = defineConfig([
     files: ['src/{domain,repositories,sync,session}/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', '!@tanstack/react-query', 'expo', 'expo-*'] },
+      ],
     },
   },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },

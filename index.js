@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 
 import App from './App';
-import { createApi } from './src/services/api/createApi';
 import { deviceAdapters } from './src/deviceAdapters';
+import { createApi } from './src/services/api/createApi';
 import { createLocalPushGateway } from './src/services/localPushGateway';
 import { createServerBilling } from './src/services/serverBilling';
 import { attachSession } from './src/session/attachSession';

@@ -2,9 +2,9 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import App from '../App';
+import { createFakeBilling } from './fakeBilling';
 import { createApi } from '../src/services/api/createApi';
 import { attachSession } from '../src/session/attachSession';
-import { createFakeBilling } from './fakeBilling';
 
 // Each environment imports modules that fail in the other, so only one of them is loaded.
 const { baseUrl, adapters } =

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 
+import { getServerUrl } from './serverUrl';
 import { deviceAdapters } from '../src/deviceAdapters';
 import { createLocalPushGateway } from '../src/services/localPushGateway';
-import { getServerUrl } from './serverUrl';
 
 const [metroHostname] = Constants.expoConfig.hostUri.split(':');
 

@@ -1,8 +1,8 @@
-import { addDays, addMinutes, countMinutesBetween, toInstant } from './dates';
-import { overlapsRange, toAllDayDate, toAllDayInstant } from './eventTimes';
+import { addDays, addMinutes, countMinutesBetween, toInstant, toLocalDate } from './dates';
+import { overlapsRange, toAllDayInstant } from './eventTimes';
 import { pickFields } from './objects';
 import { listOccurrenceStarts } from './recurrence';
-import { parseRule } from './recurrencePattern';
+import { canOccurBetween } from './recurrenceBounds';
 import { compareStrings } from './text';
 
 /** The fields that an exception holds in place of its series' values. */
@@ -46,27 +46,21 @@ const isInRanges = (occurrence, ranges) =>
     ? occurrence.start < ranges.allDay.end && occurrence.end >= ranges.allDay.start
     : overlapsRange(occurrence, ranges.timed);
 
-/** Spares the expansion of past series. The day of margin covers every UTC offset. */
-const hasEndedBefore = (series, instant) => {
-  const { untilDate } = parseRule(series.recurrenceRule, toAllDayDate(series.start));
-
-  return Boolean(untilDate) && addDays(untilDate, 1) < toAllDayDate(instant);
-};
-
 const listOriginalStarts = (event, ranges) => {
-  if (!event.recurrenceRule) return [event.start];
+  const { recurrenceRule: rule, start, end } = event;
+  if (!rule) return [start];
 
   const range = event.allDay ? ranges.allDay : ranges.timed;
-  const rangeStart = addMinutes(range.start, -countMinutesBetween(event.start, event.end));
-  if (event.start >= range.end || hasEndedBefore(event, rangeStart)) return [];
+  if (start >= range.end) return [];
 
-  return listOccurrenceStarts({
-    rule: event.recurrenceRule,
-    timezone: event.allDay ? 'UTC' : event.recurrenceTimezone,
-    start: event.start,
-    rangeStart,
-    rangeEnd: range.end,
-  });
+  const timezone = event.allDay ? 'UTC' : event.recurrenceTimezone;
+  const rangeStart = addMinutes(range.start, -countMinutesBetween(start, end));
+  const [anchorDate, fromDate, toDate] = [start, rangeStart, range.end].map((instant) =>
+    toLocalDate(instant, timezone),
+  );
+  if (!canOccurBetween({ rule, anchorDate, fromDate, toDate })) return [];
+
+  return listOccurrenceStarts({ rule, timezone, start, rangeStart, rangeEnd: range.end });
 };
 
 export const compareByStart = (first, second) =>

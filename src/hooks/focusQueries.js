@@ -1,13 +1,13 @@
+import { useToday } from './useClock';
+import { useLocalMutation } from './useLocalMutation';
+import { useLocalQuery } from './useLocalQuery';
+import { useTimezone, useUser } from './useUser';
 import {
   applyFocusAction,
   getFocusOverview,
   listFocusTasks,
   startFocusSession,
 } from '../repositories/focusSessions';
-import { useToday } from './useClock';
-import { useLocalMutation } from './useLocalMutation';
-import { useLocalQuery } from './useLocalQuery';
-import { useTimezone, useUser } from './useUser';
 
 export const useFocusOverviewQuery = () => {
   const today = useToday();

@@ -1,5 +1,8 @@
 import { useMemo } from 'react';
 
+import { useToday } from './useClock';
+import { useLocalAction, useLocalMutation } from './useLocalMutation';
+import { useLocalQuery } from './useLocalQuery';
 import { parseCheckLog } from '../domain/habitCheckLog';
 import { summarizeHabit } from '../domain/habitDays';
 import { getHabitLog, listHabitEntries } from '../repositories/habits';
@@ -10,9 +13,6 @@ import {
   toggleHabitCheck,
 } from '../repositories/habitWrites';
 import { playSuccessHaptic } from '../services/haptics';
-import { useToday } from './useClock';
-import { useLocalAction, useLocalMutation } from './useLocalMutation';
-import { useLocalQuery } from './useLocalQuery';
 
 export const useHabitEntriesQuery = () => {
   const today = useToday();

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from './useFormatters';
-import { useLocalMutation } from './useLocalMutation';
+import { useLocalAction, useLocalMutation } from './useLocalMutation';
 import { getShortTitle, isTaskDone } from '../domain/tasks';
 import { deleteRecord } from '../repositories/records';
 import {
@@ -19,7 +19,7 @@ import { showToast } from '../services/toast';
 const useUndoableWrite = (write, getMessage) => {
   const onSuccess = ({ value, undo }) => showToast({ message: getMessage(value), onUndo: undo });
 
-  return useLocalMutation(write, { onSuccess }).mutate;
+  return useLocalAction(write, { onSuccess });
 };
 
 const toggleTask = async (transaction, task, context) => {
@@ -46,7 +46,7 @@ export const useToggleTask = () => {
     showToast({ message: getMessage(value), onUndo: undo });
   };
 
-  return useLocalMutation(toggleTask, { onSuccess }).mutate;
+  return useLocalAction(toggleTask, { onSuccess });
 };
 
 /** Returns `deleteTask(task)`. Subtasks stay stored, so that Undo restores the task whole. */
@@ -90,7 +90,7 @@ export const useMoveOverdueTasks = () => {
     if (count > 0) showToast({ message: t('tasks.toasts.movedToToday', { count }), onUndo: undo });
   };
 
-  return useLocalMutation(moveOverdueTasksToToday, { onSuccess }).mutate;
+  return useLocalAction(moveOverdueTasksToToday, { onSuccess });
 };
 
 export const useCreateTaskMutation = () => useLocalMutation(createTask);

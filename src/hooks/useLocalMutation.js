@@ -3,10 +3,10 @@ import { useCallback, useEffect, useRef } from 'react';
 
 import { getTimeContext } from '../domain/dates';
 import i18n from '../locales';
-import { revertEdits } from '../repositories/records';
-import { showToast } from '../services/toast';
 import { useDatabase } from './useSession';
 import { useTimezone } from './useUser';
+import { revertEdits } from '../repositories/records';
+import { showToast } from '../services/toast';
 
 const showFailure = () => showToast({ message: i18n.t('errors.save_failed'), tone: 'danger' });
 

@@ -1,10 +1,10 @@
-import { sumWaterMl } from '../domain/hydration';
-import { deleteWaterLog, listWaterLogs, logWater } from '../repositories/waterLogs';
-import { playLightHaptic, playSuccessHaptic } from '../services/haptics';
 import { useToday } from './useClock';
 import { useLocalAction, useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 import { useTimezone, useUser } from './useUser';
+import { sumWaterMl } from '../domain/hydration';
+import { deleteWaterLog, listWaterLogs, logWater } from '../repositories/waterLogs';
+import { playLightHaptic, playSuccessHaptic } from '../services/haptics';
 
 /** Returns today's `logs` (newest first) and `totalMl`, with the user's `goalMl`. */
 export const useTodayWater = () => {

@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useUser } from '../hooks/useUser';
 import { renderScreens } from './renderScreens';
 import { EDITOR_ROUTES, FULL_SCREEN_ROUTES, ONBOARDING_ROUTES, PUSHED_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
+import { useUser } from '../hooks/useUser';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,12 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 
+import AuthNavigator from './AuthNavigator';
+import PlannerNavigator from './PlannerNavigator';
+import ThemedNavigationContainer from './ThemedNavigationContainer';
 import UserProvider from '../components/app/UserProvider';
 import { SessionContext } from '../hooks/useSession';
 import StartupErrorScreen from '../screens/StartupErrorScreen';
 import { useSessionStore } from '../store/sessionStore';
-import AuthNavigator from './AuthNavigator';
-import PlannerNavigator from './PlannerNavigator';
-import ThemedNavigationContainer from './ThemedNavigationContainer';
 
 const RootNavigator = () => {
   const status = useSessionStore((state) => state.status);

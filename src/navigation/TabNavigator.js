@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import TabBar from '../components/navigation/TabBar';
 import { renderScreens } from './renderScreens';
 import { TAB_ROUTES } from './routes';
 import TabLayout from './TabLayout';
 import { useNotificationRoute } from './useNotificationRoute';
+import TabBar from '../components/navigation/TabBar';
 
 const Tab = createBottomTabNavigator();
 

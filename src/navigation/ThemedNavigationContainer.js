@@ -2,8 +2,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { usePalette } from '../hooks/usePalette';
 import { navigationRef } from './navigationRef';
+import { usePalette } from '../hooks/usePalette';
 
 const ThemedNavigationContainer = ({ children }) => {
   const palette = usePalette();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useNotificationStore } from '../store/notificationStore';
 import { TAB_ROUTES } from './routes';
+import { useNotificationStore } from '../store/notificationStore';
 
 /** Opens the screen of a tapped notification, also of one tapped before the app had started. */
 export const useNotificationRoute = () => {

@@ -1,7 +1,7 @@
-import { pickChangedFields } from '../domain/objects';
 import { appendOutboxRow } from './outbox';
 import { getRecord } from './records';
 import { removeRecords, storeRecords } from './recordTables';
+import { pickChangedFields } from '../domain/objects';
 
 const storeOptimisticRecord = (transaction, { type, id, data }) =>
   data === null ? removeRecords(transaction, type, [id]) : storeRecords(transaction, type, [data]);

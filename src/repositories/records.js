@@ -1,9 +1,9 @@
 /** Reads and edits of synced records. Each edit stores the record and queues its change. */
-import { addMilliseconds } from '../domain/dates';
-import { listChangedFields, pickFields } from '../domain/objects';
 import { appendOutboxRow, CHANGE_OPERATION } from './outbox';
 import { storeRecords } from './recordTables';
 import { addDependentFields, listWritableFields, RECORD_TYPES } from './recordTypes';
+import { addMilliseconds } from '../domain/dates';
+import { listChangedFields, pickFields } from '../domain/objects';
 
 /** `sql` must select the column `data`. */
 export const selectRecords = async (source, sql, params) => {

@@ -1,4 +1,3 @@
-import { createTestDatabase, insertRecord, insertServerRecord } from '../testing/testDatabase';
 import { listOldestOutboxRows } from './outbox';
 import {
   createRecord,
@@ -9,6 +8,7 @@ import {
   upsertRecord,
 } from './records';
 import { setClockOffset } from './syncState';
+import { createTestDatabase, insertRecord, insertServerRecord } from '../testing/testDatabase';
 
 const NOW = '2027-03-10T10:00:00.000Z';
 

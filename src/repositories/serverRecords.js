@@ -1,7 +1,7 @@
-import { groupItems } from '../domain/objects';
 import { listOutboxRowsOfRecords, setPreviousData } from './outbox';
 import { removeRecords, storeRecords } from './recordTables';
 import { isKnownRecordType } from './recordTypes';
+import { groupItems } from '../domain/objects';
 
 const applyPendingRow = (data, row) => {
   if (data === null || row.fields === null) return null;

@@ -41,7 +41,7 @@ const TasksScreen = ({ navigation }) => {
   useEffect(() => useTaskFilterStore.getState().resetFiltersAndSearch, []);
 
   const handleAdd = () => navigation.navigate('TaskEditor', {});
-  const handleQuickAdd = () => setOpenSheet('quickAdd');
+  const handleQuickAdd = useCallback(() => setOpenSheet('quickAdd'), []);
   const handleCloseSheet = () => setOpenSheet(null);
 
   const handlePostpone = useCallback((task) => {

@@ -9,7 +9,7 @@ import { getUser } from '../repositories/users';
 import { getLocalePreferences } from '../services/deviceLocale';
 
 /** Keeps the work out of the frames that follow a tap, and joins a burst of changes. */
-export const RECONCILIATION_DELAY_MS = 800;
+const RECONCILIATION_DELAY_MS = 800;
 
 /** An inexact Android alarm can be this late, and is left to fire instead of being cancelled. */
 const LATE_DELIVERY_MIN = 15;

@@ -15,7 +15,7 @@ const getTextColor = ({ isSelected, isToday, isMuted }) => {
 };
 
 /** A date of the month grid or, with `weekday`, of the week strip. */
-const DateCell = ({ date, label, weekday, hasEvents, hasTasks, onSelect, ...state }) => {
+const DateCell = ({ date, label, weekday, hasEvents, hasTasks, onPressIn, onSelect, ...state }) => {
   const styles = useThemedStyles(createStyles);
   const { isSelected, isToday, isMuted } = state;
 
@@ -34,6 +34,7 @@ const DateCell = ({ date, label, weekday, hasEvents, hasTasks, onSelect, ...stat
       onPointerDown={() => {
         pressedDateRef.current = date;
       }}
+      onPressIn={() => onPressIn(date)}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.cell,

@@ -6,7 +6,7 @@ import SwipePager from './SwipePager';
 import WeekRow from './WeekRow';
 import { addMonths, getMonthStart, getWeekday } from '../../domain/dates';
 import { listMonthWeeks } from '../../domain/monthGrid';
-import { useMarkedDatesQuery } from '../../hooks/calendarQueries';
+import { useMarkedDatesQuery, usePrefetchAdjacentMonths } from '../../hooks/calendarQueries';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
@@ -37,6 +37,7 @@ const MonthCard = ({ selectedDate, onSelect, onSelectToday }) => {
   const monthStart = browsedMonthStart ?? getMonthStart(selectedDate);
   const weeks = useMemo(() => listMonthWeeks(monthStart, firstWeekday), [monthStart, firstWeekday]);
   const { data: markedDates } = useMarkedDatesQuery(weeks.flat());
+  usePrefetchAdjacentMonths(monthStart, firstWeekday);
   const showsToday = selectedDate === today && monthStart === getMonthStart(today);
 
   const handleStep = useCallback(

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import DateCell from './DateCell';
 import { getMonthStart, getWeekday } from '../../domain/dates';
+import { usePrefetchDaySchedule } from '../../hooks/calendarQueries';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -12,6 +13,7 @@ const WeekRow = ({ dates, monthStart, selectedDate, markedDates, onSelect }) => 
   const { t } = useTranslation();
   const { formatDate, formatWeekday } = useFormatters();
   const today = useToday();
+  const prefetchDaySchedule = usePrefetchDaySchedule();
 
   const markLabels = useMemo(() => t('calendar.dayMarks', { returnObjects: true }), [t]);
   const dateLabels = useMemo(
@@ -42,6 +44,7 @@ const WeekRow = ({ dates, monthStart, selectedDate, markedDates, onSelect }) => 
         isToday={isToday}
         isSelected={date === selectedDate}
         isMuted={Boolean(monthStart) && getMonthStart(date) !== monthStart}
+        onPressIn={prefetchDaySchedule}
         onSelect={onSelect}
       />
     );

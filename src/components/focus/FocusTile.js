@@ -2,15 +2,15 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import FocusControls from './FocusControls';
+import FocusDial from './FocusDial';
+import FocusTaskSheet from './FocusTaskSheet';
 import { getEndTime } from '../../domain/focus';
 import { useFocusOverviewQuery } from '../../hooks/focusQueries';
 import { useFormatters } from '../../hooks/useFormatters';
 import Skeleton from '../common/Skeleton';
 import Tile from '../common/Tile';
 import TileButton from '../common/TileButton';
-import FocusControls from './FocusControls';
-import FocusDial from './FocusDial';
-import FocusTaskSheet from './FocusTaskSheet';
 
 /** Keeps the screen on while it is mounted. */
 const KeepAwake = () => {

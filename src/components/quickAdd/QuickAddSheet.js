@@ -16,8 +16,7 @@ import AppText from '../common/AppText';
 import FieldError from '../common/FieldError';
 import Sheet from '../common/Sheet';
 
-/** Creates a task from one line. A line that is left unsent is there at the next opening. */
-const QuickAddSheet = ({ isVisible, onClose }) => {
+const DraftSheet = ({ isVisible, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const inputRef = useRef(null);
@@ -81,6 +80,15 @@ const QuickAddSheet = ({ isVisible, onClose }) => {
       <RecognisedChips draft={draft} />
     </Sheet>
   );
+};
+
+/** Creates a task from one line. A line that is left unsent is there at the next opening. */
+const QuickAddSheet = ({ isVisible, onClose }) => {
+  // Mounting at the first opening keeps the date parser and the schemas out of the cold start.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (isVisible && !hasOpened) setHasOpened(true);
+
+  return hasOpened && <DraftSheet isVisible={isVisible} onClose={onClose} />;
 };
 
 export default QuickAddSheet;

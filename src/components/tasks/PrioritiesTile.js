@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
@@ -50,10 +50,13 @@ const Checklist = ({ tasks, now }) => {
   const toggleTask = useToggleTask();
   const openTask = useOpenTask();
 
-  const handleToggle = (task) => {
-    holdOrder(task.id);
-    toggleTask(task);
-  };
+  const handleToggle = useCallback(
+    (task) => {
+      holdOrder(task.id);
+      toggleTask(task);
+    },
+    [holdOrder, toggleTask],
+  );
 
   return shownTasks.map((task, index) => (
     <Animated.View key={task.id} layout={LinearTransition}>

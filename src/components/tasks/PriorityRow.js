@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -83,4 +84,4 @@ const createStyles = (palette) =>
     title: { flex: 1 },
   });
 
-export default PriorityRow;
+export default memo(PriorityRow);

@@ -50,7 +50,8 @@ const ResetAction = ({ count, onReset }) => {
 const TaskFilterSheet = ({ isVisible, onClose }) => {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { filters, changeFilters, toggleFilter, resetFilters } = useTaskFilterStore();
+  const filters = useTaskFilterStore((state) => state.filters);
+  const { changeFilters, toggleFilter, resetFilters } = useTaskFilterStore.getState();
 
   return (
     <Sheet

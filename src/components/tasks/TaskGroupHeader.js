@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -47,4 +48,4 @@ const styles = StyleSheet.create({
   header: { minHeight: 46, marginHorizontal: SPACING.screen, paddingTop: 6 },
 });
 
-export default TaskGroupHeader;
+export default memo(TaskGroupHeader);

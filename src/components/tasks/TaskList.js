@@ -83,6 +83,8 @@ const TaskList = ({ header, onScroll, onAdd, onQuickAdd, onPostpone }) => {
     (task) => getGroupKey(task, today) === OVERDUE_GROUP && directory.getRights(task).canEdit,
   );
 
+  const handleMoveToToday = canMoveOverdue ? () => moveOverdueTasks(criteria) : undefined;
+
   const renderItem = ({ item }) => {
     if (item.type === 'prompt') return <EmptyTodayRow />;
 
@@ -91,7 +93,7 @@ const TaskList = ({ header, onScroll, onAdd, onQuickAdd, onPostpone }) => {
         <TaskGroupHeader
           groupKey={item.groupKey}
           count={counts?.[item.groupKey]}
-          onMoveToToday={canMoveOverdue ? () => moveOverdueTasks(criteria) : undefined}
+          onMoveToToday={item.groupKey === OVERDUE_GROUP ? handleMoveToToday : undefined}
           onQuickAdd={onQuickAdd}
         />
       );

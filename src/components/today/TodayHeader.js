@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import Greeting from './Greeting';
 import { SIZES } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -10,7 +11,6 @@ import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import PressableScale from '../common/PressableScale';
 import TeamsButton from '../teams/TeamsButton';
-import Greeting from './Greeting';
 
 const TodayHeader = () => {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import TilePair from './TilePair';
 import { SPACING } from '../../constants/theme';
 import InsightTile from '../assistant/InsightTile';
 import UpNextTile from '../calendar/UpNextTile';
@@ -9,7 +10,6 @@ import HabitsTile from '../habits/HabitsTile';
 import WeeklyReviewTile from '../review/WeeklyReviewTile';
 import PrioritiesTile from '../tasks/PrioritiesTile';
 import WaterTile from '../water/WaterTile';
-import TilePair from './TilePair';
 
 /** The bento grid. Each tile reads its own data, so a change renders only that tile. */
 const TodayTiles = () => (

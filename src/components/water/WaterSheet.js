@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import WaterAmountEditor from './WaterAmountEditor';
+import WaterLogList from './WaterLogList';
+import WaterPresets from './WaterPresets';
 import { GLASS_ML, parseWaterAmount } from '../../domain/hydration';
 import { useLogWater, useTodayWater } from '../../hooks/waterQueries';
 import { playErrorHaptic } from '../../services/haptics';
 import Button from '../common/Button';
 import Sheet from '../common/Sheet';
-import WaterAmountEditor from './WaterAmountEditor';
-import WaterLogList from './WaterLogList';
-import WaterPresets from './WaterPresets';
 
 /** Adds a custom amount, and undoes any of today's logs. It remembers the last amount. */
 const WaterSheet = ({ isVisible, onClose }) => {

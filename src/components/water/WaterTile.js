@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
+import WaterGlass from './WaterGlass';
+import WaterSheet from './WaterSheet';
 import { getFillFraction, getWaterPercent, GLASS_ML } from '../../domain/hydration';
 import { useLogWater, useTodayWater } from '../../hooks/waterQueries';
 import AppText from '../common/AppText';
 import Skeleton from '../common/Skeleton';
 import Tile from '../common/Tile';
 import TileButton from '../common/TileButton';
-import WaterGlass from './WaterGlass';
-import WaterSheet from './WaterSheet';
 
 const WaterMeter = ({ totalMl, goalMl, onOpen }) => {
   const { t } = useTranslation();
