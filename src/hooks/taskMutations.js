@@ -19,7 +19,7 @@ import { showToast } from '../services/toast';
 const useUndoableWrite = (write, getMessage) => {
   const onSuccess = ({ value, undo }) => showToast({ message: getMessage(value), onUndo: undo });
 
-  return useLocalAction(write, { onSuccess });
+  return useLocalMutation(write, { onSuccess }).mutate;
 };
 
 const toggleTask = async (transaction, task, context) => {

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   scrollTo,
@@ -9,6 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useStableCallback } from './useStableCallback';
 import { MOTION } from '../constants/theme';
 import { POINTS_PER_MINUTE } from '../constants/timeline';
 import { getDraggedRange, getEdgeScrollSpeed } from '../domain/blockDrag';
@@ -61,13 +62,8 @@ export const useBlockDrag = ({ blocks, scrollRef, viewport, onDrop }) => {
   );
   useEdgeScroll({ scrollRef, scrollY, viewport, drag, isActive: lifted !== null });
 
-  // Gestures are built once for each block, so they read the latest `onDrop` from a ref.
-  const onDropRef = useRef(onDrop);
-  useEffect(() => {
-    onDropRef.current = onDrop;
-  });
-
-  const dropBlock = useCallback((block, range) => onDropRef.current(block, range), []);
+  // A stable function lets each block build its gestures once.
+  const dropBlock = useStableCallback(onDrop);
 
   /** `viewTop` is the offset of the gesture's view within the scroll content. */
   const createGesture = useCallback(

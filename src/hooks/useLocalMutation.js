@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef } from 'react';
 
 import { getTimeContext } from '../domain/dates';
 import i18n from '../locales';
 import { useDatabase } from './useSession';
+import { useStableCallback } from './useStableCallback';
 import { useTimezone } from './useUser';
 import { revertEdits } from '../repositories/records';
 import { showToast } from '../services/toast';
@@ -39,11 +39,8 @@ export const useLocalMutation = (write, options) =>
  */
 export const useLocalAction = (write, { onSuccess } = {}) => {
   const runWrite = useWriteRunner(write);
-  const actionRef = useRef(null);
 
-  useEffect(() => {
-    actionRef.current = (variables) => runWrite(variables).then(onSuccess, showFailure);
+  return useStableCallback((variables) => {
+    runWrite(variables).then(onSuccess, showFailure);
   });
-
-  return useCallback((variables) => void actionRef.current(variables), []);
 };

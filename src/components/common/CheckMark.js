@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -6,11 +7,21 @@ import { MOTION, RADII, resolveColor } from '../../constants/theme';
 import { useEasedValue } from '../../hooks/useEasedValue';
 import { usePalette } from '../../hooks/usePalette';
 
+const GrowingView = ({ style, children }) => {
+  const scale = useEasedValue(1, MOTION.checkMs, 0);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  return <Animated.View style={[style, scaleStyle]}>{children}</Animated.View>;
+};
+
 /** The ring and check of a `Checkbox`, for use inside a larger control. */
 const CheckMark = ({ isChecked, color = 'primary', ringColor = 'outline', size = 24 }) => {
   const palette = usePalette();
-  const scale = useEasedValue(isChecked ? 1 : 0, MOTION.checkMs);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  // Lists show many of these, so only one that is checked while on screen gets an animated node.
+  const [hasBeenUnchecked, setHasBeenUnchecked] = useState(!isChecked);
+  if (!isChecked && !hasBeenUnchecked) setHasBeenUnchecked(true);
+  const FillView = hasBeenUnchecked ? GrowingView : View;
 
   const sizeStyle = { width: size, height: size };
   const fill = resolveColor(palette, color);
@@ -19,9 +30,9 @@ const CheckMark = ({ isChecked, color = 'primary', ringColor = 'outline', size =
   return (
     <View style={[styles.circle, styles.ring, sizeStyle, { borderColor: border }]}>
       {isChecked && (
-        <Animated.View style={[styles.circle, sizeStyle, { backgroundColor: fill }, scaleStyle]}>
+        <FillView style={[styles.circle, sizeStyle, { backgroundColor: fill }]}>
           <Icon name="checkmark-sharp" size={Math.round(size * 0.66)} color="onAccent" />
-        </Animated.View>
+        </FillView>
       )}
     </View>
   );

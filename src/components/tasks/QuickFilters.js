@@ -14,7 +14,8 @@ const TAG_CHIP_COUNT = 6;
 /** One-tap shortcuts to the most used filters. */
 const QuickFilters = () => {
   const { t } = useTranslation();
-  const { filters, changeFilters, toggleFilter, resetFilters } = useTaskFilterStore();
+  const filters = useTaskFilterStore((state) => state.filters);
+  const { changeFilters, toggleFilter, resetFilters } = useTaskFilterStore.getState();
   const tags = mergeTags(useTags().slice(0, TAG_CHIP_COUNT), filters.tags);
   const myMemberIds = useTeamDirectory().teams.map((team) => team.membership.id);
   const isAssignedToMe = myMemberIds.every((id) => filters.assigneeIds.includes(id));

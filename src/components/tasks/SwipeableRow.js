@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION, RADII } from '../../constants/theme';
 import { clampNumber } from '../../domain/numbers';
 import { usePalette } from '../../hooks/usePalette';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { playSelectionHaptic } from '../../services/haptics';
 import AppText from '../common/AppText';
@@ -53,14 +54,15 @@ const SwipeableRow = ({ leadingAction, trailingAction, style, children }) => {
   const styles = useThemedStyles(createStyles);
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
-  const runLeading = leadingAction?.run;
-  const runTrailing = trailingAction?.run;
+  const minOffset = trailingAction ? -MAX_DISTANCE : 0;
+  const maxOffset = leadingAction ? MAX_DISTANCE : 0;
+
+  // A stable function lets a recycled row keep its gesture.
+  const commitSwipe = useStableCallback((isLeading) =>
+    (isLeading ? leadingAction : trailingAction)?.run(),
+  );
 
   const pan = useMemo(() => {
-    const minOffset = runTrailing ? -MAX_DISTANCE : 0;
-    const maxOffset = runLeading ? MAX_DISTANCE : 0;
-    const commitSwipe = (isLeading) => (isLeading ? runLeading() : runTrailing());
-
     return Gesture.Pan()
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
       .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
@@ -80,7 +82,7 @@ const SwipeableRow = ({ leadingAction, trailingAction, style, children }) => {
           }),
         );
       });
-  }, [offset, runLeading, runTrailing]);
+  }, [offset, minOffset, maxOffset, commitSwipe]);
 
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],

@@ -18,6 +18,7 @@ import { useTeamDirectory } from '../../hooks/teamQueries';
 import { useToday } from '../../hooks/useClock';
 import { useDelayedReorder } from '../../hooks/useDelayedReorder';
 import { useOpenTask } from '../../hooks/useOpenTask';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useTaskCriteria } from '../../hooks/useTaskCriteria';
 import ErrorState from '../common/ErrorState';
 
@@ -83,7 +84,7 @@ const TaskList = ({ header, onScroll, onAdd, onQuickAdd, onPostpone }) => {
     (task) => getGroupKey(task, today) === OVERDUE_GROUP && directory.getRights(task).canEdit,
   );
 
-  const handleMoveToToday = canMoveOverdue ? () => moveOverdueTasks(criteria) : undefined;
+  const handleMoveToToday = useStableCallback(() => moveOverdueTasks(criteria));
 
   const renderItem = ({ item }) => {
     if (item.type === 'prompt') return <EmptyTodayRow />;
@@ -93,7 +94,7 @@ const TaskList = ({ header, onScroll, onAdd, onQuickAdd, onPostpone }) => {
         <TaskGroupHeader
           groupKey={item.groupKey}
           count={counts?.[item.groupKey]}
-          onMoveToToday={item.groupKey === OVERDUE_GROUP ? handleMoveToToday : undefined}
+          onMoveToToday={canMoveOverdue ? handleMoveToToday : undefined}
           onQuickAdd={onQuickAdd}
         />
       );

@@ -1,0 +1,12 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+
+/** Returns a function of constant identity that calls the latest `callback`. Not for rendering. */
+export const useStableCallback = (callback) => {
+  const callbackRef = useRef(callback);
+
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+  });
+
+  return useCallback((...args) => callbackRef.current(...args), []);
+};
