@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useToday } from './useClock';
@@ -21,6 +22,7 @@ export const useHabitEntriesQuery = () => {
     queryKey: ['habit', 'entries', today],
     relatedTypes: ['habitCheck'],
     read: (database) => listHabitEntries(database, today),
+    placeholderData: keepPreviousData,
   });
 };
 

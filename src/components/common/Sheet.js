@@ -9,6 +9,7 @@ import { MOTION, RADII } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import { useScreenBlur } from '../../hooks/useScreenBlur';
 import { useSheetPresence } from '../../hooks/useSheetPresence';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const OPEN_ANIMATION = { ...MOTION.spring, overshootClamping: true };
@@ -23,10 +24,7 @@ const MountedSheet = ({ isVisible, onClose, onOpen, onHidden, ...contentProps })
   const sheetRef = useRef(null);
 
   // ActionSheet's swipe gesture keeps the callbacks of its first render.
-  const onCloseRef = useRef(onClose);
-  useEffect(() => {
-    onCloseRef.current = onClose;
-  });
+  const requestClose = useStableCallback(onClose);
 
   useEffect(() => {
     // ActionSheet does not move above a keyboard that was open before it mounted.
@@ -41,7 +39,7 @@ const MountedSheet = ({ isVisible, onClose, onOpen, onHidden, ...contentProps })
 
   // Returning false leaves the decision to the owner of `isVisible`.
   const handleRequestClose = () => {
-    onCloseRef.current();
+    requestClose();
     return false;
   };
 
