@@ -11,7 +11,7 @@ const NO_DRAG = null;
 /** Shorter than a scroll view's threshold, so that a drag on the handle does not scroll. */
 const ACTIVATION_DISTANCE = 3;
 
-/** Returns the state that the rows of one list share: `{ fromIndex, toIndex, offset }` or null. */
+/** Returns the shared state of one list's rows: `{ fromIndex, toIndex, offset, rowHeight }` or null. */
 export const useDragState = () => useSharedValue(NO_DRAG);
 
 /** Returns by how many rows, -1 to 1, the row at `index` gives way to the dragged row. */
@@ -22,8 +22,9 @@ const getDisplacement = (index, { fromIndex, toIndex }) => {
 };
 
 /**
- * Reorders rows of equal `rowHeight` on the UI thread. Returns the `gesture` for the handle of the
- * row at `index` and its animated `style`. A drop calls `onMove(fromIndex, toIndex)`.
+ * Reorders rows on the UI thread, in steps of the dragged row's `rowHeight`. Returns the `gesture`
+ * for the handle of the row at `index` and its animated `style`.
+ * A drop calls `onMove(fromIndex, toIndex)`.
  */
 export const useRowDrag = ({ drag, index, rowCount, rowHeight, onMove }) => {
   const finishDrag = (toIndex) => {
@@ -34,7 +35,7 @@ export const useRowDrag = ({ drag, index, rowCount, rowHeight, onMove }) => {
   const gesture = Gesture.Pan()
     .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
-      drag.set({ fromIndex: index, toIndex: index, offset: 0 });
+      drag.set({ fromIndex: index, toIndex: index, offset: 0, rowHeight });
       scheduleOnRN(playMediumHaptic);
     })
     .onUpdate(({ translationY }) => {
@@ -42,7 +43,7 @@ export const useRowDrag = ({ drag, index, rowCount, rowHeight, onMove }) => {
       const toIndex = index + Math.round(rowOffset);
       if (toIndex !== drag.get()?.toIndex) scheduleOnRN(playSelectionHaptic);
 
-      drag.set({ fromIndex: index, toIndex, offset: rowOffset * rowHeight });
+      drag.set({ fromIndex: index, toIndex, offset: rowOffset * rowHeight, rowHeight });
     })
     .onEnd((_event, isSuccessful) => {
       scheduleOnRN(finishDrag, isSuccessful ? (drag.get()?.toIndex ?? index) : index);
@@ -55,7 +56,7 @@ export const useRowDrag = ({ drag, index, rowCount, rowHeight, onMove }) => {
     if (state.fromIndex === index) {
       return { zIndex: 1, transform: [{ translateY: state.offset }, { scale: MOTION.dragScale }] };
     }
-    const offset = getDisplacement(index, state) * rowHeight;
+    const offset = getDisplacement(index, state) * state.rowHeight;
     const translateY = withTiming(offset, { duration: MOTION.fadeMs });
     return { zIndex: 0, transform: [{ translateY }, { scale: 1 }] };
   });

@@ -61,6 +61,9 @@ const SubtaskRow = ({ subtask, drag, onChange, onSubmit, onDelete, ...orderProps
       />
       <View style={styles.body}>
         <BareInput
+          multiline
+          blurOnSubmit
+          scrollEnabled={false}
           variant="item"
           label={inputLabel}
           placeholder={t('tasks.subtasks.placeholder')}
@@ -68,7 +71,7 @@ const SubtaskRow = ({ subtask, drag, onChange, onSubmit, onDelete, ...orderProps
           autoFocus={subtask.title === ''}
           enterKeyHint="next"
           submitBehavior="submit"
-          onChangeText={(text) => onChange({ title: text })}
+          onChangeText={(text) => onChange({ title: text.replaceAll('\n', ' ') })}
           onSubmitEditing={onSubmit}
           style={[styles.input, subtask.isDone && styles.done]}
         />
@@ -107,7 +110,7 @@ const createStyles = (palette) =>
       borderBottomWidth: 1,
       borderBottomColor: palette.divider,
     },
-    input: { flex: 1, minHeight: SIZES.formRow - 1 },
+    input: { flex: 1, paddingVertical: 14 },
     done: { color: palette.textSecondary, textDecorationLine: 'line-through' },
     handle: {
       alignItems: 'center',
