@@ -6,6 +6,7 @@ import FieldError from './FieldError';
 import Icon from './Icon';
 import IconBox from './IconBox';
 import { SIZES } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
@@ -32,6 +33,7 @@ const FormRow = ({
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
 
   const Container = onPress ? Pressable : View;
   const containerProps = onPress && {
@@ -60,7 +62,7 @@ const FormRow = ({
               </AppText>
             )}
           </View>
-          <View style={styles.trailing}>
+          <View style={[styles.trailing, isLargeText && styles.wrapping]}>
             {children}
             {Boolean(value) && (
               <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
@@ -111,6 +113,7 @@ const createStyles = (palette) =>
       gap: 6,
       maxWidth: '100%',
     },
+    wrapping: { flexWrap: 'wrap' },
     value: { flexShrink: 1 },
     chevron: { marginLeft: -6 },
     error: { marginLeft: LABEL_OFFSET, marginRight: ROW_PADDING, marginBottom: 10 },

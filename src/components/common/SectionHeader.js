@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePalette } from '../../hooks/usePalette';
 
 /** A list section's `title` and `count`, after a `dotTone` square. Children go at the end. */
 const SectionHeader = ({ title, count, color, dotTone, style, children }) => {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={[styles.header, style]}>
+    <View style={[styles.header, isLargeText && styles.wrapping, style]}>
       {dotTone && <View style={[styles.dot, { backgroundColor: palette[dotTone].fill }]} />}
       <AppText role="heading" variant="title3" color={color} numberOfLines={1} style={styles.title}>
         {title}
@@ -29,6 +31,7 @@ const styles = StyleSheet.create({
     minHeight: 30,
     paddingHorizontal: 4,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   dot: { width: 12, height: 12, borderRadius: 4 },
   title: { flexShrink: 1 },
   count: { flexGrow: 1, flexShrink: 0, marginTop: 2 },

@@ -4,10 +4,12 @@ import AppText from './AppText';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
 import { RADII, SIZES } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const Segment = ({ option, isSelected, isSolid, ...pressableProps }) => {
   const styles = useThemedStyles(createStyles);
+  const isNarrow = useIsNarrowScreen();
   const selectedColor = isSolid ? 'onAccent' : 'text';
   const color = isSelected ? selectedColor : 'textSecondary';
 
@@ -25,7 +27,7 @@ const Segment = ({ option, isSelected, isSolid, ...pressableProps }) => {
         variant="label"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={isNarrow ? 1.1 : 1.4}
         style={styles.label}
       >
         {option.label}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -20,9 +21,10 @@ const describeStreak = (t, { currentStreak, bestStreak }) => {
 const StreakCard = ({ currentStreak, bestStreak }) => {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Card accessible tone="streak" style={styles.card}>
+    <Card accessible tone="streak" style={[styles.card, isLargeText && styles.stacked]}>
       <LinearGradient
         colors={[palette.streak.container, palette.heatMap[1]]}
         start={{ x: 0.2, y: 0 }}
@@ -65,8 +67,9 @@ const styles = StyleSheet.create({
     paddingVertical: 15,
     paddingHorizontal: 19,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 8 },
   gradient: { position: 'absolute', inset: 0, borderRadius: RADII.card, opacity: 0.7 },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });
 

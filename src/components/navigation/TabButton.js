@@ -28,7 +28,7 @@ const TabButton = ({ routeName, isActive, onPress }) => {
       style={styles.tab}
     >
       <Icon name={isActive ? icon : `${icon}-outline`} size={24} color={color} />
-      <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {label}
       </AppText>
     </PressableScale>

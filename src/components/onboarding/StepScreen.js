@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import StepHeader from './StepHeader';
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ONBOARDING_STEPS, useOnboardingStep } from '../../hooks/useOnboardingStep';
 import AppText from '../common/AppText';
 import FormScrollView from '../common/FormScrollView';
@@ -15,6 +16,7 @@ import Screen from '../common/Screen';
 const StepScreen = ({ title, message, note, buttons, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { stepIndex } = useOnboardingStep();
 
   return (
@@ -25,7 +27,12 @@ const StepScreen = ({ title, message, note, buttons, children }) => {
           <AppText variant="label" color="primary">
             {t('onboarding.step', { number: stepIndex + 1, total: ONBOARDING_STEPS.length })}
           </AppText>
-          <AppText role="heading" variant="title1" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="title1"
+            maxFontSizeMultiplier={1.3}
+            style={!isLargeText && styles.title}
+          >
             {title}
           </AppText>
           <AppText color="textSecondary">{message}</AppText>
@@ -34,7 +41,7 @@ const StepScreen = ({ title, message, note, buttons, children }) => {
       </FormScrollView>
 
       <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
-        {note && (
+        {note && !isLargeText && (
           <View style={styles.note}>
             <Icon name={note.icon} size={15} color="textSecondary" />
             <AppText variant="footnote" color="textSecondary" style={styles.noteText}>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { MINUTES_PER_DAY } from '../../domain/dates';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -49,6 +50,7 @@ const PlanPanel = ({ plan, endMinute, isSaving, ...handlers }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   const [title, hint] = getSummary(plan, t);
   const hasProposals = plan.proposals.length > 0;
@@ -97,7 +99,7 @@ const PlanPanel = ({ plan, endMinute, isSaving, ...handlers }) => {
         />
         {hasProposals && (
           <Button
-            icon="checkmark"
+            icon={isLargeText ? undefined : 'checkmark'}
             tone="ai"
             label={t('planning.confirm')}
             isBusy={isSaving}

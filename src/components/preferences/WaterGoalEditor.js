@@ -18,7 +18,8 @@ const PRESETS_ML = [1500, 2000, 2500, 3000];
 const FULL_GLASS_GOAL_ML = 3200;
 
 // The drawing takes the height that the rest of an onboarding step leaves.
-const getGlassWidth = (windowHeight) => clampNumber((windowHeight - 590) * 0.7, 64, 176);
+const getGlassWidth = ({ height, fontScale }) =>
+  clampNumber((height - 590 * fontScale) * 0.7, 64, 176);
 
 const GlassCount = ({ goalMl }) => {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ const GlassCount = ({ goalMl }) => {
 /** Edits `preferences.waterGoalMl`. Calls `onChange` with it, as null while the text is invalid. */
 const WaterGoalEditor = ({ preferences: { waterGoalMl }, onChange }) => {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const dimensions = useWindowDimensions();
   const [text, setText] = useState(String(waterGoalMl));
 
   const label = t('settings.waterGoal.label');
@@ -51,7 +52,7 @@ const WaterGoalEditor = ({ preferences: { waterGoalMl }, onChange }) => {
       <Card tone="water" style={styles.card}>
         <WaterGlass
           fraction={getFillFraction(waterGoalMl ?? 0, FULL_GLASS_GOAL_ML)}
-          width={getGlassWidth(height)}
+          width={getGlassWidth(dimensions)}
         />
         <Stepper
           label={label}

@@ -9,6 +9,7 @@ import TeamProgress from './TeamProgress';
 import UnreadBadge from './UnreadBadge';
 import { getTotalTaskCount } from '../../domain/teamBoard';
 import { listActiveMembers } from '../../domain/teamDirectory';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -51,6 +52,7 @@ const AccessBadge = ({ team }) => {
 const TeamCard = ({ team, counts, unreadCount, isPending, onPress }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const assignedCount = counts?.assignedToMe ?? 0;
 
   return (
@@ -65,8 +67,8 @@ const TeamCard = ({ team, counts, unreadCount, isPending, onPress }) => {
           <UnreadBadge count={unreadCount} />
         </View>
         <View style={styles.titles}>
-          <View style={styles.inline}>
-            <AppText variant="title3" numberOfLines={2} style={styles.titles}>
+          <View style={isLargeText ? styles.stacked : styles.inline}>
+            <AppText variant="title3" numberOfLines={2} style={!isLargeText && styles.titles}>
               {team.name}
             </AppText>
             <AccessBadge team={team} />
@@ -103,6 +105,7 @@ const createStyles = (palette) =>
     header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     titles: { flex: 1 },
     inline: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+    stacked: { alignItems: 'flex-start', gap: 4 },
     shrinking: { flexShrink: 1 },
     footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
     divided: { paddingTop: 10, borderTopWidth: 1, borderTopColor: palette.divider },
