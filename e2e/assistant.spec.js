@@ -85,6 +85,25 @@ test('a task update confirmed offline reaches the server later', async ({ accoun
     .toMatchObject([{ type: 'update_task', state: 'confirmed' }]);
 });
 
+test('a task confirmed and deleted offline stays deleted', async ({ account, openPhone }) => {
+  await postMessage(account, 'add a task to call the bank');
+  const page = await openAssistant(openPhone, account);
+  await expect(page.getByText('New task · not saved yet')).toBeVisible();
+  await page.context().setOffline(true);
+  await pressButton(page, 'Confirm');
+  await pressButton(page, 'View');
+  await pressButton(page, 'Delete task');
+  await expect(page.getByText('Added to your tasks')).toBeVisible();
+
+  const deletePushed = page.waitForResponse(
+    (response) => response.url().endsWith('/sync') && response.request().method() === 'POST',
+  );
+  await page.context().setOffline(false);
+  await deletePushed;
+
+  expect(await account.listRecords('task')).toEqual([]);
+});
+
 test("a reply's Plan my day opens the preview", async ({ account, openPhone }) => {
   await account.createRecord('task', { title: 'Quarterly report', dueDate: getDate(1) });
   const page = await openAssistant(openPhone, account);
