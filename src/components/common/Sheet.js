@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
 import SheetContent from './SheetContent';
@@ -60,7 +60,9 @@ const MountedSheet = ({ isVisible, onClose, onOpen, onHidden, ...contentProps })
       onRequestClose={handleRequestClose}
       onClose={onHidden}
     >
-      <SheetContent isClosing={!isVisible} onClose={onClose} {...contentProps} />
+      <View style={[styles.content, !isVisible && styles.closing]}>
+        <SheetContent isClosing={!isVisible} onClose={onClose} {...contentProps} />
+      </View>
     </ActionSheet>
   );
 };
@@ -84,6 +86,9 @@ const createStyles = (palette) =>
       borderTopRightRadius: RADII.sheet,
       backgroundColor: palette.surface,
     },
+    content: { flexShrink: 1 },
+    // The content of a closing sheet keeps its handlers, which a double tap would run again.
+    closing: { pointerEvents: 'none' },
     handle: {
       width: 40,
       height: 5,

@@ -60,6 +60,17 @@ test('a closing sheet keeps its last content, then unmounts', async () => {
   expect(screen.toJSON()).toBeNull();
 });
 
+test('a closing sheet ignores presses', async () => {
+  const handleAdd = jest.fn();
+  const footer = <Button label="Add" onPress={handleAdd} />;
+  const user = renderComponent(<Sheet isVisible footer={footer} />);
+
+  screen.rerender(<Sheet isVisible={false} footer={footer} />);
+  await user.press(screen.getByRole('button', { name: 'Add' }));
+
+  expect(handleAdd).not.toHaveBeenCalled();
+});
+
 test('a sheet that reopens while closing stays open', async () => {
   renderComponent(<Sheet isVisible title="Filters" />);
 

@@ -13,6 +13,12 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 
+/** The range of Android's dialog. The server refuses dates far outside it. */
+const DATE_LIMITS = {
+  minimumDate: new Date(1900, 0, 1, 12),
+  maximumDate: new Date(2100, 11, 31, 12),
+};
+
 /**
  * The iOS picker in a bottom panel. It is not a `Sheet`, whose pan gesture activates after 5 pt,
  * before the picker's wheels start to scroll, even with `gestureEnabled` off.
@@ -49,6 +55,7 @@ const IosDateTimePicker = ({ mode, value, onConfirm, onCancel }) => {
             accentColor={palette.primary.accent}
             onValueChange={(_event, date) => setDraft(date)}
             style={styles.picker}
+            {...(mode === 'date' && DATE_LIMITS)}
           />
           <Button label={t('common.done')} onPress={() => onConfirm(draft)} />
         </View>
