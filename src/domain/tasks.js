@@ -63,10 +63,21 @@ const deriveDueDate = (task, changes, { timezone }) => {
   return blockStart && !dueDate ? { dueDate: toLocalDate(blockStart, timezone) } : {};
 };
 
+/** A block on the due date repeats in `timezone`; in the stored one it may lie on another date. */
+const deriveRecurrenceTimezone = (task, changes, { timezone }) => {
+  const { recurrenceRule, dueDate } = { ...task, ...changes };
+  if (!recurrenceRule || !changes.blockStart) return {};
+
+  return toLocalDate(changes.blockStart, timezone) === dueDate
+    ? { recurrenceTimezone: timezone }
+    : {};
+};
+
 /** Returns `changes` with the fields that completion and rescheduling imply for `task`. */
 export const addImpliedChanges = (task, changes, context) => ({
   ...changes,
   ...deriveCompletion(task, changes, context),
   ...deriveBlock(task, changes, context),
   ...deriveDueDate(task, changes, context),
+  ...deriveRecurrenceTimezone(task, changes, context),
 });

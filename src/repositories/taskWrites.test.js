@@ -114,6 +114,20 @@ describe('recurrence', () => {
     ]);
   });
 
+  test('a block set after travelling west repeats on the next local day', async () => {
+    const context = getTimeContext('2027-01-12T20:00:00.000Z', 'America/Los_Angeles');
+    const task = await insertTask({ ...DAILY, recurrenceTimezone: 'Europe/Berlin' });
+    const block = { blockStart: '2027-01-13T02:00:00.000Z', blockEnd: '2027-01-13T03:00:00.000Z' };
+    await applyChanges(task, block, context);
+
+    const nextTask = await completeTask(task, context);
+
+    expect(nextTask).toMatchObject({
+      dueDate: '2027-01-13',
+      blockStart: '2027-01-14T02:00:00.000Z',
+    });
+  });
+
   test('the next occurrence of an overdue task is after today', async () => {
     const task = await insertTask({ ...DAILY, dueDate: '2026-12-01' });
 
