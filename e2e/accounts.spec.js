@@ -1,13 +1,12 @@
 const {
-  fillField,
   findMailedCode,
   generateEmail,
   openSettings,
-  pressButton,
   submitSignIn,
   submitSignUp,
 } = require('./support/accountActions');
 const { signIn, TEST_PASSWORD } = require('./support/accounts');
+const { fillField, pressButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const { getNotifications } = require('./support/phone');
 

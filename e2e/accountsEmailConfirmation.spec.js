@@ -1,9 +1,5 @@
-const {
-  fillField,
-  findMailedCode,
-  openSettings,
-  pressButton,
-} = require('./support/accountActions');
+const { findMailedCode, openSettings } = require('./support/accountActions');
+const { fillField, pressButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 
 test.use({ requiresEmailConfirmation: true });

@@ -5,7 +5,7 @@ const {
   getBlock,
   openCalendar,
   openDayView,
-  startDrag,
+  startBlockDrag,
 } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 const { getDate, getInstant } = require('./support/time');
@@ -24,7 +24,7 @@ test('an event is drawn at its time, and a drag moves it', async ({ account, ope
   expect(blockBox.y - gridBox.y).toBeCloseTo(14 * 60, -1);
   expect(blockBox.height).toBeCloseTo(60, -1);
 
-  await startDrag(page, block, 120);
+  await startBlockDrag(page, block, 120);
   await expect(page.getByText('16:00–17:00 · 2 hours later')).toBeVisible();
   await page.mouse.up();
 
@@ -56,7 +56,7 @@ test('a block held at the edge scrolls the timeline', async ({ account, openPhon
   const page = await openPhone({ account, now: getInstant('06:30') });
   await openDayView(page);
 
-  await startDrag(page, getBlock(page, 'Run'), 490);
+  await startBlockDrag(page, getBlock(page, 'Run'), 490);
   await expect(page.getByText(/^2\d:\d\d–.* later$/)).toBeVisible();
   await page.mouse.up();
 

@@ -1,3 +1,4 @@
+const { getButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const {
   getNotifications,
@@ -5,7 +6,6 @@ const {
   sendToBackground,
   setNotificationPermission,
 } = require('./support/phone');
-const { getButton } = require('./support/tasks');
 const { getInstant } = require('./support/time');
 
 const listFocusNotifications = async (page, stateName) =>

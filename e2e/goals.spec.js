@@ -1,4 +1,4 @@
-const { fillField, pressButton } = require('./support/accountActions');
+const { fillField, pressButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const { openGoalsTab } = require('./support/habits');
 

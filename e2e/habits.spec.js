@@ -1,4 +1,4 @@
-const { pressButton } = require('./support/accountActions');
+const { pressButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const { createHabit, listDates, MONDAY_TO_FRIDAY, openGoalsTab } = require('./support/habits');
 const { getInstant } = require('./support/time');

@@ -1,16 +1,9 @@
-const {
-  buildEvent,
-  dragVertically,
-  getBlock,
-  openDayView,
-  pickTime,
-} = require('./support/calendar');
+const { buildEvent, dragVertically, getBlock, openDayView } = require('./support/calendar');
+const { pickTime, pressButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const { getDate, getInstant, TIMEZONE } = require('./support/time');
 
 const DAILY = { recurrenceRule: 'FREQ=DAILY', recurrenceTimezone: TIMEZONE };
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 const listBlockStarts = async (account) => {
   const tasks = await account.listRecords('task');

@@ -1,4 +1,4 @@
-const { pressButton } = require('./support/accountActions');
+const { pressButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const { createHabit, listDates } = require('./support/habits');
 const { getInstant } = require('./support/time');

@@ -1,7 +1,8 @@
 const { randomUUID } = require('node:crypto');
 
+const { dragBy, getButton, pressAndHold } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
-const { dragBy, getButton, getTaskRow, openTasksTab, pressAndHold } = require('./support/tasks');
+const { getTaskRow, openTasksTab } = require('./support/tasks');
 const { getDate, getInstant, TIMEZONE } = require('./support/time');
 
 const SUBTASK_ROW_HEIGHT = 48;

@@ -1,8 +1,9 @@
 const { readFile } = require('node:fs/promises');
 const path = require('node:path');
 
-const { createTeamWithMember, openSettings, pressButton } = require('./support/accountActions');
+const { createTeamWithMember, openSettings } = require('./support/accountActions');
 const { signIn } = require('./support/accounts');
+const { pressButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const { ROOT_DIRECTORY } = require('./support/paths');
 

@@ -1,5 +1,6 @@
+const { getButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
-const { getButton, getTaskRow, openTasksTab } = require('./support/tasks');
+const { getTaskRow, openTasksTab } = require('./support/tasks');
 const { getDate } = require('./support/time');
 
 const addFirstTask = async (page, title) => {

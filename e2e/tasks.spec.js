@@ -1,13 +1,6 @@
+const { dragBy, fillPicker, getButton, pressAndHold } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
-const {
-  dragBy,
-  fillPicker,
-  getButton,
-  getTaskRow,
-  openTasksTab,
-  pressAndHold,
-  setBlockTimes,
-} = require('./support/tasks');
+const { getTaskRow, openTasksTab, setBlockTimes } = require('./support/tasks');
 const { getDate, getInstant } = require('./support/time');
 
 const SWIPE_DISTANCE = 120;

@@ -1,3 +1,4 @@
+const { getButton, pressAndHold } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const {
   getNotifications,
@@ -5,7 +6,6 @@ const {
   sendToBackground,
   setNotificationPermission,
 } = require('./support/phone');
-const { getButton, pressAndHold } = require('./support/tasks');
 const { getDate, getInstant } = require('./support/time');
 
 const countWaterReminders = async (page, date) => {

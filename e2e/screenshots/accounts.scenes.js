@@ -1,11 +1,6 @@
-const {
-  fillField,
-  generateEmail,
-  pressButton,
-  submitSignIn,
-  submitSignUp,
-} = require('../support/accountActions');
+const { generateEmail, submitSignIn, submitSignUp } = require('../support/accountActions');
 const { TEST_PASSWORD } = require('../support/accounts');
+const { fillField, pressButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 
 test('sign in', async ({ openPhone, capture }) => {

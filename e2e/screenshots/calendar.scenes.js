@@ -4,9 +4,9 @@ const {
   getBlock,
   openCalendar,
   openDayView,
-  pickTime,
-  startDrag,
+  startBlockDrag,
 } = require('../support/calendar');
+const { pickTime, pressButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { getDate, getInstant, TIMEZONE } = require('../support/time');
 
@@ -77,8 +77,6 @@ const createCrowdedDay = async (account) => {
   ]);
 };
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
 test('a typical day', async ({ account, openPhone, capture }) => {
   await createTypicalDay(account);
   const page = await openPhone({ account, now: getInstant('09:41') });
@@ -95,7 +93,7 @@ test('a typical day', async ({ account, openPhone, capture }) => {
   await capture(page, 'calendar-editor');
   await pressButton(page, 'Close');
 
-  await startDrag(page, getBlock(page, 'Finish launch brief'), 45);
+  await startBlockDrag(page, getBlock(page, 'Finish launch brief'), 45);
   await capture(page, 'calendar-drag');
   await page.mouse.up();
   await pressButton(page, 'Undo');

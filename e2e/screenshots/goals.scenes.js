@@ -1,5 +1,5 @@
 const { NOW, seedActivity, seedGoalsAndHabits, seedLongText } = require('./goalSceneData');
-const { pressButton } = require('../support/accountActions');
+const { pressButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { createHabit, openGoalsTab } = require('../support/habits');
 const { setNotificationPermission } = require('../support/phone');

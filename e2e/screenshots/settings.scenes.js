@@ -1,9 +1,5 @@
-const {
-  createTeamWithMember,
-  fillField,
-  openSettings,
-  pressButton,
-} = require('../support/accountActions');
+const { createTeamWithMember, openSettings } = require('../support/accountActions');
+const { fillField, pressButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { setNotificationPermission } = require('../support/phone');
 

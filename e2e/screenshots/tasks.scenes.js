@@ -1,14 +1,8 @@
 const { randomUUID } = require('node:crypto');
 
+const { getButton, pressAndHold, startDrag } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
-const {
-  getButton,
-  getTaskRow,
-  openTasksTab,
-  pressAndHold,
-  setBlockTimes,
-  startDrag,
-} = require('../support/tasks');
+const { getTaskRow, openTasksTab, setBlockTimes } = require('../support/tasks');
 const { getDate, getInstant, TIMEZONE } = require('../support/time');
 
 const LONG_TITLE =

@@ -1,6 +1,6 @@
+const { getButton, pressAndHold } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { setNotificationPermission } = require('../support/phone');
-const { getButton, pressAndHold } = require('../support/tasks');
 const { getDate, getInstant } = require('../support/time');
 
 const NOW = getInstant('09:41');

@@ -1,16 +1,10 @@
 const { randomUUID } = require('node:crypto');
 
 const { listMail } = require('./accounts');
+const { fillField, pressButton } = require('./controls');
 const { createTeam } = require('./teams');
 
 const generateEmail = () => `${randomUUID()}@example.com`;
-
-/** `exact` keeps "Sign in" from matching "Sign in with Apple". */
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-/** Screens lower in a stack stay in the document, hidden. */
-const fillField = (page, label, text) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
 
 const submitSignIn = async (page, { email, password }) => {
   await fillField(page, 'Email', email);

@@ -1,7 +1,5 @@
+const { liftElement } = require('./controls');
 const { getDate, getInstant } = require('./time');
-
-/** Longer than the long press that lifts a block. */
-const HOLD_MS = 500;
 
 const buildEvent = (title, startTime, endTime, { date = getDate(), ...fields } = {}) => ({
   title,
@@ -31,25 +29,16 @@ const getBlock = (page, name) =>
   page.getByTestId('timeline').getByRole('button', { name: new RegExp(`^${name}`) });
 
 /** Presses and holds `locator`, then moves the pointer down by `offsetY` without releasing it. */
-const startDrag = async (page, locator, offsetY) => {
-  await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
+const startBlockDrag = async (page, locator, offsetY) => {
+  const { x, y } = await liftElement(locator);
 
-  await page.mouse.down();
-  await page.waitForTimeout(HOLD_MS);
-  await page.mouse.move(x + width / 2, y + height / 2 + offsetY, { steps: 8 });
+  await page.mouse.move(x, y + offsetY, { steps: 8 });
 };
 
 /** One point of `offsetY` is one minute. */
 const dragVertically = async (page, locator, offsetY) => {
-  await startDrag(page, locator, offsetY);
+  await startBlockDrag(page, locator, offsetY);
   await page.mouse.up();
-};
-
-const pickTime = async (page, fieldLabel, time) => {
-  await page.getByRole('button', { name: new RegExp(`^${fieldLabel}`) }).click();
-  await page.getByLabel('Time (HH:MM)').fill(time);
-  await page.getByRole('button', { name: 'Done', exact: true }).click();
 };
 
 module.exports = {
@@ -59,6 +48,6 @@ module.exports = {
   getBlock,
   openCalendar,
   openDayView,
-  pickTime,
-  startDrag,
+
+  startBlockDrag,
 };

@@ -6,6 +6,7 @@ const accounts = require('./accounts');
 const { SCREENSHOT_DIRECTORY } = require('./paths');
 const { openApp } = require('./phone');
 const { startApiServer, startPreviewServer } = require('./servers');
+const { avoidMidnight } = require('./time');
 
 /** Longer than the slowest transition, so that a screenshot shows the resting state. */
 const SETTLE_DELAY_MS = 600;
@@ -14,6 +15,15 @@ const test = baseTest.extend({
   requiresEmailConfirmation: [false, { option: true, scope: 'worker' }],
   safeAreaInsets: [null, { option: true }],
   uses24HourClock: [true, { option: true }],
+
+  /** `getDate()` must name the same day from the start of a test to its end. */
+  sameDayGuard: [
+    async ({ timezoneId }, provide, { timeout }) => {
+      await avoidMidnight(timezoneId, timeout);
+      await provide();
+    },
+    { auto: true, timeout: 0 },
+  ],
 
   apiUrl: [
     async ({ requiresEmailConfirmation }, provide) => {

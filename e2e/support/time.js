@@ -1,3 +1,5 @@
+const { setTimeout: sleep } = require('node:timers/promises');
+
 const moment = require('moment-timezone');
 
 /** The timezone of the test phones and of the demo data. */
@@ -9,4 +11,11 @@ const getDate = (dayOffset = 0) => moment.tz(TIMEZONE).add(dayOffset, 'days').fo
 /** Returns the instant of `time`, 'HH:mm', on `date`. */
 const getInstant = (time, date = getDate()) => moment.tz(`${date} ${time}`, TIMEZONE).toISOString();
 
-module.exports = { getDate, getInstant, TIMEZONE };
+/** Waits for the next day in `timezone` if this one ends within `durationMs`. */
+const avoidMidnight = async (timezone, durationMs) => {
+  const remainingMs = moment.tz(timezone).endOf('day').diff(moment());
+
+  if (remainingMs < durationMs) await sleep(remainingMs + 1000);
+};
+
+module.exports = { avoidMidnight, getDate, getInstant, TIMEZONE };
