@@ -5,6 +5,7 @@ from tests.assistant.grammar.support import NOW
 
 MESSAGES = {
     Intent.QUESTION: [
+        "not sure if choir is on Friday",
         "got anything on Friday",
         "double check that the demo is at 3 tomorrow",
         "location of my interview on Monday",
@@ -26,6 +27,7 @@ MESSAGES = {
         "how many days until christmas",
     ],
     Intent.DELETE: [
+        "back out of the party on Friday",
         "drop squash from Friday",
         "take my 4pm off",
         "the concert on Saturday is off",
@@ -54,6 +56,13 @@ MESSAGES = {
         "i did the dishes, check it off",
     ],
     Intent.UNKNOWN: [
+        "no choir on Friday",
+        "Lena can't do dinner tomorrow",
+        "I already booked the dentist for Friday",
+        "thanks for adding the party on Friday",
+        "you never remind me at 9",
+        "see you at 8",
+        "bus times tomorrow at 7",
         "order me a curry for 8pm",
         "Easter falls on March 28",
         "send a message to Lena",

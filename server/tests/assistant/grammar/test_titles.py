@@ -34,6 +34,7 @@ from tests.assistant.grammar.support import format_start, parse_draft, parse_dra
         ("traffic court on Friday at 9", "Traffic court"),
         ("picnic tomorrow at 3pm Central Park", "Picnic Central Park"),
         ("add an event for tomorrow", "Event"),
+        ("Lena is over for tea tomorrow at 4", "Lena is over for tea"),
         ("add one event for the 20th choir rehearsal", "Choir rehearsal"),
         ("mark Friday on my calendar as a day off", "Day off"),
         ("I'm booked for a scan on Friday at 3", "Scan"),
@@ -60,6 +61,8 @@ def test_event_title(text, expected):
     [
         ("add schedule boiler service to my tasks", "Schedule boiler service"),
         ("Buy stamps", "Buy stamps"),
+        ("throw out the old rug on Friday", "Throw out the old rug"),
+        ("remind me to plan our 25th", "Plan our 25th"),
         ("set me up a reminder to stretch", "Stretch"),
         ("remind me to buy a gift for the 40th birthday", "Buy a gift for the 40th birthday"),
         ("on my to do list I want ironing added", "Ironing"),

@@ -181,7 +181,10 @@ FALLBACK_DATE_RULES = [
     # "next Friday's meeting"
     build_rule(resolve_weekday, rf"(?:{WHICH} )?{WEEKDAY_NAME}'s"),
     # "pay rent 25th"; a small ordinal is more often a rank, as in "call Sam first"
-    build_rule(resolve_day_of_month, rf"(?<!'s )(?=\d\d){ORDINAL_DAY}(?= at| [,.]|$)"),
+    build_rule(
+        resolve_day_of_month,
+        rf"(?<!'s )(?<!my )(?<!our )(?<!his )(?<!her )(?=\d\d){ORDINAL_DAY}(?= at| [,.]|$)",
+    ),
     # "for the 19th lunch with Sam"
     build_rule(resolve_day_of_month, rf"(?<=for )the (?=\d\d){ORDINAL_DAY}{NOT_A_RANK}"),
     # "dinner for Thanksgiving"

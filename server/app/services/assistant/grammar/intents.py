@@ -87,6 +87,9 @@ def is_foreign_request(text: str, details: Details) -> bool:
 
 
 def is_implied_creation(text: str, details: Details, today: date) -> bool:
+    if statements.FEEDBACK.search(text):
+        return False
+
     has_planner_topic = bool(topics.PLANNER_TOPIC.search(text))
     if requests.INDIRECT_REQUEST.search(text) and (has_planner_topic or details.has_schedule):
         return not is_foreign_request(text, details)

@@ -34,7 +34,8 @@ STRONG_VERB = r"(?:add(?:ing)?|schedul(?:e|ing)|pencil|jot|block|note(?= (?:down
 # Verbs that ask for a record when a date or a planner noun comes with them.
 WEAK_VERB = join_alternatives(
     r"set(?:ting)?|put(?:ting)?|creat(?:e|ing)|make|mark|enter|insert|include|place|plan|arrange",
-    r"organi[sz]e|save|record|log|note|reserve|slot|register|input|throw|stick|pop|hold|new",
+    r"organi[sz]e|save|record|log|note|reserve|slot|register|input|stick|pop|hold|new",
+    r"throw(?! out| away)",
     r"book(?! (?:club|fair|launch|signing|report|group))",
     r"write(?= (?:down|in|on|that|it|this|X))",
     # "write milk on my list", before and after the title rules mask the list

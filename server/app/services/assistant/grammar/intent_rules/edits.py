@@ -31,12 +31,15 @@ NOT_TIME_FOR = r"(?! (?:(?:some )?time|X+) (?:.* )?(?:for|to) [a-z])"
 DISMISS_VERB = join_words(
     "scratch, scrap, forget, nix, reset, empty, stop, undo, ditch, nuke, dismiss, discard",
     "disable, skip, decline, strike, kill, abort, get out of, disregard, never mind, ignore",
+    "abandon, axe, omit, back out of, pull out of, (?:bin|lose)(?= the| my)",
     "throw (?:away|out)(?= .* (?:reminder|event|meeting|appointment))",
 )
 REFUSED_VERB = join_words(
     "need, have, want(?! to forget), remind, add, schedule, set, create, book, put"
 )
-ATTEND_VERB = join_words(r"make, go, attend, be, have, \w+ing")
+ATTEND_VERB = join_words(
+    r"make, go, going, attend\w*, be, have, having, happening, meeting, seeing"
+)
 
 DELETE = compile_rule(
     # "remove the party", "the party is cancelled"
@@ -57,7 +60,7 @@ DELETE = compile_rule(
     rf"{OPENING}take (?:the|my|that) (?:T+|{FEW_WORDS}{ITEM_NOUN}) {FEW_WORDS}(?:off|out)",
     rf"{ITEM_NOUN} {skip_words(6)}is off(?= [^a-z]| now|$)",
     # "drop yoga from Thursday"
-    rf"{OPENING}drop(?! off| by| in) {FEW_WORDS}from D+",
+    rf"{OPENING}(?:drop|pull)(?! off| by| in) {FEW_WORDS}from D+",
     # "make my list blank"
     rf"{COLLECTION} (?:blank|empty)",
     # "clean out my calendar"

@@ -75,7 +75,9 @@ QUESTION = compile_rule(
     # "check my calendar"
     rf"{OPENING}(?:{READ_VERB}|do) {FEW_WORDS}{READ_OBJECT}",
     # "got anything tomorrow", "double check that", "time of my flight"
-    rf"{OPENING}(?:got any\w*|double (?:- )?check|(?:time|date|location|address) of)",
+    rf"{OPENING}(?:got any\w*|double (?:- )?check|(?:time|date|location|status) of)",
+    # "not sure if the party is on Friday"
+    rf"{OPENING}(?:i am )?(?:wondering|not sure|curious) (?:if|whether|about)",
     # "make sure I have the party on my calendar"
     rf"{OPENING}make sure (?:that )?i have .* (?:on|in) my {COLLECTION}",
     # "..., right?", "..., don't I?"

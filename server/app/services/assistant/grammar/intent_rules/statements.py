@@ -8,7 +8,8 @@ NOT_A_PLAN = compile_rule(
     # The past: "it was on Monday", "we moved in on the 3rd"
     join_words("was, were, had, went, did, ago, saw, met, came, forgot, used to"),
     r"(?:i|we|he|she|they|it) \w+[^e]ed",
-    r"ended|started|began|happened|opened|closed|died|took place",
+    r"(?:ended|started|began|happened|opened|closed|died|took place)(?= (?:on |at |in )?[DT])",
+    r"(?:i|we) (?:have )?already",
     # A query: "meetings on Friday", "my calendar tomorrow"
     QUESTION_WORD,
     join_words("events, meetings, appointments, reminders"),
@@ -16,6 +17,12 @@ NOT_A_PLAN = compile_rule(
     # An observation: "it is 3pm here", "it will be sunny tomorrow"
     r"^it is T+(?: \w+)?(?: \W)?$",
     r"^(?:you|it will be)",
+    # A plan that is off: "no gym tomorrow", "Sam can't do lunch"
+    r"^(?:no|not|nothing)|can not|fell through|skipping",
+    # A lookup: "train times tomorrow", "gold price today"
+    join_words("times(?! square), showtimes, prices?, horoscope, sunset time, sunrise time"),
+    # A farewell: "see you at 5"
+    r"^(?:see|talk to|speak to) you",
     # General knowledge: "Easter falls on a Sunday"
     r"falls on|(?:is|are) (?:celebrated|observed)",
 )
@@ -29,7 +36,11 @@ PLAN_MARKER = compile_rule(
     r"(?:am|are|is) (?:(?!feeling)\w+ing|off|out|away|on|scheduled|booked)",
 )
 # Without a `PLAN_MARKER`, this states a fact: "the store is open from 9 to 5".
-DESCRIPTION = compile_rule(r"(?:is|are) (?!(?:at|on|from|in|an?|the|my|our)\b|[a-z]+'s)[a-z]+")
+DESCRIPTION = compile_rule(
+    r"^(?:the|it) (?:.* )?(?:is|are) (?!(?:at|on|from|in|here|an?|the|my|our)\b|[a-z]+'s)[a-z]+"
+)
+# "Thanks for adding the meeting" and "you forgot to remind me" quote a request, and make none.
+FEEDBACK = compile_rule(r"^(?:thanks|thank you) for \w+ing", r"^you (?:forgot|did not|never)")
 # Without a `PLAN_MARKER` or a time, these make a message small talk: "I love Fridays".
 REMARK = compile_rule(
     join_words(r"is, are, am, feel\w*, love, like, hate, hope, think, you, not"),

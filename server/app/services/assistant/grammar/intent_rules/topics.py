@@ -17,7 +17,7 @@ from app.services.assistant.grammar.vocabulary import (
 
 FOREIGN_VERB = join_words(
     "turn, switch, dim, brew, wake me, convert, translate, calculate, define, navigate",
-    "recommend, suggest, transfer, start the, order me",
+    "recommend, suggest, transfer, start the, order me, mute, silence(?= my| the| all)",
 )
 BOOKING_VERB = join_words("book, reserve, find, get, call, rent")
 TRAVEL_NOUN = join_words("flight, car, train, hotel, taxi, cab, uber, ride")
