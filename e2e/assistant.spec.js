@@ -1,4 +1,3 @@
-const { pressButton } = require('./support/accountActions');
 const {
   exhaustFreeMessages,
   openAssistant,
@@ -6,6 +5,7 @@ const {
   sendMessage,
 } = require('./support/assistant');
 const { getBlock } = require('./support/calendar');
+const { pressButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const { getDate, getInstant } = require('./support/time');
 

@@ -1,11 +1,11 @@
 const { randomUUID } = require('node:crypto');
 
 const { listMail } = require('./support/accounts');
+const { getButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const {
   createTeam,
   createTeamWithNewMember,
-  findButton,
   findCard,
   openBoard,
   openTeams,
@@ -16,10 +16,10 @@ const { getDate } = require('./support/time');
 const TASK_TITLE = 'Build pricing page';
 
 const inviteByEmail = async (page, email) => {
-  await findButton(page, 'Members').click();
+  await getButton(page, 'Members').click();
   await page.getByLabel('Email address').fill(email);
   await page.getByRole('radio', { name: 'Member' }).click();
-  await findButton(page, 'Send invite').click();
+  await getButton(page, 'Send invite').click();
   await expect(findCard(page, email.trim().toLowerCase())).toBeVisible();
 };
 
@@ -27,9 +27,9 @@ const createTeamOffline = async (page, name) => {
   await openTeams(page);
   await page.context().setOffline(true);
 
-  await findButton(page, 'Create a team').click();
+  await getButton(page, 'Create a team').click();
   await page.getByLabel('Team name').fill(name);
-  await findButton(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(findCard(page, name)).toHaveAccessibleName(/Waiting to sync/);
 };
 
@@ -49,12 +49,12 @@ test('an invitee signs up and sees the team and the task assigned to them', asyn
 
   await openBoard(ownerPage, team.name);
   await inviteByEmail(ownerPage, ` ${email.toUpperCase()} `);
-  await findButton(ownerPage, 'Back').click();
-  await findButton(ownerPage, 'Add task').click();
+  await getButton(ownerPage, 'Back').click();
+  await getButton(ownerPage, 'Add task').click();
   await ownerPage.getByLabel('Title').fill(TASK_TITLE);
   await chooseOption(ownerPage, 'Assignee', email);
   await chooseOption(ownerPage, 'Role', 'Reviewer');
-  await findButton(ownerPage, 'Save').click();
+  await getButton(ownerPage, 'Save').click();
   await expect.poll(() => account.listRecords('task')).toHaveLength(1);
   expect(await listMail(apiUrl, email)).toMatchObject([
     { subject: expect.stringContaining(team.name) },
@@ -62,7 +62,7 @@ test('an invitee signs up and sees the team and the task assigned to them', asyn
 
   const inviteePage = await openPhone();
   await signUp(inviteePage, email);
-  await findButton(inviteePage, 'Teams, 1 unread').click();
+  await getButton(inviteePage, 'Teams, 1 unread').click();
   await expect(findCard(inviteePage, team.name)).toContainText('1 assigned to you');
   await findCard(inviteePage, team.name).click();
   await findCard(inviteePage, TASK_TITLE).click();
@@ -94,10 +94,10 @@ test('a team, its task and an invitation made offline reach the server', async (
   const page = await openPhone({ account });
   await createTeamOffline(page, 'Book Club');
   await findCard(page, 'Book Club').click();
-  await findButton(page, 'Add task').click();
+  await getButton(page, 'Add task').click();
   await page.getByLabel('Title').fill('Pick a book');
   await chooseOption(page, 'Assignee', 'Me');
-  await findButton(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await inviteByEmail(page, 'amara@example.com');
   await page.context().setOffline(false);
 
@@ -138,7 +138,7 @@ test('an offline status change on a reassigned task reverts, and later changes s
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'In progress', exact: true }).click();
   await page.getByLabel('Add a comment').fill('Starting now');
-  await findButton(page, 'Send comment').click();
+  await getButton(page, 'Send comment').click();
   await account.updateRecord('task', task.id, {
     teamId: team.id,
     assigneeId: team.ownerMemberId,
@@ -197,18 +197,18 @@ test("a removed member's open board closes, and their task stays, unassigned", a
   await openBoard(memberPage, team.name);
 
   await openBoard(ownerPage, team.name);
-  await findButton(ownerPage, 'Members').click();
+  await getButton(ownerPage, 'Members').click();
   await findCard(ownerPage, 'Leo Martins').click();
-  await findButton(ownerPage, 'Remove from team').click();
+  await getButton(ownerPage, 'Remove from team').click();
   await expect(ownerPage.getByText('Remove Leo Martins?')).toBeVisible();
-  await findButton(ownerPage, 'Remove from team').click();
+  await getButton(ownerPage, 'Remove from team').click();
   await expect(memberPage.getByText('This team is gone')).toBeVisible();
 
-  await findButton(ownerPage, 'Back').click();
+  await getButton(ownerPage, 'Back').click();
   await findCard(ownerPage, TASK_TITLE).click();
-  await findButton(ownerPage, 'Edit task').click();
+  await getButton(ownerPage, 'Edit task').click();
   await ownerPage.getByLabel('Title').fill('Build the pricing page');
-  await findButton(ownerPage, 'Save').click();
+  await getButton(ownerPage, 'Save').click();
   await expect
     .poll(() => account.listRecords('task'))
     .toMatchObject([{ title: 'Build the pricing page', assigneeId: null }]);
@@ -222,17 +222,17 @@ test('an owner transfers the team and then leaves it', async ({
   const { team, member } = await createTeamWithNewMember(account, createAccount);
   const page = await openPhone({ account });
   await openBoard(page, team.name);
-  await findButton(page, 'Members').click();
+  await getButton(page, 'Members').click();
 
-  await findButton(page, 'Team options').click();
-  await findButton(page, 'Leave team').click();
-  await findButton(page, 'Leo Martins').click();
-  await findButton(page, 'Transfer ownership').click();
+  await getButton(page, 'Team options').click();
+  await getButton(page, 'Leave team').click();
+  await getButton(page, 'Leo Martins').click();
+  await getButton(page, 'Transfer ownership').click();
   await expect(page.getByLabel(/^Leo Martins, Owner/)).toBeVisible();
-  await findButton(page, 'Team options').click();
-  await findButton(page, 'Leave team').click();
+  await getButton(page, 'Team options').click();
+  await getButton(page, 'Leave team').click();
   await expect(page.getByText(`Leave “${team.name}”?`)).toBeVisible();
-  await findButton(page, 'Leave team').click();
+  await getButton(page, 'Leave team').click();
 
   await expect(page.getByText('Plan together')).toBeVisible();
   await expect.poll(() => account.listRecords('team')).toEqual([]);

@@ -1,8 +1,8 @@
+const { getButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
 const {
   createTeam,
   createTeamWithNewMember,
-  findButton,
   findCard,
   findColumn,
   liftCard,
@@ -45,11 +45,11 @@ test('a held card moves through a menu, and Undo moves it back', async ({ accoun
 
   await liftCard(page, TASK_TITLE);
   await page.mouse.up();
-  await findButton(page, 'Move to In progress').click();
+  await getButton(page, 'Move to In progress').click();
   await expect(findCardInColumn(page, 'In progress')).toBeVisible();
 
-  await expect(findButton(page, 'Dismiss')).toBeHidden();
-  await findButton(page, 'Undo').click();
+  await expect(getButton(page, 'Dismiss')).toBeHidden();
+  await getButton(page, 'Undo').click();
   await expect(findCardInColumn(page, 'To do')).toBeVisible();
 });
 
@@ -67,12 +67,12 @@ test('a comment is unread for a teammate until they open the task', async ({
   await openBoard(memberPage, team.name);
   await findCard(memberPage, TASK_TITLE).click();
   await memberPage.getByLabel('Add a comment').fill('Monthly or annual first?');
-  await findButton(memberPage, 'Send comment').click();
+  await getButton(memberPage, 'Send comment').click();
 
   await expect(findCard(ownerPage, TASK_TITLE)).toHaveAccessibleName(/1 comment, 1 unread$/);
   await findCard(ownerPage, TASK_TITLE).click();
   await expect(ownerPage.getByText('Monthly or annual first?')).toBeVisible();
-  await findButton(ownerPage, 'Back').click();
+  await getButton(ownerPage, 'Back').click();
   await expect(findCard(ownerPage, TASK_TITLE)).toHaveAccessibleName(/1 comment$/);
 });
 

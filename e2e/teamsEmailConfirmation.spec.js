@@ -1,6 +1,7 @@
 const { listMail } = require('./support/accounts');
+const { getButton } = require('./support/controls');
 const { expect, test } = require('./support/fixtures');
-const { createTeam, findButton, findCard, openTeams, signUp } = require('./support/teams');
+const { createTeam, findCard, openTeams, signUp } = require('./support/teams');
 
 test.use({ requiresEmailConfirmation: true });
 
@@ -17,13 +18,13 @@ test('an invitee sees the team only after entering the mailed code', async ({
   await signUp(page, email);
   await openTeams(page);
   await page.getByLabel('Code', { exact: true }).fill('00000000');
-  await findButton(page, 'Confirm email').click();
+  await getButton(page, 'Confirm email').click();
   await expect(page.getByRole('alert')).toContainText('code');
   await expect(findCard(page, team.name)).toHaveCount(0);
 
   const [confirmationCode] = (await listMail(apiUrl, email)).at(-1).body.match(/\d{8}/);
   await page.getByLabel('Code', { exact: true }).fill(confirmationCode);
-  await findButton(page, 'Confirm email').click();
+  await getButton(page, 'Confirm email').click();
 
   await expect(findCard(page, team.name)).toContainText('1 assigned to you');
   await expect(page.getByText('Confirm your email')).toHaveCount(0);

@@ -1,10 +1,10 @@
-const { fillField, pressButton } = require('../support/accountActions');
 const {
   exhaustFreeMessages,
   openAssistant,
   postMessage,
   sendMessage,
 } = require('../support/assistant');
+const { fillField, pressButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { getDate } = require('../support/time');
 

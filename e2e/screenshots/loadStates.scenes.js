@@ -1,6 +1,6 @@
+const { getButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 const { enableReadFaults, setReadFault } = require('../support/readFaults');
-const { getButton } = require('../support/tasks');
 const { getInstant } = require('../support/time');
 
 const READ_FAULTS = { loading: 'stall', 'load-error': 'fail' };

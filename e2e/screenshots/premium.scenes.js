@@ -1,4 +1,5 @@
-const { openSettings, pressButton } = require('../support/accountActions');
+const { openSettings } = require('../support/accountActions');
+const { pressButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
 
 const STATUS_BADGES = {

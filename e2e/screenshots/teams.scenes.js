@@ -4,8 +4,9 @@ const {
   createPerson,
   createWebsiteTeam,
 } = require('./teamSceneData');
+const { getButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
-const { findButton, findCard, liftCard, openBoard, openTeams } = require('../support/teams');
+const { findCard, liftCard, openBoard, openTeams } = require('../support/teams');
 const { getDate } = require('../support/time');
 
 const LONG_TEAM_NAME = 'Neighbourhood garden and tool library committee';
@@ -14,8 +15,8 @@ const LONG_TASK_TITLE = 'Ask the council about the water connection behind the o
 const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 
 const closeSheet = async (page) => {
-  await findButton(page, 'Close').last().click();
-  await expect(findButton(page, 'Dismiss')).toBeHidden();
+  await getButton(page, 'Close').last().click();
+  await expect(getButton(page, 'Dismiss')).toBeHidden();
 };
 
 test('owner', async ({ createAccount, openPhone, capture }) => {
@@ -45,18 +46,18 @@ test('owner', async ({ createAccount, openPhone, capture }) => {
   await capture(page, 'teams-board-move');
   await closeSheet(page);
 
-  await findButton(page, 'Members').click();
+  await getButton(page, 'Members').click();
   await capture(page, 'teams-members');
 
   await findCard(page, 'Jonas Weber').click();
   await capture(page, 'teams-member-sheet');
   await closeSheet(page);
 
-  await findButton(page, 'Team options').click();
+  await getButton(page, 'Team options').click();
   await capture(page, 'teams-menu');
-  await findButton(page, 'Leave team').click();
+  await getButton(page, 'Leave team').click();
   await capture(page, 'teams-successor');
-  await findButton(page, 'Priya Nair').click();
+  await getButton(page, 'Priya Nair').click();
   await capture(page, 'teams-transfer');
 });
 
@@ -73,7 +74,7 @@ test('task fields', async ({ createAccount, openPhone, capture }) => {
 
   await openBoard(page, 'Website Relaunch');
   await findCard(page, 'Build pricing page').click();
-  await findButton(page, 'Edit task').click();
+  await getButton(page, 'Edit task').click();
   await findCard(page, 'Role').scrollIntoViewIfNeeded();
   await capture(page, 'teams-task-rows');
   await findCard(page, 'Assignee').click();
@@ -84,7 +85,7 @@ test('task fields', async ({ createAccount, openPhone, capture }) => {
   await capture(page, 'repeat-presets');
   await page.getByRole('radio', { name: 'Custom' }).click();
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
-  await findButton(page, 'Increase Repeat interval').click();
+  await getButton(page, 'Increase Repeat interval').click();
   await capture(page, 'repeat-weekly');
   await page.getByRole('radio', { name: 'Monthly' }).click();
   await capture(page, 'repeat-monthly');
@@ -100,11 +101,11 @@ test('member', async ({ createAccount, openPhone, capture }) => {
   await waitForText(page, 'Check the library');
   await capture(page, 'teams-task');
 
-  await findButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await findCard(page, 'Book the back room').click();
   await page.context().setOffline(true);
   await page.getByLabel('Add a comment').fill('It’s free on Thursdays.');
-  await findButton(page, 'Send comment').click();
+  await getButton(page, 'Send comment').click();
   await waitForText(page, '1 change waiting to sync');
   await capture(page, 'teams-task-offline');
 });
@@ -116,15 +117,15 @@ test('first team, offline', async ({ account, openPhone, capture }) => {
   await capture(page, 'teams-empty');
 
   await page.context().setOffline(true);
-  await findButton(page, 'Create a team').click();
-  await findButton(page, 'Save').click();
+  await getButton(page, 'Create a team').click();
+  await getButton(page, 'Save').click();
   await capture(page, 'teams-editor-error');
   await page.getByLabel('Team name').fill(LONG_TEAM_NAME);
-  await findButton(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await waitForText(page, '1 member');
   await capture(page, 'teams-list-offline');
 
-  await findButton(page, 'Create a team').click();
+  await getButton(page, 'Create a team').click();
   await capture(page, 'teams-limit');
   await closeSheet(page);
 
@@ -132,12 +133,12 @@ test('first team, offline', async ({ account, openPhone, capture }) => {
   await waitForText(page, 'Add the first task');
   await capture(page, 'teams-board-empty');
 
-  await findButton(page, 'Members').click();
+  await getButton(page, 'Members').click();
   await page.getByLabel('Email address').fill('amara.obi@example.com');
-  await findButton(page, 'Send invite').click();
+  await getButton(page, 'Send invite').click();
   await expect(findCard(page, 'amara.obi@example.com')).toBeVisible();
   await page.getByLabel('Email address').fill('amara.obi@example.com');
-  await findButton(page, 'Send invite').click();
+  await getButton(page, 'Send invite').click();
   await capture(page, 'teams-members-offline');
 });
 
@@ -166,6 +167,6 @@ test('full team', async ({ createAccount, openPhone, capture }) => {
   const page = await openPhone({ account: maya });
 
   await openBoard(page, 'Website Relaunch');
-  await findButton(page, 'Members').click();
+  await getButton(page, 'Members').click();
   await capture(page, 'teams-members-full');
 });

@@ -43,11 +43,9 @@ const createTeamWithMember = async ({ owner, member, ...teamFields }) => {
 
 module.exports = {
   createTeamWithMember,
-  fillField,
   findMailedCode,
   generateEmail,
   openSettings,
-  pressButton,
   submitSignIn,
   submitSignUp,
 };

@@ -1,6 +1,6 @@
 const { randomUUID } = require('node:crypto');
 
-const { fillField, pressButton } = require('./accountActions');
+const { fillField, pressButton } = require('./controls');
 
 const FREE_MESSAGE_LIMIT = 10;
 

@@ -1,8 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
 const { TEST_PASSWORD } = require('./accounts');
-
-const LONG_PRESS_MS = 500;
+const { getButton, liftElement } = require('./controls');
 
 /** Creates a team of `owner`, with the API calls that arrange its members and tasks. */
 const createTeam = async (owner, { name = 'Website Relaunch', colour = 'violet' } = {}) => {
@@ -37,8 +36,6 @@ const createTeamWithNewMember = async (owner, createAccount) => {
   return { team, member, memberId: await team.invite(member.email) };
 };
 
-const findButton = (page, name) => page.getByRole('button', { name, exact: true });
-
 /** Finds a team or task card, whose accessible name is its title followed by details. */
 const findCard = (scope, title) => scope.getByRole('button', { name: `${title}, ` });
 
@@ -52,29 +49,20 @@ const openBoard = async (page, teamName) => {
 };
 
 /** Presses a card until it lifts, and returns the pointer's position. */
-const liftCard = async (page, title) => {
-  const card = findCard(page, title);
-  await card.hover();
-  const { x, y, width, height } = await card.boundingBox();
-
-  await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_MS);
-  return { x: x + width / 2, y: y + height / 2 };
-};
+const liftCard = (page, title) => liftElement(findCard(page, title));
 
 /** Goes from the sign-in screen to Today as a new user. */
 const signUp = async (page, email) => {
-  await findButton(page, 'Create an account').click();
+  await getButton(page, 'Create an account').click();
   await page.getByLabel('Email', { exact: true }).last().fill(email);
   await page.getByLabel('Password', { exact: true }).last().fill(TEST_PASSWORD);
-  await findButton(page, 'Create account').click();
-  await findButton(page, 'Skip').click();
+  await getButton(page, 'Create account').click();
+  await getButton(page, 'Skip').click();
 };
 
 module.exports = {
   createTeam,
   createTeamWithNewMember,
-  findButton,
   findCard,
   findColumn,
   liftCard,

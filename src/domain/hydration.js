@@ -1,4 +1,4 @@
-import { parseDecimal, sumNumbers } from './numbers';
+import { getProgressPercent, parseDecimal, sumNumbers } from './numbers';
 import { LIMITS } from '../constants/limits';
 
 export const GLASS_ML = 250;
@@ -8,9 +8,7 @@ export const sumWaterMl = (waterLogs) => sumNumbers(waterLogs.map((log) => log.a
 /** Returns 0 to 1: the glass never overflows, though the total may exceed the goal. */
 export const getFillFraction = (totalMl, goalMl) => Math.min(totalMl / goalMl, 1);
 
-/** Returns an integer from 0 to 100; 100 only when `totalMl` has reached `goalMl`. */
-export const getWaterPercent = (totalMl, goalMl) =>
-  totalMl >= goalMl ? 100 : Math.min(Math.round((totalMl / goalMl) * 100), 99);
+export const getWaterPercent = (totalMl, goalMl) => getProgressPercent(totalMl, goalMl);
 
 /** Returns the typed amount in whole millilitres, or null if it is not from `min` to `max`. */
 export const parseWaterAmount = (text, { min, max } = LIMITS.waterAmountMl) => {

@@ -3,8 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useIsOnline } from './syncQueries';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
-import { translateErrorCode } from '../locales';
-import { showToast } from '../services/toast';
+import { showErrorToast } from '../services/toast';
 
 /** `data` is `[{ id, price, currency }]`. */
 export const usePlansQuery = () => {
@@ -26,7 +25,7 @@ const useBillingMutation = (callBilling) => {
   return useMutation({
     mutationFn: (variables) => callBilling(billing, variables),
     onSuccess: () => syncNow(),
-    onError: ({ code }) => showToast({ message: translateErrorCode(code), tone: 'danger' }),
+    onError: showErrorToast,
   });
 };
 

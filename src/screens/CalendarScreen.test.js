@@ -1,7 +1,8 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { buildBlock, buildTimes, insertDueTask, insertEvent } from '../testing/calendarFixtures';
 import { advanceTime, renderApp, TEST_TODAY } from '../testing/renderApp';
+import { runAccessibilityAction } from '../testing/runAccessibilityAction';
 import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
 
 const renderDay = (seed, params) =>
@@ -9,9 +10,6 @@ const renderDay = (seed, params) =>
 
 const findBlock = async (name) =>
   within(await screen.findByTestId('timeline')).findByRole('button', { name });
-
-const runAction = (block, actionName) =>
-  fireEvent(block, 'accessibilityAction', { nativeEvent: { actionName } });
 
 test('a tapped date opens its day, and the agenda then shows that date', async () => {
   const { user } = await renderApp({
@@ -67,7 +65,7 @@ test('the now line follows the clock', async () => {
 test('a screen-reader action moves a block by 15 minutes', async () => {
   await renderDay(insertEvent);
 
-  runAction(await findBlock(/^Review/), 'moveLater');
+  runAccessibilityAction(await findBlock(/^Review/), 'moveLater');
 
   expect(await findBlock('Review, 11:15–12:15, Event')).toBeOnTheScreen();
 });

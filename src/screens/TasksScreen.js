@@ -10,6 +10,7 @@ import TaskFilterSheet from '../components/tasks/TaskFilterSheet';
 import TaskList from '../components/tasks/TaskList';
 import TaskListHeader from '../components/tasks/TaskListHeader';
 import { OVERDUE_GROUP } from '../domain/taskGroups';
+import { joinDetails } from '../domain/text';
 import { useTaskCountsQuery } from '../hooks/taskQueries';
 import { useToday } from '../hooks/useClock';
 import { useCollapsingHeader } from '../hooks/useCollapsingHeader';
@@ -27,7 +28,7 @@ const useDaySummary = () => {
     counts[today] && t('tasks.summary.left', { count: counts[today] }),
     counts[OVERDUE_GROUP] && t('tasks.summary.overdue', { count: counts[OVERDUE_GROUP] }),
   ];
-  return parts.filter(Boolean).join(' · ') || t('tasks.summary.clear');
+  return joinDetails(parts) || t('tasks.summary.clear');
 };
 
 const TasksScreen = ({ navigation }) => {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '../../constants/theme';
-import { getWeekday } from '../../domain/dates';
+import { getDayOfMonth, getWeekday } from '../../domain/dates';
 import { describeProposal } from '../../domain/proposalText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
@@ -22,7 +22,7 @@ const DateBox = ({ date, tone }) => {
         {formatWeekday(getWeekday(date))}
       </AppText>
       <AppText variant="title3" maxFontSizeMultiplier={1}>
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </AppText>
     </View>
   );

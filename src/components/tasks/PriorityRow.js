@@ -12,7 +12,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Checkbox from '../common/Checkbox';
-import Icon from '../common/Icon';
+import PendingIcon from '../common/PendingIcon';
 
 const PriorityStatus = ({ task, isRunning }) => {
   const { t } = useTranslation();
@@ -62,7 +62,7 @@ const PriorityRow = ({ task, isFirst, isRunning, isPending, canToggle, onToggle,
         ]}
       >
         <TaskTitle task={task} style={styles.title} />
-        {isPending && <Icon name="cloud-offline-outline" size={15} color="textSecondary" />}
+        {isPending && <PendingIcon size={15} />}
         <PriorityStatus task={task} isRunning={isRunning} />
       </Pressable>
     </View>
