@@ -4,7 +4,7 @@ import { listDates } from '../domain/dates';
 import { listGoals } from '../repositories/goals';
 import { findButton } from '../testing/findButton';
 import { insertServerChecks, insertServerHabit } from '../testing/habitFactories';
-import { getCurrentRoute, renderApp, TEST_TODAY } from '../testing/renderApp';
+import { advanceTime, getCurrentRoute, renderApp, TEST_TODAY } from '../testing/renderApp';
 import { insertServerRecord } from '../testing/testDatabase';
 
 const RUN_GOAL = {
@@ -96,4 +96,18 @@ test('the stepper refuses a value above the target', async () => {
 
   expect(screen.getByText('This can’t be more than the target')).toBeOnTheScreen();
   expect(await listGoals(database)).toMatchObject([{ current: 38 }]);
+});
+
+test('the list stays on screen while the new day loads', async () => {
+  const { database } = await renderApp({
+    route: 'Goals',
+    now: `${TEST_TODAY}T23:59:00.000Z`,
+    seed: insertServerHabit,
+  });
+  await findCheckIn();
+  jest.spyOn(database, 'selectRows').mockReturnValue(new Promise(() => {}));
+
+  await advanceTime(2 * 60_000);
+
+  expect(screen.getByRole('checkbox', { name: 'Check in: Meditate' })).toBeOnTheScreen();
 });

@@ -21,6 +21,26 @@ describe('water', () => {
     expect(await findButton('Water, 250 of 2000 ml')).toBeOnTheScreen();
   });
 
+  test('a failed load says so, and Try again shows the meter', async () => {
+    const { user, database } = await renderApp({ now: '2027-01-12T23:59:00.000Z' });
+    await findButton('Water, 0 of 2000 ml');
+    const { selectRows } = database;
+    const readSpy = jest
+      .spyOn(database, 'selectRows')
+      .mockImplementation((sql, params) =>
+        sql.includes('water_log')
+          ? Promise.reject(new Error('disk I/O error'))
+          : selectRows(sql, params),
+      );
+
+    await advanceTime(2 * MINUTE_MS);
+    expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+
+    readSpy.mockRestore();
+    await user.press(await findButton('Try again'));
+    expect(await findButton('Water, 0 of 2000 ml')).toBeOnTheScreen();
+  });
+
   test('the real total shows beyond the goal', async () => {
     await renderApp({ seed: seedWater(2400) });
 

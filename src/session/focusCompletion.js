@@ -6,7 +6,7 @@ export const createFocusCompletion = (database) => {
   let timer = null;
   let isStopped = false;
 
-  const check = async () => {
+  const finishAndSchedule = async () => {
     if (isStopped) return;
 
     const activeSessions = await database.write((transaction) =>
@@ -18,6 +18,9 @@ export const createFocusCompletion = (database) => {
     if (isStopped || endTimes.length === 0) return;
     timer = setTimeout(check, Date.parse(endTimes.sort()[0]) - Date.now());
   };
+
+  const check = () =>
+    finishAndSchedule().catch((error) => console.error('Focus sessions were not checked', error));
 
   const stop = () => {
     isStopped = true;

@@ -15,7 +15,7 @@ const FocusTaskSheet = ({ isVisible, session, onClose }) => {
     value: task.id,
     label: task.title,
     description: formatRelativeDate(task.dueDate),
-    icon: 'checkmark-circle',
+    icon: 'ellipse-outline',
   }));
   const noTaskOption = { value: null, label: t('focus.taskSheet.noTask'), icon: 'hourglass' };
 

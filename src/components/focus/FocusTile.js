@@ -10,7 +10,7 @@ import { useFocusOverviewQuery } from '../../hooks/focusQueries';
 import { useFormatters } from '../../hooks/useFormatters';
 import Skeleton from '../common/Skeleton';
 import Tile from '../common/Tile';
-import TileButton from '../common/TileButton';
+import TileError from '../common/TileError';
 
 /** Keeps the screen on while it is mounted. */
 const KeepAwake = () => {
@@ -65,16 +65,9 @@ const FocusTile = () => {
       title={t('focus.title')}
       status={overview ? getStatus(t, overview) : ''}
     >
-      {isPending && <Skeleton height={160} />}
+      {isPending && <Skeleton isOnGradient height={160} />}
       {overview && <FocusTimer {...overview} />}
-      {!isPending && !overview && (
-        <TileButton
-          label={t('common.tryAgain')}
-          variant="solid"
-          tone="focus"
-          onPress={() => refetch()}
-        />
-      )}
+      {!isPending && !overview && <TileError tone="focus" onRetry={refetch} />}
     </Tile>
   );
 };

@@ -10,6 +10,7 @@ import AppText from '../common/AppText';
 import Skeleton from '../common/Skeleton';
 import Tile from '../common/Tile';
 import TileButton from '../common/TileButton';
+import TileError from '../common/TileError';
 
 const WaterMeter = ({ totalMl, goalMl, onOpen }) => {
   const { t } = useTranslation();
@@ -47,16 +48,21 @@ const WaterTile = () => {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const { totalMl, goalMl } = water;
-  const isLoaded = !water.isPending && !water.isError;
+  const isLoaded = !water.isPending;
   const status = isLoaded ? t('water.percent', { percent: getWaterPercent(totalMl, goalMl) }) : '';
   const openSheet = () => setIsSheetVisible(true);
+
+  if (water.isError) {
+    return (
+      <Tile tone="water" icon="water" title={t('water.title')}>
+        <TileError tone="water" onRetry={water.refetch} />
+      </Tile>
+    );
+  }
 
   return (
     <Tile tone="water" icon="water" title={t('water.title')} status={status}>
       {water.isPending && <Skeleton height={104} />}
-      {water.isError && (
-        <TileButton label={t('common.tryAgain')} tone="water" onPress={() => water.refetch()} />
-      )}
       {isLoaded && <WaterMeter totalMl={totalMl} goalMl={goalMl} onOpen={openSheet} />}
 
       <TileButton
