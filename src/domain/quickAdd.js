@@ -103,7 +103,9 @@ const buildScheduleFields = ({ schedule, repeat }, { today, timezone }) => {
  * date and repeat phrases listed in `dismissedTexts` stay part of the title.
  */
 export const parseQuickAdd = (text, context, dismissedTexts = []) => {
-  const tokens = tokenizeLine(text, context, dismissedTexts).sort((a, b) => a.start - b.start);
+  const tokens = tokenizeLine(text, context, dismissedTexts).sort(
+    (first, second) => first.start - second.start,
+  );
   const listValues = (kind) =>
     tokens.filter((token) => token.kind === kind).map(({ value }) => value);
   const [schedule] = listValues('date');

@@ -19,7 +19,9 @@ test.each([
 
   const moved = moveSubtask(subtasks, fromIndex, toIndex);
 
-  expect(listIds([...moved].sort((a, b) => a.position - b.position))).toBe(expectedIds);
+  expect(listIds([...moved].sort((first, second) => first.position - second.position))).toBe(
+    expectedIds,
+  );
   expect(diffSubtasks(subtasks, moved).updated).toHaveLength(1);
 });
 
