@@ -1,6 +1,6 @@
 const { expect } = require('@playwright/test');
 
-const { getButton, pickTime } = require('./controls');
+const { pickTime } = require('./controls');
 
 const openTasksTab = async (page) => {
   await page.getByRole('tab', { name: 'Tasks' }).click();
@@ -16,7 +16,6 @@ const setBlockTimes = async (page, start, end) => {
 };
 
 module.exports = {
-  getButton,
   getTaskRow,
   openTasksTab,
   setBlockTimes,

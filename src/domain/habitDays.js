@@ -80,6 +80,12 @@ export const getTodayStatus = (habit, check, today) => {
   return matchesSchedule(habit, today) ? 'due' : 'unscheduled';
 };
 
+/** Returns the habit `entry` with today's done check added or removed. */
+export const toggleTodayStatus = (entry, today) => {
+  const check = entry.todayStatus === 'done' ? undefined : { isSkipped: false };
+  return { ...entry, todayStatus: getTodayStatus(entry.habit, check, today) };
+};
+
 /** Returns the habit entries that are due or done today. */
 export const filterTodayHabits = (entries) =>
   entries.filter(({ todayStatus }) => todayStatus === 'due' || todayStatus === 'done');

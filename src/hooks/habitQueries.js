@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -5,7 +6,7 @@ import { useToday } from './useClock';
 import { useLocalAction, useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 import { parseCheckLog } from '../domain/habitCheckLog';
-import { summarizeHabit } from '../domain/habitDays';
+import { summarizeHabit, toggleTodayStatus } from '../domain/habitDays';
 import { getHabitLog, listHabitEntries } from '../repositories/habits';
 import {
   createHabit,
@@ -15,11 +16,15 @@ import {
 } from '../repositories/habitWrites';
 import { playSuccessHaptic } from '../services/haptics';
 
+const ENTRIES_QUERY_KEY = ['habit', 'entries'];
+
+/** Each route has its own copy, so that a check-in on one tab does not render another. */
 export const useHabitEntriesQuery = () => {
   const today = useToday();
+  const routeName = useRoute().name;
 
   return useLocalQuery({
-    queryKey: ['habit', 'entries', today],
+    queryKey: [...ENTRIES_QUERY_KEY, routeName, today],
     relatedTypes: ['habitCheck'],
     read: (database) => listHabitEntries(database, today),
     placeholderData: keepPreviousData,
@@ -53,12 +58,19 @@ export const useSaveHabitMutation = () =>
   );
 
 /** Returns `toggleHabit(habitId)`. */
-export const useToggleHabit = () =>
-  useLocalAction(toggleHabitCheck, {
+export const useToggleHabit = () => {
+  const today = useToday();
+
+  const update = (entries, habitId) =>
+    entries.map((entry) => (entry.habit.id === habitId ? toggleTodayStatus(entry, today) : entry));
+
+  return useLocalAction(toggleHabitCheck, {
+    optimistic: { queryKey: ENTRIES_QUERY_KEY, update },
     onSuccess: ({ value: isDone }) => {
       if (isDone) playSuccessHaptic();
     },
   });
+};
 
 /** Takes `{ habitId, date, checkState }`. */
 export const useSetHabitCheckMutation = () =>

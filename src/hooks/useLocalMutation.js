@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { getTimeContext } from '../domain/dates';
 import i18n from '../locales';
@@ -36,11 +36,28 @@ export const useLocalMutation = (write, options) =>
 /**
  * For a write whose progress no screen shows. Returns a stable function of `variables`, and spares
  * the two renders that `useLocalMutation` causes. `onSuccess` receives `{ value, undo }`.
+ *
+ * With `optimistic: { queryKey, update }`, the enabled queries under `queryKey` show
+ * `update(data, variables)` at once. The commit replaces that with the stored result.
  */
-export const useLocalAction = (write, { onSuccess } = {}) => {
+export const useLocalAction = (write, { onSuccess, optimistic } = {}) => {
   const runWrite = useWriteRunner(write);
+  const queryClient = useQueryClient();
+  const filters = { queryKey: optimistic?.queryKey, type: 'active' };
+
+  const showExpectedResult = (variables) => {
+    // A fetch under way has read the data from before this write.
+    queryClient.cancelQueries(filters);
+    queryClient.setQueriesData(filters, (data) => data && optimistic.update(data, variables));
+  };
+
+  const handleFailure = () => {
+    showFailure();
+    if (optimistic) queryClient.invalidateQueries({ queryKey: optimistic.queryKey });
+  };
 
   return useStableCallback((variables) => {
-    runWrite(variables).then(onSuccess, showFailure);
+    if (optimistic) showExpectedResult(variables);
+    runWrite(variables).then(onSuccess, handleFailure);
   });
 };

@@ -6,27 +6,34 @@ import { sumWaterMl } from '../domain/hydration';
 import { deleteWaterLog, listWaterLogs, logWater } from '../repositories/waterLogs';
 import { playLightHaptic, playSuccessHaptic } from '../services/haptics';
 
+const DAY_QUERY_KEY = ['waterLog', 'day'];
+const NO_WATER = { logs: [], totalMl: 0 };
+
+const readWaterOfDay = async (database, date, timezone) => {
+  const logs = await listWaterLogs(database, { firstDate: date, lastDate: date, timezone });
+  return { logs, totalMl: sumWaterMl(logs) };
+};
+
+const addToTotal = (water, amountMl) => ({ ...water, totalMl: water.totalMl + amountMl });
+
 /** Returns today's `logs` (newest first) and `totalMl`, with the user's `goalMl`. */
 export const useTodayWater = () => {
   const today = useToday();
   const timezone = useTimezone();
   const goalMl = useUser().waterGoalMl;
-  const {
-    data: logs = [],
-    isPending,
-    isError,
-    refetch,
-  } = useLocalQuery({
-    queryKey: ['waterLog', 'day', today, timezone],
-    read: (database) => listWaterLogs(database, { firstDate: today, lastDate: today, timezone }),
+  const { data, isPending, isError, refetch } = useLocalQuery({
+    queryKey: [...DAY_QUERY_KEY, today, timezone],
+    read: (database) => readWaterOfDay(database, today, timezone),
   });
 
-  return { logs, totalMl: sumWaterMl(logs), goalMl, isPending, isError, refetch };
+  return { ...(data ?? NO_WATER), goalMl, isPending, isError, refetch };
 };
 
 /** Returns a function that logs `amountMl` on top of `totalMl`, with the matching haptic. */
 export const useLogWater = ({ totalMl, goalMl }) => {
-  const addLog = useLocalAction(logWater);
+  const addLog = useLocalAction(logWater, {
+    optimistic: { queryKey: DAY_QUERY_KEY, update: addToTotal },
+  });
 
   return (amountMl) => {
     addLog(amountMl);

@@ -1,6 +1,6 @@
+import { selectRecords } from './records';
 import { parseCheckLog } from '../domain/habitCheckLog';
 import { getTodayStatus } from '../domain/habitDays';
-import { selectRecords } from './records';
 
 const SELECT_HABIT_LOG_SQL = `
   SELECT data, (

@@ -1,8 +1,7 @@
-import { translateErrorCode } from '../locales';
 import { announceAssignments } from './assignments';
 import { hasCompletedFirstPull } from '../repositories/syncState';
 import { ApiError } from '../services/api/ApiError';
-import { showToast } from '../services/toast';
+import { showErrorToast } from '../services/toast';
 import { useSyncStore } from '../store/syncStore';
 import { createSyncEngine } from '../sync/syncEngine';
 
@@ -33,7 +32,6 @@ export const createSessionSync = async ({ database, api, pushGateway }) => {
     api,
     onStatusChange: reportStatus,
     onPagePulled: handlePage,
-    onChangeRejected: ({ code }) =>
-      showToast({ message: translateErrorCode(code), tone: 'danger' }),
+    onChangeRejected: showErrorToast,
   });
 };

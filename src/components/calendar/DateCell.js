@@ -2,6 +2,7 @@ import { memo, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES } from '../../constants/theme';
+import { getDayOfMonth } from '../../domain/dates';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 
@@ -59,7 +60,7 @@ const DateCell = ({ date, label, weekday, hasEvents, hasTasks, onPressIn, onSele
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={weekday ? styles.weekNumber : styles.number}
       >
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </AppText>
       <View style={styles.dots}>
         {hasEvents && <View style={[styles.eventDot, isSelected && styles.selectedDot]} />}

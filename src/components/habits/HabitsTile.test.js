@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import i18n from '../../locales';
 import { insertServerHabit } from '../../testing/habitFactories';
-import { getCurrentRoute, renderApp } from '../../testing/renderApp';
+import { advanceTime, getCurrentRoute, renderApp } from '../../testing/renderApp';
 
 test('without habits the tile leads to the habit editor', async () => {
   const { user } = await renderApp();
@@ -28,4 +29,26 @@ test('with no habit due the tile names a rest day', async () => {
   await renderApp({ seed: (database) => insertServerHabit(database, { daysOfWeek: [6] }) });
 
   expect(await screen.findByText('Nothing due today. Enjoy the rest.')).toBeOnTheScreen();
+});
+
+test('a check-in is ticked before it is stored', async () => {
+  const { user, database } = await renderApp({ seed: insertServerHabit });
+  const checkbox = await screen.findByLabelText('Check in: Meditate');
+  jest.spyOn(database, 'write').mockReturnValueOnce(new Promise(() => {}));
+
+  await user.press(checkbox);
+
+  expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+});
+
+test('a check-in that fails to save loses its tick', async () => {
+  const { user, database } = await renderApp({ seed: insertServerHabit });
+  const checkbox = await screen.findByLabelText('Check in: Meditate');
+  jest.spyOn(database, 'write').mockRejectedValueOnce(new Error('disk full'));
+
+  await user.press(checkbox);
+  await advanceTime(100);
+
+  expect(screen.getByText(i18n.t('errors.save_failed'))).toBeOnTheScreen();
+  expect(checkbox).not.toBeChecked();
 });
