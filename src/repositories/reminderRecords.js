@@ -9,13 +9,14 @@ import { addDays, getDayRange, toLocalDate } from '../domain/dates';
 /** Covers the longest reminder offset, 28 days, for a month in which the app is never opened. */
 const LOOKAHEAD_DAY_COUNT = 60;
 
+const EVENT_RECORD_TYPES = ['event', 'eventException'];
+
 /** The record types whose changes can alter the reminder schedule. */
 export const REMINDER_RECORD_TYPES = [
   'user',
   'waterLog',
   'focusSession',
-  'event',
-  'eventException',
+  ...EVENT_RECORD_TYPES,
   'task',
   'teamMember',
   'habit',
@@ -31,8 +32,37 @@ const listTasksWithReminder = (source, { start, end }) =>
     [start, end],
   );
 
+/**
+ * Expanding two months of events is most of a reconciliation's work, and follows every tap. The
+ * cache keeps the result until `clearAfterChange` receives a change of events.
+ */
+export const createOccurrenceCache = (source) => {
+  let occurrencesByRange = new Map();
+
+  const listOccurrences = async (range) => {
+    // A change during the read replaces the map, which discards this result.
+    const cache = occurrencesByRange;
+    const key = JSON.stringify(range);
+
+    if (!cache.has(key)) {
+      const occurrences = await listEventOccurrences(source, range);
+      cache.set(
+        key,
+        occurrences.filter(({ reminderMin }) => reminderMin !== null),
+      );
+    }
+    return cache.get(key);
+  };
+
+  const clearAfterChange = (changedTypes) => {
+    if (EVENT_RECORD_TYPES.some((type) => changedTypes.has(type))) occurrencesByRange = new Map();
+  };
+
+  return { listOccurrences, clearAfterChange };
+};
+
 /** Returns the input of `getReminderSchedule`. */
-export const loadReminderRecords = async (source, { user, now }) => {
+export const loadReminderRecords = async (source, { user, now, occurrenceCache }) => {
   const { timezone } = user;
   const today = toLocalDate(now, timezone);
   const lastDate = addDays(today, LOOKAHEAD_DAY_COUNT);
@@ -41,7 +71,7 @@ export const loadReminderRecords = async (source, { user, now }) => {
   return {
     user,
     focusSessions: await listActiveFocusSessions(source),
-    occurrences: await listEventOccurrences(source, { firstDate: today, lastDate, timezone }),
+    occurrences: await occurrenceCache.listOccurrences({ firstDate: today, lastDate, timezone }),
     tasks: await listTasksWithReminder(source, { start: now, end }),
     habits: await listHabits(source),
     habitChecks: await listChecksInRange(source, { firstDate: today, lastDate }),

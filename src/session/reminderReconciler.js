@@ -4,7 +4,11 @@ import { getReminderSchedule } from '../domain/reminders';
 import { createSerialQueue } from '../domain/serialQueue';
 import i18n from '../locales';
 import { refreshNotificationPermission } from './notificationPermission';
-import { loadReminderRecords, REMINDER_RECORD_TYPES } from '../repositories/reminderRecords';
+import {
+  createOccurrenceCache,
+  loadReminderRecords,
+  REMINDER_RECORD_TYPES,
+} from '../repositories/reminderRecords';
 import { getUser } from '../repositories/users';
 import { getLocalePreferences } from '../services/deviceLocale';
 
@@ -14,11 +18,12 @@ const RECONCILIATION_DELAY_MS = 800;
 /** An inexact Android alarm can be this late, and is left to fire instead of being cancelled. */
 const LATE_DELIVERY_MIN = 15;
 
-const listExpectedNotifications = async (database, now) => {
+const listExpectedNotifications = async (database, { now, occurrenceCache }) => {
   const user = await getUser(database);
   if (user === null) return [];
 
-  const reminders = getReminderSchedule(await loadReminderRecords(database, { user, now }), now);
+  const records = await loadReminderRecords(database, { user, now, occurrenceCache });
+  const reminders = getReminderSchedule(records, now);
   const options = { t: i18n.t, timezone: user.timezone, ...getLocalePreferences() };
   return buildNotifications(reminders, options);
 };
@@ -29,6 +34,7 @@ const isAwaitingDelivery = ({ fireAt }, now) =>
 /** Keeps the system's pending notifications equal to the reminder schedule. */
 export const createReminderReconciler = ({ database, notifications }) => {
   const enqueue = createSerialQueue();
+  const occurrenceCache = createOccurrenceCache(database);
   // Empty at launch, so everything is scheduled again: a force-stop drops Android's alarms
   // while Notifee still lists them.
   let scheduledContentById = new Map();
@@ -38,7 +44,10 @@ export const createReminderReconciler = ({ database, notifications }) => {
   const applySchedule = async () => {
     const { permission, canUseExactAlarms } = await refreshNotificationPermission(notifications);
     const now = new Date().toISOString();
-    const expected = permission === 'granted' ? await listExpectedNotifications(database, now) : [];
+    const expected =
+      permission === 'granted'
+        ? await listExpectedNotifications(database, { now, occurrenceCache })
+        : [];
     const contentById = new Map(
       expected.map((entry) => [entry.id, JSON.stringify([entry, canUseExactAlarms])]),
     );
@@ -73,6 +82,7 @@ export const createReminderReconciler = ({ database, notifications }) => {
   };
 
   const handleChange = (changedTypes) => {
+    occurrenceCache.clearAfterChange(changedTypes);
     if (REMINDER_RECORD_TYPES.some((type) => changedTypes.has(type))) requestReconciliation();
   };
 
