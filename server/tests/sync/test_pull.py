@@ -1,3 +1,7 @@
+import json
+
+import pytest
+
 from tests.sync_client import (
     apply_change,
     build_create,
@@ -41,3 +45,19 @@ def test_deleted_record_is_pulled_whole(client):
 
     task = pull_records(client, cursor)[task_id]
     assert (task["title"], task["deletedAt"]) == ("Report", build_instant(1))
+
+
+@pytest.mark.parametrize(
+    ("record_type", "fields"),
+    [
+        ("task", {"title": "Ä", "tags": ["a"], "dueDate": "2027-03-10", "reminderMin": 0}),
+        ("event", {"title": "A", "start": build_instant(), "end": build_instant(), "allDay": True}),
+        ("waterLog", {"amountMl": 250, "loggedAt": "2027-03-10T10:00:00+01:00"}),
+    ],
+)
+def test_unparsed_row_is_pulled_as_its_schema_serializes_it(client, record_type, fields):
+    expected = apply_change(client, build_create(record_type, fields))
+
+    pulled = pull_records(client)[expected["id"]]
+
+    assert json.dumps(pulled, sort_keys=True) == json.dumps(expected, sort_keys=True)

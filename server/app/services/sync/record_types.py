@@ -37,6 +37,7 @@ TASK = RecordType(
     owner_field="owner_id",
     team_field="team_id",
     create_only_fields=("previous_task_id",),
+    has_wire_columns=True,
 )
 SUBTASK = RecordType(
     "subtask",
@@ -56,7 +57,14 @@ TASK_COMMENT = RecordType(
     create_only_fields=("task_id",),
 )
 
-EVENT = RecordType("event", Event, events.EventRecord, events.EventFields, owner_field="owner_id")
+EVENT = RecordType(
+    "event",
+    Event,
+    events.EventRecord,
+    events.EventFields,
+    owner_field="owner_id",
+    has_wire_columns=True,
+)
 EVENT_EXCEPTION = RecordType(
     "eventException",
     EventException,
@@ -67,7 +75,12 @@ EVENT_EXCEPTION = RecordType(
 )
 
 WATER_LOG = RecordType(
-    "waterLog", WaterLog, tracking.WaterLogRecord, tracking.WaterLogFields, owner_field="user_id"
+    "waterLog",
+    WaterLog,
+    tracking.WaterLogRecord,
+    tracking.WaterLogFields,
+    owner_field="user_id",
+    has_wire_columns=True,
 )
 FOCUS_SESSION = RecordType(
     "focusSession",
