@@ -26,7 +26,7 @@ test('a new account sees the prompt of every tile', async ({ account, openPhone 
     '0 / 2000 ml',
     'Start a habit',
     'Unlock',
-    'Finish a task to start your chart',
+    'See how your week adds up',
   ]) {
     await expect(page.getByText(prompt, { exact: true })).toBeVisible();
   }
