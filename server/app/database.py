@@ -22,7 +22,7 @@ def create_sqlite_engine(database_url: str, *, enforce_foreign_keys: bool = True
         database_url,
         pool_size=10,
         max_overflow=-1,
-        # The connection that wrote last is the only one whose page cache is still valid.
+        # The connection that was used last is the likeliest to have a valid page cache.
         pool_use_lifo=True,
         hide_parameters=True,
         connect_args={"timeout": BUSY_TIMEOUT_SECONDS},
@@ -51,8 +51,13 @@ class Database:
         self.feed_listener: FeedListener | None = None
         self._create_session = sessionmaker(self.engine, expire_on_commit=False)
         self._write_lock = Lock()
+        self._write_connection: Connection | None = None
         self._lookup_lock = Lock()
         self._lookup_connection: Connection | None = None
+
+    @property
+    def is_writing(self) -> bool:
+        return self._write_lock.locked()
 
     def look_up_value(self, statement: Executable, parameters: Mapping[str, object]) -> Any:
         """Returns the first value of an index lookup that is short enough for the event loop.
@@ -74,18 +79,23 @@ class Database:
     def begin_write(self) -> Iterator[Session]:
         """Yields the process's only writing session, and commits it unless the block raises.
 
-        It blocks and is not reentrant: do not nest it or call it on the event loop.
+        It blocks and is not reentrant: do not nest it, and call it on the event loop only for a
+        short write while `is_writing` is false.
         """
-        with self._write_lock, self._create_session.begin() as session:
-            session.connection().exec_driver_sql("BEGIN IMMEDIATE")
-            yield session
+        with self._write_lock:
+            self._write_connection = self._write_connection or self.engine.connect()
+            with self._create_session(bind=self._write_connection) as session, session.begin():
+                session.connection().connection.execute("BEGIN IMMEDIATE")
+                yield session
 
         changed_user_ids = session.info.get(CHANGED_FEEDS_KEY)
         if changed_user_ids and self.feed_listener:
             self.feed_listener(changed_user_ids)
 
     def close(self) -> None:
-        if self._lookup_connection:
-            self._lookup_connection.close()
-            self._lookup_connection = None
+        for connection in (self._write_connection, self._lookup_connection):
+            if connection:
+                connection.close()
+
+        self._write_connection = self._lookup_connection = None
         self.engine.dispose()

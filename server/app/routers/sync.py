@@ -4,6 +4,7 @@ A `def` route would switch threads again to serialize its result, and each decla
 costs about a tenth of an empty poll.
 """
 
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Request
@@ -14,6 +15,9 @@ from app.schemas.sync import PullResponse, PushRequest, PushResponse
 from app.services.sync import pull, push
 
 router = APIRouter(prefix="/sync", tags=["sync"])
+
+# A tap's changes commit in a few milliseconds, to which two thread switches would add a fifth.
+MAX_EVENT_LOOP_CHANGE_COUNT = 5
 
 Cursor = Annotated[int, Query(ge=0, lt=2**53, description="`nextCursor` of the previous page")]
 
@@ -33,6 +37,7 @@ async def pull_records(request: Request, user_id: CurrentUserId, since: Cursor =
 @router.post("")
 async def push_changes(request: Request, body: PushRequest, user_id: CurrentUserId) -> PushResponse:
     database = await get_database(request)
-    return await run_in_threadpool(
-        push.commit_changes, database, user_id=user_id, changes=body.changes
-    )
+    commit = partial(push.commit_changes, database, user_id=user_id, changes=body.changes)
+
+    is_short = len(body.changes) <= MAX_EVENT_LOOP_CHANGE_COUNT and not database.is_writing
+    return commit() if is_short else await run_in_threadpool(commit)

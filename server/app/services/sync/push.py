@@ -25,8 +25,6 @@ def preload_batch(writer: RecordWriter, batch: list[ParsedChange]) -> None:
     record_keys = [parsed.record_key for parsed in batch if parsed.record_key]
     for record_type, ids in group_ids_by_type(record_keys).items():
         writer.preload_records(record_type, ids)
-        if record_type.fields_schema:
-            writer.preload_versions(record_type, ids)
 
     referenced_keys = [key for parsed in batch for key in list_referenced_keys(parsed)]
     for record_type, ids in group_ids_by_type(referenced_keys).items():

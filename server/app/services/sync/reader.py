@@ -1,7 +1,7 @@
 """Reads records in batches, and decides who may see them."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Set
+from collections.abc import Collection, Iterable, Sequence, Set
 from typing import Any
 from uuid import UUID
 
@@ -30,6 +30,11 @@ class RecordReader:
         self._records: dict[RecordType[Any], dict[UUID, Any]] = defaultdict(dict)
         self._memberships: dict[UUID, dict[UUID, TeamMember]] = {}
 
+    def _load_records(
+        self, record_type: RecordType[RecordT], ids: Collection[UUID]
+    ) -> Sequence[RecordT]:
+        return record_type.load_records(self.session, ids)
+
     def preload_records(self, record_type: RecordType[Any], ids: Iterable[UUID]) -> None:
         """Reads the records and their parents with one query for each table."""
         cache = self._records[record_type]
@@ -37,7 +42,7 @@ class RecordReader:
         if not missing_ids:
             return
 
-        records = record_type.load_records(self.session, missing_ids)
+        records = self._load_records(record_type, missing_ids)
         cache.update(dict.fromkeys(missing_ids))
         cache.update((record.id, record) for record in records)
 

@@ -1,7 +1,7 @@
 """Collects the writes of one batch, and stores and feeds them in bulk."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
@@ -29,7 +29,10 @@ class PendingWrite:
 
 def dump_changed_values(record: Record, *, stored: Record | None) -> RowValues:
     """Assigning an unchanged value would still rewrite its indexes and check its references."""
-    names = {name for name, value in stored if getattr(record, name) != value} if stored else None
+    if stored is None:
+        return record.model_dump(mode="json", by_alias=False)
+
+    names = {name for name, value in vars(stored).items() if getattr(record, name) != value}
     return record.model_dump(mode="json", by_alias=False, include=names)
 
 
@@ -41,16 +44,25 @@ class RecordWriter(RecordReader):
         self._versions: dict[RecordType[Any], dict[UUID, FieldVersions]] = defaultdict(dict)
         self._writes: dict[RecordType[Any], dict[UUID, PendingWrite]] = defaultdict(dict)
 
-    def preload_versions(self, record_type: RecordType[Any], ids: Iterable[UUID]) -> None:
-        stored_ids = [record_id for record_id in ids if self.find_record(record_type, record_id)]
-        rows = select_rows(
-            self.session, record_type.model, column_names=("id", "field_versions"), keys=stored_ids
-        )
-        self._versions[record_type].update((UUID(row["id"]), row["field_versions"]) for row in rows)
+    def _load_records(
+        self, record_type: RecordType[RecordT], ids: Collection[UUID]
+    ) -> Sequence[RecordT]:
+        """Reads the field versions of a pushed type in the same query as its records."""
+        if record_type.fields_schema is None:
+            return super()._load_records(record_type, ids)
+
+        column_names = (*record_type.field_names, "field_versions")
+        records = []
+        for row in select_rows(
+            self.session, record_type.model, column_names=column_names, keys=ids
+        ):
+            record = record_type.schema.model_validate(row)
+            self._versions[record_type][record.id] = row["field_versions"]
+            records.append(record)
+        return records
 
     def get_versions(self, record_type: RecordType[Any], record_id: UUID) -> FieldVersions:
-        if record_id not in self._versions[record_type]:
-            self.preload_versions(record_type, [record_id])
+        """For a record that this writer has read or staged."""
         return self._versions[record_type][record_id]
 
     def list_children(self, child_type: RecordType[RecordT], *, parent_id: UUID) -> list[RecordT]:
