@@ -90,8 +90,9 @@ test('the first sync', async ({ account, apiUrl, openPhone, capture }) => {
   await heldRoutes[0].abort();
   await capture(page, 'first-sync-error');
 
-  await account.updateRecord('user', account.userId, { focusMin: 30 });
+  await getButton(page, 'Try again').click();
   await expect.poll(() => heldRoutes.length).toBe(2);
   await heldRoutes[1].continue();
+  await expect(page.getByText('1000 items so far')).toBeVisible();
   await capture(page, 'first-sync-progress');
 });
