@@ -20,7 +20,7 @@ EVENTS = [
     DemoEvent("Yoga class", -21, ("17:30", "18:30"), reminder_min=30, is_weekly=True),
     DemoEvent("Spanish lesson", -19, ("18:00", "19:00"), reminder_min=15, is_weekly=True),
     DemoEvent("Quarterly kick-off", -8, ("10:00", "12:00")),
-    DemoEvent("Dinner with Amara", -3, ("19:00", "21:00")),
+    DemoEvent("Dinner with Nadia", -3, ("19:00", "21:00")),
     DemoEvent("Catch-up with Jonas", -1, ("15:00", "15:30")),
     DemoEvent("Priya's birthday", 0, reminder_min=0),
     DemoEvent(

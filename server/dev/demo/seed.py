@@ -29,7 +29,7 @@ DISPLAY_NAMES = {
     "priya": "Priya Nair",
     "leo": "Leo Martins",
     "sofia": "Sofia Rossi",
-    "amara": "Amara Obi",
+    "nadia": "Nadia Obi",
     "daniel": "Daniel Kim",
 }
 

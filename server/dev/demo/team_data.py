@@ -94,7 +94,7 @@ BOOK_CLUB = DemoTeam(
     "Book Club",
     "orange",
     "sofia",
-    {"amara": "editor", "maya": "member", "daniel": "member"},
+    {"nadia": "editor", "maya": "member", "daniel": "member"},
     [
         DemoAssignment(
             "maya",
@@ -107,14 +107,14 @@ BOOK_CLUB = DemoTeam(
             ),
             [
                 DemoComment("sofia", -1, "18:20", "Could we try something lighter this time?"),
-                DemoComment("amara", -1, "20:05", "Seconded. I'd love some short stories."),
+                DemoComment("nadia", -1, "20:05", "Seconded. I'd love some short stories."),
                 DemoComment("maya", 0, "08:12", "Two found so far. I'll check the library."),
             ],
         ),
-        DemoAssignment("amara", DemoTask("Write the discussion questions", 10)),
+        DemoAssignment("nadia", DemoTask("Write the discussion questions", 10)),
         DemoAssignment("daniel", DemoTask("Bring snacks", 11, "low")),
         DemoAssignment("sofia", DemoTask("Pick a date", -9, status="done")),
-        DemoAssignment("amara", DemoTask("Reserve the back room", -6, status="done")),
+        DemoAssignment("nadia", DemoTask("Reserve the back room", -6, status="done")),
         DemoAssignment("daniel", DemoTask("Order four copies", -3, status="done")),
     ],
 )
@@ -126,10 +126,10 @@ LISBON_TRIP = DemoTeam(
     "Lisbon Trip",
     "teal",
     "daniel",
-    {"maya": "editor", "amara": "member"},
+    {"maya": "editor", "nadia": "member"},
     [
         DemoAssignment("daniel", DemoTask("Choose the dates", -12, status="done")),
-        DemoAssignment("amara", DemoTask("Find a flat to rent", 20, "high", "in_progress")),
+        DemoAssignment("nadia", DemoTask("Find a flat to rent", 20, "high", "in_progress")),
         DemoAssignment("daniel", DemoTask("Plan the day in Sintra", None, "low")),
     ],
 )
