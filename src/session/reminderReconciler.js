@@ -1,7 +1,7 @@
 import { addMinutes } from '../domain/dates';
+import { createReadWriteQueue } from '../domain/readWriteQueue';
 import { buildNotifications } from '../domain/reminderContent';
 import { getReminderSchedule } from '../domain/reminders';
-import { createSerialQueue } from '../domain/serialQueue';
 import i18n from '../locales';
 import { refreshNotificationPermission } from './notificationPermission';
 import {
@@ -33,7 +33,7 @@ const isAwaitingDelivery = ({ fireAt }, now) =>
 
 /** Keeps the system's pending notifications equal to the reminder schedule. */
 export const createReminderReconciler = ({ database, notifications }) => {
-  const enqueue = createSerialQueue();
+  const { enqueueWrite } = createReadWriteQueue();
   const occurrenceCache = createOccurrenceCache(database);
   // Empty at launch, so everything is scheduled again: a force-stop drops Android's alarms
   // while Notifee still lists them.
@@ -72,7 +72,7 @@ export const createReminderReconciler = ({ database, notifications }) => {
     clearTimeout(timer);
     timer = null;
 
-    return enqueue(() => (isStopped ? undefined : applySchedule())).catch((error) =>
+    return enqueueWrite(() => (isStopped ? undefined : applySchedule())).catch((error) =>
       console.error('Reminders were not reconciled', error),
     );
   };
@@ -89,7 +89,7 @@ export const createReminderReconciler = ({ database, notifications }) => {
   const stop = () => {
     isStopped = true;
     clearTimeout(timer);
-    return enqueue(notifications.cancelAll);
+    return enqueueWrite(notifications.cancelAll);
   };
 
   return { reconcile, requestReconciliation, handleChange, stop };
