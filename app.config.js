@@ -61,6 +61,8 @@ module.exports = {
         android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
       },
     ],
+    './plugins/withBackgroundLaunch',
+    './plugins/withBackupExclusion',
     './plugins/withNotificationIcon',
   ],
 };

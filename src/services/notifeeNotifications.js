@@ -39,11 +39,19 @@ const registerChannelsAndCategories = () => {
         sound: 'default',
       })),
     ),
-    // iOS starts React Native only for a scene, so a background action could be lost.
+    // `authenticationRequired`: the keychain and the database are unreadable before the first
+    // unlock after a restart, so a press would be lost.
     notifee.setNotificationCategories([
       {
         id: 'water',
-        actions: [{ id: LOG_WATER_ACTION_ID, title: getLogWaterTitle(), foreground: true }],
+        actions: [
+          {
+            id: LOG_WATER_ACTION_ID,
+            title: getLogWaterTitle(),
+            foreground: false,
+            authenticationRequired: true,
+          },
+        ],
       },
     ]),
   ]);

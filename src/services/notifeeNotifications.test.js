@@ -56,6 +56,13 @@ const scheduleNotification = async (fields, options = { isExact: true }) => {
   return { notification, trigger };
 };
 
+const listActions = (notification) => {
+  if (isAndroid) return notification.android.actions;
+
+  const [categories] = nativeModule.setNotificationCategories.mock.lastCall;
+  return categories.find(({ id }) => id === notification.ios.categoryId).actions;
+};
+
 const registerEventHandler = () => {
   const handleEvent = jest.fn();
   const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
@@ -100,12 +107,15 @@ test('without the alarm permission the trigger is inexact', async () => {
 test('the water notification offers +250 ml', async () => {
   const { notification } = await scheduleNotification();
 
-  const actions = isAndroid
-    ? notification.android.actions
-    : nativeModule.setNotificationCategories.mock.lastCall[0].find(
-        ({ id }) => id === notification.ios.categoryId,
-      ).actions;
-  expect(actions).toMatchObject([{ title: '+250 ml', ...(!isAndroid && { foreground: true }) }]);
+  expect(listActions(notification)).toMatchObject([{ title: '+250 ml' }]);
+});
+
+test('+250 ml does not open the app', async () => {
+  const { notification } = await scheduleNotification();
+
+  const [action] = listActions(notification);
+  if (isAndroid) expect(action.pressAction).toEqual({ id: 'logWater' });
+  else expect(action).toMatchObject({ foreground: false, authenticationRequired: true });
 });
 
 test('markup in a title stays text', async () => {

@@ -1,7 +1,7 @@
 import { countPendingChanges } from '../repositories/outbox';
 import { getUser } from '../repositories/users';
 import { useSessionStore } from '../store/sessionStore';
-import { acceptChanges } from '../testing/stubSyncApi';
+import { acceptChanges, buildPage } from '../testing/stubSyncApi';
 import { insertRecord } from '../testing/testDatabase';
 import { createTestPhone, getSession, runPendingWork } from '../testing/testPhone';
 
@@ -120,4 +120,16 @@ test('signing out deletes the database', async () => {
   await phone.signIn();
 
   expect(await countPendingChanges(getSession().database)).toBe(0);
+});
+
+test('a restored phone, with tokens and no database, pulls the account again', async () => {
+  const user = await getUser(getSession().database);
+  const records = [{ type: 'user', id: user.id, data: user }];
+  phone.server.routes['GET /sync'] = () => ({ data: buildPage({ records, nextCursor: 1 }) });
+  await getSession().database.deleteFile();
+  phone.killProcess();
+
+  await phone.launch(NOW);
+
+  expect(await getUser(getSession().database)).toEqual(user);
 });
