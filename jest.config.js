@@ -30,7 +30,7 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
-      roots: LOGIC_DIRECTORIES,
+      roots: [...LOGIC_DIRECTORIES, '<rootDir>/plugins/'],
       moduleNameMapper,
       transformIgnorePatterns,
     },
