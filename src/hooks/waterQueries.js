@@ -1,6 +1,7 @@
 import { useToday } from './useClock';
 import { useLocalAction, useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
+import { useStableCallback } from './useStableCallback';
 import { useTimezone, useUser } from './useUser';
 import { sumWaterMl } from '../domain/hydration';
 import { deleteWaterLog, listWaterLogs, logWater } from '../repositories/waterLogs';
@@ -29,17 +30,17 @@ export const useTodayWater = () => {
   return { ...(data ?? NO_WATER), goalMl, isPending, isError, refetch };
 };
 
-/** Returns a function that logs `amountMl` on top of `totalMl`, with the matching haptic. */
+/** Returns a stable function that logs `amountMl` on top of `totalMl`, with the matching haptic. */
 export const useLogWater = ({ totalMl, goalMl }) => {
   const addLog = useLocalAction(logWater, {
     optimistic: { queryKey: DAY_QUERY_KEY, update: addToTotal },
   });
 
-  return (amountMl) => {
+  return useStableCallback((amountMl) => {
     addLog(amountMl);
     if (totalMl < goalMl && totalMl + amountMl >= goalMl) playSuccessHaptic();
     else playLightHaptic();
-  };
+  });
 };
 
 export const useDeleteWaterLogMutation = () => useLocalMutation(deleteWaterLog);

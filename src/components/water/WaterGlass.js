@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
@@ -26,11 +26,36 @@ const buildWavePath = (fraction, { offset, amplitude }) => {
   return `M0 ${surfaceY}q10 ${amplitude} 20 0t20 0t20 0t20 0V104H0Z`;
 };
 
-/** A decorative glass, filled to `fraction` (0 to 1). */
-const WaterGlass = ({ fraction, width }) => {
+const GlassDefinitions = memo(function GlassDefinitions({ id }) {
+  const { glassGradient } = usePalette();
+
+  return (
+    <Defs>
+      <ClipPath id={`${id}clip`}>
+        <Path d={OUTLINE} />
+      </ClipPath>
+      <LinearGradient id={`${id}water`} x1="0" y1="0" x2="0" y2="1">
+        <Stop offset="0" stopColor={glassGradient[0]} />
+        <Stop offset="1" stopColor={glassGradient[1]} />
+      </LinearGradient>
+    </Defs>
+  );
+});
+
+const GlassRim = memo(function GlassRim({ width }) {
   const palette = usePalette();
-  const id = useId();
-  const level = useEasedValue(fraction);
+
+  return (
+    <G fill="none" stroke={palette.water.fill} strokeLinecap="round">
+      <Path d={OUTLINE} strokeWidth={Math.min(2.2, 220 / width)} />
+      <Path d={SCALE_MARKS} strokeWidth={Math.min(1.8, 180 / width)} opacity={0.5} />
+    </G>
+  );
+});
+
+/** `level` is a shared value, so the waves move without a render. */
+const Waves = memo(function Waves({ id, level }) {
+  const palette = usePalette();
 
   const backWaveProps = useAnimatedProps(() => ({
     d: buildWavePath(level.get(), { offset: -2.2, amplitude: 4 }),
@@ -40,34 +65,29 @@ const WaterGlass = ({ fraction, width }) => {
   }));
 
   return (
+    <G clipPath={`url(#${id}clip)`}>
+      <AnimatedPath animatedProps={backWaveProps} fill={palette.glassGradient[0]} opacity={0.4} />
+      <AnimatedPath animatedProps={frontWaveProps} fill={`url(#${id}water)`} />
+    </G>
+  );
+});
+
+/** A decorative glass, filled to `fraction` (0 to 1). */
+const WaterGlass = ({ fraction, width }) => {
+  const palette = usePalette();
+  const id = useId();
+  const level = useEasedValue(fraction);
+
+  return (
     <View aria-hidden>
       <Svg width={width} height={width / ASPECT_RATIO} viewBox="0 0 80 100">
-        <Defs>
-          <ClipPath id={`${id}clip`}>
-            <Path d={OUTLINE} />
-          </ClipPath>
-          <LinearGradient id={`${id}water`} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={palette.glassGradient[0]} />
-            <Stop offset="1" stopColor={palette.glassGradient[1]} />
-          </LinearGradient>
-        </Defs>
-
+        <GlassDefinitions id={id} />
         <Path d={OUTLINE} fill={palette.inset} />
-        <G clipPath={`url(#${id}clip)`}>
-          <AnimatedPath
-            animatedProps={backWaveProps}
-            fill={palette.glassGradient[0]}
-            opacity={0.4}
-          />
-          <AnimatedPath animatedProps={frontWaveProps} fill={`url(#${id}water)`} />
-        </G>
+        <Waves id={id} level={level} />
         {BUBBLES.filter(({ minFraction }) => fraction >= minFraction).map(({ cx, cy, r }) => (
           <Circle key={cy} cx={cx} cy={cy} r={r} fill={palette.white} opacity={0.55} />
         ))}
-        <G fill="none" stroke={palette.water.fill} strokeLinecap="round">
-          <Path d={OUTLINE} strokeWidth={Math.min(2.2, 220 / width)} />
-          <Path d={SCALE_MARKS} strokeWidth={Math.min(1.8, 180 / width)} opacity={0.5} />
-        </G>
+        <GlassRim width={width} />
       </Svg>
     </View>
   );

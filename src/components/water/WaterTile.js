@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
@@ -41,6 +41,21 @@ const WaterMeter = ({ totalMl, goalMl, onOpen }) => {
   );
 };
 
+const AddGlassButton = memo(function AddGlassButton({ onLog, onOpen }) {
+  const { t } = useTranslation();
+
+  return (
+    <TileButton
+      label={t('water.addGlass', { amount: GLASS_ML })}
+      accessibilityHint={t('water.addGlassHint')}
+      variant="solid"
+      tone="water"
+      onPress={() => onLog(GLASS_ML)}
+      onLongPress={onOpen}
+    />
+  );
+});
+
 const WaterTile = () => {
   const { t } = useTranslation();
   const water = useTodayWater();
@@ -50,7 +65,7 @@ const WaterTile = () => {
   const { totalMl, goalMl } = water;
   const isLoaded = !water.isPending;
   const status = isLoaded ? t('water.percent', { percent: getWaterPercent(totalMl, goalMl) }) : '';
-  const openSheet = () => setIsSheetVisible(true);
+  const openSheet = useCallback(() => setIsSheetVisible(true), []);
 
   if (water.isError) {
     return (
@@ -65,14 +80,7 @@ const WaterTile = () => {
       {water.isPending && <Skeleton height={104} />}
       {isLoaded && <WaterMeter totalMl={totalMl} goalMl={goalMl} onOpen={openSheet} />}
 
-      <TileButton
-        label={t('water.addGlass', { amount: GLASS_ML })}
-        accessibilityHint={t('water.addGlassHint')}
-        variant="solid"
-        tone="water"
-        onPress={() => logWater(GLASS_ML)}
-        onLongPress={openSheet}
-      />
+      <AddGlassButton onLog={logWater} onOpen={openSheet} />
       <WaterSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </Tile>
   );
