@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// The default, a zero timeout, delays each result by up to a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /**
  * Local queries never go stale by age, only by a commit. Without `networkMode: 'always'`
