@@ -1,7 +1,7 @@
 import { v5 as createUuidV5 } from 'uuid';
 
 import { getRecord, selectRecords } from './records';
-import { addDays, addMinutes, countMinutesBetween, MINUTES_PER_DAY } from '../domain/dates';
+import { addDays, addMinutes, MINUTES_PER_DAY } from '../domain/dates';
 import { buildOccurrence, expandEvents, getOccurrenceRanges } from '../domain/eventOccurrences';
 import { selectUpNext } from '../domain/upNext';
 
@@ -10,6 +10,8 @@ export const SHORT_SPAN_DAYS = 7;
 
 /** Up next widens its range in these steps until it has found enough occurrences. */
 const UP_NEXT_DAY_COUNTS = [1, 7, 45, 366];
+
+const SPAN_DAYS_SQL = '(julianday(event.end_at) - julianday(event.start_at))';
 
 const EVENTS_IN_RANGE_SQL = `
   SELECT data FROM event INDEXED BY event_by_start
@@ -23,32 +25,21 @@ const EVENTS_IN_RANGE_SQL = `
   SELECT data FROM event INDEXED BY event_recurring
   WHERE deleted_at IS NULL AND recurrence_rule IS NOT NULL`;
 
-// The exceptions that replace an occurrence in the range, and those that were moved into it.
+// The exceptions that can replace an occurrence in the range, and those that were moved into it.
 const EXCEPTIONS_IN_RANGE_SQL = `
-  SELECT data FROM json_each(?1) AS series
-  CROSS JOIN event_exception INDEXED BY event_exception_by_event
-  WHERE event_id = series.value ->> 'id' AND deleted_at IS NULL
-    AND original_start >= series.value ->> 'earliestStart' AND original_start < ?3
+  SELECT exception.data FROM event INDEXED BY event_recurring
+  CROSS JOIN event_exception AS exception INDEXED BY event_exception_by_event
+  WHERE event.deleted_at IS NULL AND recurrence_rule IS NOT NULL
+    AND event_id = event.id AND exception.deleted_at IS NULL AND original_start < ?2
+    AND original_start >= date(julianday(?1) - ${SPAN_DAYS_SQL} - 1)
   UNION
   SELECT data FROM event_exception INDEXED BY event_exception_by_end
-  WHERE deleted_at IS NULL AND end_at >= ?2 AND start_at < ?3`;
+  WHERE deleted_at IS NULL AND end_at >= ?1 AND start_at < ?2`;
 
 export const getShortSpanStart = (rangeStart) =>
   addMinutes(rangeStart, -SHORT_SPAN_DAYS * MINUTES_PER_DAY);
 
 export const buildExceptionId = (eventId, originalStart) => createUuidV5(originalStart, eventId);
-
-const listExceptionsInRange = async (source, events, { start, end }) => {
-  const seriesBounds = events
-    .filter((event) => event.recurrenceRule)
-    .map((event) => ({
-      id: event.id,
-      earliestStart: addMinutes(start, -countMinutesBetween(event.start, event.end)),
-    }));
-  if (seriesBounds.length === 0) return [];
-
-  return selectRecords(source, EXCEPTIONS_IN_RANGE_SQL, [JSON.stringify(seriesBounds), start, end]);
-};
 
 /** Returns every occurrence that touches `firstDate` to `lastDate` (inclusive), in start order. */
 export const listEventOccurrences = async (source, { firstDate, lastDate, timezone }) => {
@@ -56,9 +47,10 @@ export const listEventOccurrences = async (source, { firstDate, lastDate, timezo
   const [start] = [ranges.timed.start, ranges.allDay.start].sort();
   const [, end] = [ranges.timed.end, ranges.allDay.end].sort();
 
-  const params = [getShortSpanStart(start), start, end];
-  const events = await selectRecords(source, EVENTS_IN_RANGE_SQL, params);
-  const exceptions = await listExceptionsInRange(source, events, { start, end });
+  const [events, exceptions] = await Promise.all([
+    selectRecords(source, EVENTS_IN_RANGE_SQL, [getShortSpanStart(start), start, end]),
+    selectRecords(source, EXCEPTIONS_IN_RANGE_SQL, [start, end]),
+  ]);
 
   return expandEvents({ events, exceptions, ranges });
 };
