@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import DisplayProvider from './src/components/app/DisplayProvider';
 import ErrorBoundary from './src/components/common/ErrorBoundary';
 import ToastHost from './src/components/common/ToastHost';
 import { FONT_ASSETS } from './src/constants/fonts';
@@ -46,17 +47,19 @@ const App = ({ services }) => {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <ServicesContext value={services}>
-              <QueryClientProvider client={signedOutQueryClient}>
-                <StatusBar style="auto" />
-                <ErrorBoundary>
-                  <RootNavigator />
-                </ErrorBoundary>
-                <ToastHost />
-              </QueryClientProvider>
-            </ServicesContext>
-          </I18nextProvider>
+          <DisplayProvider>
+            <I18nextProvider i18n={i18n}>
+              <ServicesContext value={services}>
+                <QueryClientProvider client={signedOutQueryClient}>
+                  <StatusBar style="auto" />
+                  <ErrorBoundary>
+                    <RootNavigator />
+                  </ErrorBoundary>
+                  <ToastHost />
+                </QueryClientProvider>
+              </ServicesContext>
+            </I18nextProvider>
+          </DisplayProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

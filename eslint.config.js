@@ -76,6 +76,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/{components,screens,hooks,navigation}/**'],
+    ignores: ['src/components/app/DisplayProvider.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['useColorScheme', 'useWindowDimensions'],
+          message: 'Use usePalette or useWindowMetrics, which add no listener.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{domain,repositories,sync,session}/**'],
     ignores: TEST_FILES,
     rules: {

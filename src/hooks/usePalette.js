@@ -1,6 +1,6 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import { DARK_PALETTE, LIGHT_PALETTE } from '../constants/theme';
+export const PaletteContext = createContext(null);
 
 /** Returns the palette of the system's colour scheme. */
-export const usePalette = () => (useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE);
+export const usePalette = () => useContext(PaletteContext);

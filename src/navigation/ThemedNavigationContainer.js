@@ -1,13 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { navigationRef } from './navigationRef';
 import { usePalette } from '../hooks/usePalette';
 
 const ThemedNavigationContainer = ({ children }) => {
   const palette = usePalette();
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = palette.isDark ? DarkTheme : DefaultTheme;
   const theme = useMemo(
     () => ({ ...baseTheme, colors: { ...baseTheme.colors, background: palette.canvas } }),
     [baseTheme, palette],

@@ -3,6 +3,7 @@ import { loadAsync } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
 
 import FakeDateTimePicker from '../../dev/FakeDateTimePicker';
+import DisplayProvider from '../components/app/DisplayProvider';
 import { FONT_ASSETS } from '../constants/fonts';
 import { createFormatters } from '../domain/formatters';
 import { FormattersContext } from '../hooks/useFormatters';
@@ -23,7 +24,9 @@ const FORMATTERS = createFormatters({
 const Providers = ({ children }) => (
   <I18nextProvider i18n={i18n}>
     <ServicesContext value={SERVICES}>
-      <FormattersContext value={FORMATTERS}>{children}</FormattersContext>
+      <FormattersContext value={FORMATTERS}>
+        <DisplayProvider>{children}</DisplayProvider>
+      </FormattersContext>
     </ServicesContext>
   </I18nextProvider>
 );

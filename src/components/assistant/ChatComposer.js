@@ -1,12 +1,13 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import DictationHint from './DictationHint';
 import { LIMITS } from '../../constants/limits';
 import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/syncQueries';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import BareInput from '../common/BareInput';
 import DiscardPrompt from '../common/DiscardPrompt';
 import FieldError from '../common/FieldError';
@@ -18,7 +19,7 @@ const MAX_LINE_COUNT = 5;
 /** The message field. `ref.current.startDraft(text)` fills and focuses it. */
 const ChatComposer = ({ ref, canSend, onSend }) => {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
   const inputRef = useRef(null);

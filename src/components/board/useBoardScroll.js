@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import {
   useAnimatedReaction,
   useAnimatedRef,
@@ -10,10 +9,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { clampNumber } from '../../domain/numbers';
 import { getBoardGeometry, LAST_COLUMN_INDEX } from '../../domain/teamBoard';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 
 /** The board's horizontal scrolling. The columns share the scroll range evenly. */
 export const useBoardScroll = () => {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const geometry = useMemo(() => getBoardGeometry(width, fontScale), [width, fontScale]);
   const { maxScrollX } = geometry;
   const scrollRef = useAnimatedRef();

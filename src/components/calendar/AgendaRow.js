@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import ItemBar from './ItemBar';
 import { describeEvent, describeTask } from './itemText';
@@ -8,6 +8,7 @@ import { isTaskDone } from '../../domain/tasks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import AppText from '../common/AppText';
 import Checkbox from '../common/Checkbox';
 import Icon from '../common/Icon';
@@ -28,7 +29,7 @@ const AgendaRow = ({ item, date, hasDivider, onOpen, onToggle }) => {
   const format = { ...useFormatters(), t: useTranslation().t };
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
+  const fontScale = Math.min(useWindowMetrics().fontScale, MAX_TIME_FONT_SCALE);
 
   const timeWidth = TIME_WIDTHS[format.uses24HourClock ? 'clock24' : 'clock12'] * fontScale;
   const timeLines = listTimeLines(item, format);

@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import AppText from '../common/AppText';
 
 /** The long date needs about this width per character, beside the space of one button. */
@@ -9,7 +10,7 @@ const RESERVED_WIDTH = 170;
 
 const DayHeading = ({ date, style, children }) => {
   const { formatDate } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const longDate = formatDate(date, 'long');
   const hasRoom = longDate.length * CHARACTER_WIDTH * fontScale <= width - RESERVED_WIDTH;
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { resolveColor, TYPOGRAPHY } from '../../constants/theme';
@@ -32,4 +33,4 @@ const createColorStyles = (palette) => {
   return StyleSheet.create(Object.fromEntries(entries));
 };
 
-export default AppText;
+export default memo(AppText);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -43,4 +43,4 @@ const styles = StyleSheet.create({
   ring: { borderWidth: 2 },
 });
 
-export default CheckMark;
+export default memo(CheckMark);

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { resolveColor } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
@@ -18,4 +19,4 @@ const Icon = ({ name, size = 20, color = 'text', style }) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

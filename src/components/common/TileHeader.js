@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import Icon from './Icon';
 import { SPACING } from '../../constants/theme';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 
 const HEADER_HEIGHT = 32;
 
@@ -11,7 +12,7 @@ const HEADER_HEIGHT = 32;
  * of an ellipsis, and shown for an element, which may be a control.
  */
 const TileHeader = ({ tone, icon, iconColor, title, status }) => {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const lineStyle = { height: HEADER_HEIGHT * Math.max(fontScale, 1) };
   const isStatusText = typeof status === 'string';
 

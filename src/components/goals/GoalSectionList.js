@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import GoalCard from './GoalCard';
 import { SPACING } from '../../constants/theme';
 import { buildSectionRows } from '../../domain/goalSections';
 import { usePendingIds } from '../../hooks/syncQueries';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import { describeCategoryContent, getCategoryTone } from '../categories/categoryPresentation';
 import AppText from '../common/AppText';
 import SectionHeader from '../common/SectionHeader';
@@ -41,7 +42,7 @@ const CategoryHeader = ({ category, goalCount, habitCount }) => {
 /** Goal and habit cards under their category. Other props go to the `FlashList`. */
 const GoalSectionList = ({ sections, onOpenGoal, ...listProps }) => {
   const isLargeText = useIsLargeText();
-  const canPairGoals = useWindowDimensions().width >= MIN_PAIRED_WIDTH && !isLargeText;
+  const canPairGoals = useWindowMetrics().width >= MIN_PAIRED_WIDTH && !isLargeText;
   const pendingGoalIds = usePendingIds('goal');
   const pendingHabitIds = usePendingIds('habit');
   const rows = useMemo(

@@ -1,11 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { listGoalSteps, roundGoalValue, stepGoalValue } from '../../domain/goals';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGoalAmountFormatter } from '../../hooks/useGoalAmountFormatter';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import { playLightHaptic } from '../../services/haptics';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -30,7 +31,7 @@ const GoalStepper = ({ goal, tone, text, value, error, onChangeText }) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const formatAmount = useGoalAmountFormatter();
-  const ringSize = Math.min(useWindowDimensions().width - RING_CLEARANCE, MAX_RING_SIZE);
+  const ringSize = Math.min(useWindowMetrics().width - RING_CLEARANCE, MAX_RING_SIZE);
   const inputRef = useRef(null);
 
   const steps = listGoalSteps(goal.target);

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import PresetChips from './PresetChips';
 import WaterGoalInput from './WaterGoalInput';
 import { LIMITS } from '../../constants/limits';
 import { getFillFraction, GLASS_ML, parseWaterAmount } from '../../domain/hydration';
 import { clampNumber, parseDecimal } from '../../domain/numbers';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import FieldError from '../common/FieldError';
@@ -35,7 +36,7 @@ const GlassCount = ({ goalMl }) => {
 /** Edits `preferences.waterGoalMl`. Calls `onChange` with it, as null while the text is invalid. */
 const WaterGoalEditor = ({ preferences: { waterGoalMl }, onChange }) => {
   const { t } = useTranslation();
-  const dimensions = useWindowDimensions();
+  const dimensions = useWindowMetrics();
   const [text, setText] = useState(String(waterGoalMl));
 
   const label = t('settings.waterGoal.label');

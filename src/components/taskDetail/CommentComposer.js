@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIMITS } from '../../constants/limits';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useAddCommentMutation } from '../../hooks/teamMutations';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import BareInput from '../common/BareInput';
 import DiscardPrompt from '../common/DiscardPrompt';
 import FieldError from '../common/FieldError';
@@ -20,7 +21,7 @@ const MAX_LINE_COUNT = 5;
 const CommentComposer = ({ taskId, onSend }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   const styles = useThemedStyles(createStyles);
   const addMutation = useAddCommentMutation();
   const [draft, setDraft] = useState('');

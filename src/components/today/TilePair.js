@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 
 const TILE_HEIGHT = 216;
 const NARROW_TILE_WIDTH = 158;
@@ -12,7 +13,7 @@ const NARROW_TILE_MAX_SHARE = 0.47;
 /** Two tiles side by side, or stacked under large text. `narrowSide` is 'left' or 'right'. */
 const TilePair = ({ left, right, narrowSide }) => {
   const isStacked = useIsLargeText();
-  const rowWidth = useWindowDimensions().width - 2 * SPACING.screen;
+  const rowWidth = useWindowMetrics().width - 2 * SPACING.screen;
   const narrowStyle = { width: Math.min(NARROW_TILE_WIDTH, rowWidth * NARROW_TILE_MAX_SHARE) };
 
   const getCellStyle = (side) => {

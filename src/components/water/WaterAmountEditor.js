@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import WaterGlass from './WaterGlass';
 import { LIMITS } from '../../constants/limits';
@@ -7,6 +7,7 @@ import { RADII, SIZES } from '../../constants/theme';
 import { getFillFraction, getWaterPercent } from '../../domain/hydration';
 import { parseDecimal } from '../../domain/numbers';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import AppText from '../common/AppText';
 import BareInput from '../common/BareInput';
 import FieldError from '../common/FieldError';
@@ -20,7 +21,7 @@ const MIN_WINDOW_WIDTH_FOR_GLASS = 375;
 const WaterAmountEditor = ({ text, amountMl, totalMl, goalMl, onChangeText }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth } = useWindowMetrics();
 
   const nextTotalMl = totalMl + (amountMl ?? 0);
   const percent = getWaterPercent(nextTotalMl, goalMl);
