@@ -15,6 +15,17 @@ const getTextColor = ({ isSelected, isToday, isMuted }) => {
   return isMuted ? 'textSecondary' : 'text';
 };
 
+const Dots = memo(function Dots({ hasEvents, hasTasks, isSelected }) {
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <View style={styles.dots}>
+      {hasEvents && <View style={[styles.eventDot, isSelected && styles.selectedDot]} />}
+      {hasTasks && <View style={[styles.taskDot, isSelected && styles.selectedDot]} />}
+    </View>
+  );
+});
+
 /** A date of the month grid or, with `weekday`, of the week strip. */
 const DateCell = ({ date, label, weekday, hasEvents, hasTasks, onPressIn, onSelect, ...state }) => {
   const styles = useThemedStyles(createStyles);
@@ -62,10 +73,7 @@ const DateCell = ({ date, label, weekday, hasEvents, hasTasks, onPressIn, onSele
       >
         {getDayOfMonth(date)}
       </AppText>
-      <View style={styles.dots}>
-        {hasEvents && <View style={[styles.eventDot, isSelected && styles.selectedDot]} />}
-        {hasTasks && <View style={[styles.taskDot, isSelected && styles.selectedDot]} />}
-      </View>
+      <Dots hasEvents={hasEvents} hasTasks={hasTasks} isSelected={isSelected} />
     </Pressable>
   );
 };

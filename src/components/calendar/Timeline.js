@@ -1,5 +1,5 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef, useSharedValue } from 'react-native-reanimated';
 
 import DraggedBlock from './DraggedBlock';
@@ -12,12 +12,23 @@ import { layOutBlocks } from '../../domain/timelineLayout';
 import { useToggleTask } from '../../hooks/taskMutations';
 import { useBlockDrag } from '../../hooks/useBlockDrag';
 import { useAddItemState, useOpenItem } from '../../hooks/useCalendarItems';
+import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import ProposalBlock from '../planning/ProposalBlock';
 
 /** The space above the minute that the timeline scrolls to. */
 const SCROLL_MARGIN = 72;
 const END_PADDING = 64;
+
+const getScrollOffset = (minute) => Math.max(getMinuteOffset(minute) - SCROLL_MARGIN, 0);
+
+const filterVisibleBlocks = (blocks, { scrollOffset, height }) =>
+  blocks.filter(
+    ({ topMinute, bottomMinute }) =>
+      getMinuteOffset(bottomMinute) > scrollOffset &&
+      getMinuteOffset(topMinute) < scrollOffset + height,
+  );
 
 /**
  * The 24 hours of `date`, scrolled to `initialMinute`. `ref` has `scrollToMinute(minute)`.
@@ -26,7 +37,8 @@ const END_PADDING = 64;
 const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...handlers }) => {
   const { onSlotPress, onDrop, onDismissProposal } = handlers;
   const styles = useThemedStyles(createStyles);
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowMetrics();
+  const isFirstRender = useIsFirstRender();
   const addItemState = useAddItemState();
   const openItem = useOpenItem();
   const toggleTask = useToggleTask();
@@ -49,10 +61,7 @@ const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...hand
   });
 
   const scrollToMinute = (minute, animated = true) =>
-    scrollRef.current?.scrollTo({
-      y: Math.max(getMinuteOffset(minute) - SCROLL_MARGIN, 0),
-      animated,
-    });
+    scrollRef.current?.scrollTo({ y: getScrollOffset(minute), animated });
   useImperativeHandle(ref, () => ({ scrollToMinute }));
 
   const handleLayout = ({ nativeEvent: { layout } }) => {
@@ -66,6 +75,10 @@ const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...hand
     if (!hasScrolledRef.current) scrollToMinute(initialMinute, false);
     hasScrolledRef.current = true;
   };
+
+  const shownBlocks = isFirstRender
+    ? filterVisibleBlocks(blocks, { scrollOffset: getScrollOffset(initialMinute), height })
+    : blocks;
 
   const renderBlock = (block) =>
     block.type === 'proposal' ? (
@@ -102,7 +115,7 @@ const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...hand
       onContentSizeChange={handleContentSizeChange}
     >
       <HourGrid onSlotPress={onSlotPress} />
-      {blocks.map(renderBlock)}
+      {shownBlocks.map(renderBlock)}
       <NowLine date={date} />
       {lifted && <DraggedBlock {...lifted} draggedRange={draggedRange} timelineWidth={width} />}
     </Animated.ScrollView>
