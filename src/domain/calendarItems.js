@@ -54,14 +54,11 @@ export const toDaySegment = (item, date, timezone) => {
 };
 
 /** Groups one day's `occurrences` and `tasks` (due that day, or with a block on it) for display. */
-export const buildDaySchedule = ({ occurrences, tasks, progressByTaskId, date, timezone }) => {
+export const buildDaySchedule = ({ occurrences, tasks, date, timezone }) => {
   const dayRange = getDayRange(date, timezone);
   const eventItems = occurrences.map(toEventItem);
   const sortedTasks = [...tasks].sort(compareUrgency);
-  const taskItems = sortedTasks.map((task) => ({
-    ...toTaskItem(task),
-    progress: progressByTaskId[task.id],
-  }));
+  const taskItems = sortedTasks.map(toTaskItem);
   const hasBlockOnDay = (item) => Boolean(item.start) && overlapsRange(item, dayRange);
 
   return {

@@ -17,20 +17,37 @@ import { loadTaskRights } from '../repositories/teams';
 
 const NO_TAGS = [];
 
-const flattenPages = ({ pages }) => pages.flatMap((page) => page.tasks);
+/** The first page brings the counts, so that the rows and their headers change in one render. */
+const readListPage = async (database, { criteria, cursor, today }) => {
+  const isFirstPage = cursor.segmentIndex === 0 && cursor.offset === 0;
+  const [page, counts] = await Promise.all([
+    listTaskPage(database, criteria, cursor),
+    isFirstPage ? countTasksByGroup(database, criteria, today) : null,
+  ]);
 
-/** `data` is the tasks of all loaded pages, in list order. */
-export const useTaskListQuery = (criteria) =>
-  useLocalInfiniteQuery({
-    queryKey: ['task', 'list', criteria],
-    relatedTypes: ['teamMember'],
-    read: (database, cursor) => listTaskPage(database, criteria, cursor),
+  return { ...page, counts };
+};
+
+const mergePages = ({ pages }) => ({
+  tasks: pages.flatMap((page) => page.tasks),
+  counts: pages[0].counts,
+});
+
+/** `data` has the `tasks` of all loaded pages, in list order, and the `counts` by group key. */
+export const useTaskListQuery = (criteria) => {
+  const today = useToday();
+
+  return useLocalInfiniteQuery({
+    queryKey: ['task', 'list', criteria, today],
+    relatedTypes: ['subtask', 'teamMember'],
+    read: (database, cursor) => readListPage(database, { criteria, cursor, today }),
     initialPageParam: FIRST_TASK_CURSOR,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+    select: mergePages,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+};
 
 export const useTaskCountsQuery = (criteria) => {
   const today = useToday();

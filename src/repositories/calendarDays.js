@@ -1,7 +1,6 @@
 /** What the calendar shows for a day: event occurrences together with the user's tasks. */
 import { getShortSpanStart, listEventOccurrences, SHORT_SPAN_DAYS } from './events';
-import { selectRecords } from './records';
-import { getSubtaskProgress } from './subtasks';
+import { selectTasksWithProgress, TASK_WITH_PROGRESS_COLUMNS } from './subtasks';
 import { MY_TASK_CONDITION } from './teams';
 import { buildDaySchedule, listEventDates } from '../domain/calendarItems';
 import { countDaysBetween, getDayRange, listDates } from '../domain/dates';
@@ -20,7 +19,7 @@ const buildDayTasksSql = (column, { date, earliestStart, start, end }) => `
     AND block_start < ${earliestStart} AND block_end > ${start} AND due_date IS NOT ${date}
     AND ${MY_TASK_CONDITION}`;
 
-const DAY_TASKS_SQL = buildDayTasksSql('data', {
+const DAY_TASKS_SQL = buildDayTasksSql(TASK_WITH_PROGRESS_COLUMNS, {
   date: '?1',
   earliestStart: '?2',
   start: '?3',
@@ -46,12 +45,10 @@ export const getDaySchedule = async (source, { date, timezone }) => {
   const { earliestStart, start, end } = getDayBounds(date, timezone);
   const [occurrences, tasks] = await Promise.all([
     listEventOccurrences(source, { firstDate: date, lastDate: date, timezone }),
-    selectRecords(source, DAY_TASKS_SQL, [date, earliestStart, start, end]),
+    selectTasksWithProgress(source, DAY_TASKS_SQL, [date, earliestStart, start, end]),
   ]);
-  const taskIds = tasks.map(({ id }) => id);
-  const progressByTaskId = await getSubtaskProgress(source, taskIds);
 
-  return buildDaySchedule({ occurrences, tasks, progressByTaskId, date, timezone });
+  return buildDaySchedule({ occurrences, tasks, date, timezone });
 };
 
 /** Returns the `eventDates` and `taskDates` from `firstDate` to `lastDate` that get a dot. */

@@ -7,15 +7,19 @@ export const listSubtasks = (source, taskId) =>
     [taskId],
   );
 
-/** Returns `{ [taskId]: { doneCount, totalCount } }` for those of `taskIds` that have subtasks. */
-export const getSubtaskProgress = async (source, taskIds) => {
-  const rows = await source.selectRows(
-    `SELECT task_id AS taskId, sum(is_done) AS doneCount, count(*) AS totalCount FROM subtask
-     WHERE task_id IN (SELECT value FROM json_each(?)) AND deleted_at IS NULL
-     GROUP BY task_id`,
-    [JSON.stringify(taskIds)],
+/** The columns of a query over `task` that `selectTasksWithProgress` parses. */
+export const TASK_WITH_PROGRESS_COLUMNS = `data, (
+  SELECT json_object('doneCount', sum(is_done), 'totalCount', count(*)) FROM subtask
+  WHERE task_id = task.id AND subtask.deleted_at IS NULL GROUP BY task_id
+) AS progress`;
+
+/** Returns the tasks of `sql`. One with subtasks also has `progress: { doneCount, totalCount }`. */
+export const selectTasksWithProgress = async (source, sql, params) => {
+  const rows = await source.selectRows(sql, params);
+
+  return rows.map(({ data, progress }) =>
+    progress ? { ...JSON.parse(data), progress: JSON.parse(progress) } : JSON.parse(data),
   );
-  return Object.fromEntries(rows.map(({ taskId, ...progress }) => [taskId, progress]));
 };
 
 /** Applies a result of `diffSubtasks`. */

@@ -1,5 +1,6 @@
 /** Reads of the task list. `criteria` is the argument of buildTaskCondition. */
 import { selectRecords } from './records';
+import { selectTasksWithProgress, TASK_WITH_PROGRESS_COLUMNS } from './subtasks';
 import { buildTaskCondition } from './taskConditions';
 import { addDays } from '../domain/dates';
 import { DONE_GROUP, MAX_TASK_COUNT, NO_DATE_GROUP, OVERDUE_GROUP } from '../domain/taskGroups';
@@ -19,9 +20,10 @@ const DONE_SEGMENT = {
 const SEGMENTS = [OPEN_SEGMENT, DONE_SEGMENT];
 
 const listSegmentTasks = (source, segment, { sql, params }, { limit, offset }) =>
-  selectRecords(
+  selectTasksWithProgress(
     source,
-    `SELECT data FROM ${segment.from} AND ${sql} ORDER BY ${segment.order} LIMIT ? OFFSET ?`,
+    `SELECT ${TASK_WITH_PROGRESS_COLUMNS} FROM ${segment.from} AND ${sql}
+     ORDER BY ${segment.order} LIMIT ? OFFSET ?`,
     [...params, limit, offset],
   );
 
@@ -50,23 +52,28 @@ const countDoneTasks = async (source, { sql, params }) => {
   return taskCount;
 };
 
-/** Returns the task count of each group key. The count of done tasks stops at MAX_TASK_COUNT. */
-export const countTasksByGroup = async (source, criteria, today) => {
-  const condition = buildTaskCondition(criteria);
+const countOpenTasksByGroup = async (source, { sql, params }, today) => {
   const rows = await source.selectRows(
     `SELECT
        CASE WHEN due_order = 'none' THEN ? WHEN due_order < ? THEN ? ELSE due_order END AS groupKey,
        sum(dateCount) AS taskCount
-     FROM (SELECT due_order, count(*) AS dateCount FROM ${OPEN_SEGMENT.from} AND ${condition.sql}
+     FROM (SELECT due_order, count(*) AS dateCount FROM ${OPEN_SEGMENT.from} AND ${sql}
            GROUP BY due_order)
      GROUP BY groupKey`,
-    [NO_DATE_GROUP, today, OVERDUE_GROUP, ...condition.params],
+    [NO_DATE_GROUP, today, OVERDUE_GROUP, ...params],
   );
+  return Object.fromEntries(rows.map(({ groupKey, taskCount }) => [groupKey, taskCount]));
+};
 
-  return {
-    ...Object.fromEntries(rows.map(({ groupKey, taskCount }) => [groupKey, taskCount])),
-    [DONE_GROUP]: await countDoneTasks(source, condition),
-  };
+/** Returns the task count of each group key. The count of done tasks stops at MAX_TASK_COUNT. */
+export const countTasksByGroup = async (source, criteria, today) => {
+  const condition = buildTaskCondition(criteria);
+  const [openCounts, doneCount] = await Promise.all([
+    countOpenTasksByGroup(source, condition, today),
+    countDoneTasks(source, condition),
+  ]);
+
+  return { ...openCounts, [DONE_GROUP]: doneCount };
 };
 
 export const listOverdueTasks = (source, criteria, today) => {

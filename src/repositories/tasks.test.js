@@ -77,6 +77,28 @@ describe('order and paging', () => {
   });
 });
 
+describe('subtask progress', () => {
+  const getListedProgress = async () => (await listTaskPage(database, {})).tasks[0].progress;
+
+  const insertSubtask = (task, isDone) =>
+    insertRecord(database, 'subtask', { taskId: task.id, title: 'Step', position: 0, isDone });
+
+  test('a task counts its done and total subtasks', async () => {
+    const task = await insertTask('Pack');
+    await insertSubtask(task, true);
+    await insertSubtask(task, false);
+
+    expect(await getListedProgress()).toEqual({ doneCount: 1, totalCount: 2 });
+  });
+
+  test('a task whose only subtask is deleted has no progress', async () => {
+    const subtask = await insertSubtask(await insertTask('Pack'), false);
+    await database.write((transaction) => deleteRecord(transaction, 'subtask', subtask.id));
+
+    expect(await getListedProgress()).toBeUndefined();
+  });
+});
+
 describe('search', () => {
   beforeEach(async () => {
     await insertTask('Купить хлеб', { notes: 'Rye, sliced' });

@@ -8,9 +8,12 @@ import { joinDetails } from '../../domain/text';
 export const formatHour = (minute, { formatMinuteOfDay, uses24HourClock }) =>
   uses24HourClock ? formatMinuteOfDay(minute) : formatMinuteOfDay(minute).replace(':00', '');
 
-export const describeProgress = ({ progress }, { t }) =>
-  progress &&
-  t('calendar.details.subtasks', { doneCount: progress.doneCount, count: progress.totalCount });
+export const describeProgress = ({ task }, { t }) => {
+  if (!task?.progress) return null;
+
+  const { doneCount, totalCount } = task.progress;
+  return t('calendar.details.subtasks', { doneCount, count: totalCount });
+};
 
 const describeReminder = ({ reminderMin, allDay }, { t, formatDuration, formatMinuteOfDay }) => {
   if (reminderMin === null) return null;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,4 +26,4 @@ const styles = StyleSheet.create({
   flag: { alignItems: 'center', gap: 2, minWidth: 28 },
 });
 
-export default PriorityFlag;
+export default memo(PriorityFlag);

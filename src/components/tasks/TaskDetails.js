@@ -1,9 +1,24 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { TYPOGRAPHY } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
+
+const Detail = memo(function Detail({ icon, text, color = 'textSecondary', minHeight }) {
+  return (
+    <View style={[styles.detail, { minHeight }]}>
+      {icon && <Icon name={icon} size={13} color={color} />}
+      {text && (
+        <AppText variant="caption" color={color} numberOfLines={1} style={styles.text}>
+          {text}
+        </AppText>
+      )}
+    </View>
+  );
+});
 
 /**
  * The metadata line of a task row; `details` is the result of listTaskDetails. Entries that do
@@ -11,22 +26,16 @@ import Icon from '../common/Icon';
  */
 const TaskDetails = ({ details }) => {
   const isLargeText = useIsLargeText();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   if (details.length === 0) return null;
 
   const lineHeight = Math.ceil(TYPOGRAPHY.caption.lineHeight * fontScale);
 
   return (
     <View style={[styles.line, !isLargeText && { maxHeight: lineHeight }]}>
-      {details.map(({ key, icon, text, color = 'textSecondary' }) => (
-        <View key={key} style={[styles.detail, { minHeight: lineHeight }]}>
-          {icon && <Icon name={icon} size={13} color={color} />}
-          {text && (
-            <AppText variant="caption" color={color} numberOfLines={1} style={styles.text}>
-              {text}
-            </AppText>
-          )}
-        </View>
+      {details.map(({ icon, text, color }, index) => (
+        // Keyed by index, so that a recycled row updates its views in place.
+        <Detail key={index} icon={icon} text={text} color={color} minHeight={lineHeight} />
       ))}
     </View>
   );

@@ -43,7 +43,7 @@ const buildRowActions = ({ task, rights, handlers, t }) => {
 };
 
 /** `handlers` is a stable object of `onOpen`, `onToggle`, `onPostpone` and `onDelete`. */
-const TaskRow = ({ task, isFirst, isLast, progress, isPending, directory, handlers }) => {
+const TaskRow = ({ task, isFirst, isLast, isPending, directory, handlers }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const context = { ...useFormatters(), t, today: useToday(), timezone: useTimezone() };
@@ -56,7 +56,7 @@ const TaskRow = ({ task, isFirst, isLast, progress, isPending, directory, handle
   const assignee = findAssignee(task, directory.membersById);
   const assigneeName = assignee && getMemberName(assignee);
   const teamName = directory.teamsById[task.teamId]?.name;
-  const details = listTaskDetails({ task, progress, teamName, isPending }, context);
+  const details = listTaskDetails({ task, teamName, isPending }, context);
 
   const renderContent = (isSwiping) => (
     <>
@@ -80,7 +80,7 @@ const TaskRow = ({ task, isFirst, isLast, progress, isPending, directory, handle
         <PriorityFlag priority={task.priority} />
       </Pressable>
       <Checkbox
-        key={task.id}
+        markKey={task.id}
         label={task.title}
         isChecked={isTaskDone(task)}
         isDisabled={!actions.toggle || isSwiping}

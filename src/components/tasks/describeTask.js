@@ -8,7 +8,6 @@ const describeDueDate = (task, { today, formatRelativeDate }) => {
 
   const color = isDone ? undefined : 'danger';
   return {
-    key: 'due',
     icon: 'calendar-clear-outline',
     text: formatRelativeDate(task.dueDate),
     color,
@@ -21,7 +20,6 @@ const describeBlock = (task, { today, timezone, formatRelativeDate, formatTimeRa
   const blockDate = toLocalDate(task.blockStart, timezone);
   const range = formatTimeRange(task.blockStart, task.blockEnd);
   return {
-    key: 'block',
     icon: 'time-outline',
     text: blockDate === task.dueDate ? range : `${formatRelativeDate(blockDate)} ${range}`,
     color: blockDate >= today ? 'primary' : undefined,
@@ -29,30 +27,29 @@ const describeBlock = (task, { today, timezone, formatRelativeDate, formatTimeRa
 };
 
 /**
- * Returns the metadata of a task row as `{ key, icon, text, label, color }` entries.
+ * Returns the metadata of a task row as `{ icon, text, label, color }` entries.
  * `label` is what a screen reader says in place of `text`.
  */
-export const listTaskDetails = ({ task, progress, teamName, isPending }, context) => {
+export const listTaskDetails = ({ task, teamName, isPending }, context) => {
+  const { progress } = task;
   const { t } = context;
 
   return [
-    isPending && { key: 'pending', icon: 'cloud-offline-outline', label: t('tasks.row.pending') },
+    isPending && { icon: 'cloud-offline-outline', label: t('tasks.row.pending') },
     describeDueDate(task, context),
     describeBlock(task, context),
     task.status === 'in_progress' && {
-      key: 'status',
       text: t('tasks.statuses.in_progress'),
       color: 'ai',
     },
     progress && {
-      key: 'subtasks',
       icon: 'list-outline',
       text: `${progress.doneCount}/${progress.totalCount}`,
       label: t('tasks.row.subtasks', progress),
     },
-    task.recurrenceRule && { key: 'repeat', icon: 'repeat-outline', label: t('tasks.row.repeats') },
-    ...task.tags.map((tag) => ({ key: `#${tag}`, text: `#${tag}` })),
-    teamName && { key: 'team', icon: 'people-outline', text: teamName },
+    task.recurrenceRule && { icon: 'repeat-outline', label: t('tasks.row.repeats') },
+    ...task.tags.map((tag) => ({ text: `#${tag}` })),
+    teamName && { icon: 'people-outline', text: teamName },
   ].filter(Boolean);
 };
 
