@@ -4,16 +4,21 @@ import sqlite3
 from collections.abc import Callable, Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from threading import Lock
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
-from sqlalchemy import Connection, Engine, Executable, create_engine, event
-from sqlalchemy.orm import Session, sessionmaker
+from sqlalchemy import ClauseElement, Connection, Engine, create_engine, event
+from sqlalchemy.orm import Session
+
+from app.compilation import compile_statement
 
 FeedListener = Callable[[set[UUID]], None]
 
 CHANGED_FEEDS_KEY = "changed_feed_user_ids"
+DRIVER_CONNECTION_KEY = "driver_connection"
 BUSY_TIMEOUT_SECONDS = 30
+# Holds the index pages that a full batch dirties, which would otherwise be written repeatedly.
+WRITER_CACHE_KIBIBYTES = 16 * 1024
 
 
 def create_sqlite_engine(database_url: str, *, enforce_foreign_keys: bool = True) -> Engine:
@@ -35,6 +40,7 @@ def create_sqlite_engine(database_url: str, *, enforce_foreign_keys: bool = True
         connection.execute("PRAGMA journal_mode=WAL")
         connection.execute("PRAGMA synchronous=FULL")
         connection.execute("PRAGMA secure_delete=ON")
+        connection.execute("PRAGMA temp_store=MEMORY")
         connection.execute(f"PRAGMA foreign_keys={int(enforce_foreign_keys)}")
 
     return engine
@@ -45,11 +51,23 @@ def mark_feeds_changed(session: Session, user_ids: Iterable[UUID]) -> None:
     session.info.setdefault(CHANGED_FEEDS_KEY, set()).update(user_ids)
 
 
+def get_driver_connection(session: Session) -> sqlite3.Connection:
+    return cast(sqlite3.Connection, session.info[DRIVER_CONNECTION_KEY])
+
+
+@contextmanager
+def open_session(connection: Connection, begin_sql: str) -> Iterator[Session]:
+    """The session joins the connection's transaction, so it costs little until the ORM uses it."""
+    with connection.begin(), Session(connection) as session:
+        session.info[DRIVER_CONNECTION_KEY] = connection.connection.driver_connection
+        get_driver_connection(session).execute(begin_sql)
+        yield session
+
+
 class Database:
     def __init__(self, database_url: str) -> None:
         self.engine = create_sqlite_engine(database_url)
         self.feed_listener: FeedListener | None = None
-        self._create_session = sessionmaker(self.engine, expire_on_commit=False)
         self._write_lock = Lock()
         self._write_connection: Connection | None = None
         self._lookup_lock = Lock()
@@ -59,20 +77,21 @@ class Database:
     def is_writing(self) -> bool:
         return self._write_lock.locked()
 
-    def look_up_value(self, statement: Executable, parameters: Mapping[str, object]) -> Any:
+    def look_up_value(self, statement: ClauseElement, parameters: Mapping[str, object]) -> Any:
         """Returns the first value of an index lookup that is short enough for the event loop.
 
         It keeps its connection, because a checkout costs as much as such a query.
         """
         with self._lookup_lock:
             self._lookup_connection = self._lookup_connection or self.engine.connect()
-            return self._lookup_connection.scalar(statement, parameters)
+            sql = compile_statement(statement)
+            rows = self._lookup_connection.connection.execute(sql, parameters).fetchall()
+        return rows[0][0] if rows else None
 
     @contextmanager
     def begin_read(self) -> Iterator[Session]:
         """Yields a session that reads one snapshot and never commits."""
-        with self._create_session() as session:
-            session.connection().exec_driver_sql("BEGIN")
+        with self.engine.connect() as connection, open_session(connection, "BEGIN") as session:
             yield session
 
     @contextmanager
@@ -83,14 +102,19 @@ class Database:
         short write while `is_writing` is false.
         """
         with self._write_lock:
-            self._write_connection = self._write_connection or self.engine.connect()
-            with self._create_session(bind=self._write_connection) as session, session.begin():
-                session.connection().connection.execute("BEGIN IMMEDIATE")
+            self._write_connection = self._write_connection or self._connect_writer()
+            with open_session(self._write_connection, "BEGIN IMMEDIATE") as session:
                 yield session
+                session.flush()
 
         changed_user_ids = session.info.get(CHANGED_FEEDS_KEY)
         if changed_user_ids and self.feed_listener:
             self.feed_listener(changed_user_ids)
+
+    def _connect_writer(self) -> Connection:
+        connection = self.engine.connect()
+        connection.connection.execute(f"PRAGMA cache_size=-{WRITER_CACHE_KIBIBYTES}")
+        return connection
 
     def close(self) -> None:
         for connection in (self._write_connection, self._lookup_connection):

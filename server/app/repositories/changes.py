@@ -3,12 +3,11 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Date, bindparam, delete, insert, select
+from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.orm import Session
 
-from app.models.column_types import UuidText
 from app.models.sync import ProcessedChange
-from app.repositories.statements import execute_statement, expand_parameter, is_among_keys
+from app.repositories.statements import encode_json, execute_statement, expand_parameter, is_among_keys
 
 # The rejection code of each change by `changeId`; None if it was applied.
 Outcomes = dict[str, str | None]
@@ -20,22 +19,18 @@ SELECT_OUTCOMES = select(ProcessedChange.change_id, ProcessedChange.rejection_co
 
 INSERT_OUTCOMES = insert(ProcessedChange).from_select(
     ["user_id", "processed_on", "change_id", "rejection_code"],
-    select(
-        bindparam("user_id", type_=UuidText),
-        bindparam("today", type_=Date),
-        *expand_parameter("outcomes").c,
-    ),
+    select(bindparam("user_id"), bindparam("today"), *expand_parameter("outcomes").c),
 )
 
 
 def load_outcomes(session: Session, *, user_id: UUID, change_ids: list[str]) -> Outcomes:
     """Returns the outcomes of those of `change_ids` that the user has pushed before."""
-    rows = execute_statement(session, SELECT_OUTCOMES, {"user_id": user_id, "keys": change_ids})
-    return {row.change_id: row.rejection_code for row in rows}
+    parameters = {"user_id": str(user_id), "keys": encode_json(change_ids)}
+    return dict(execute_statement(session, SELECT_OUTCOMES, parameters))
 
 
 def insert_outcomes(session: Session, *, user_id: UUID, outcomes: Outcomes, today: date) -> None:
-    parameters = {"user_id": user_id, "today": today, "outcomes": outcomes}
+    parameters = {"user_id": str(user_id), "today": str(today), "outcomes": encode_json(outcomes)}
     execute_statement(session, INSERT_OUTCOMES, parameters)
 
 

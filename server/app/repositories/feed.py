@@ -1,21 +1,20 @@
 """The per-user feed of changed records, which a pull reads by range."""
 
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Mapping
 from time import time_ns
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, exists, func, select, true
+from sqlalchemy import Select, bindparam, exists, func, literal_column, select, true
 from sqlalchemy.dialects.sqlite import insert
 from sqlalchemy.orm import Session
 
 from app.database import Database, mark_feeds_changed
-from app.models.column_types import UuidText
 from app.models.sync import FeedClock, FeedEntry
-from app.repositories.statements import execute_statement, expand_parameter
+from app.repositories.statements import encode_json, execute_many, execute_statement, expand_parameter
 
 ADVANCE_CLOCK = (
     insert(FeedClock)
-    .values(id=1, synced_at=bindparam("now") + bindparam("count"))
+    .values(id=literal_column("1"), synced_at=bindparam("now") + bindparam("count"))
     .on_conflict_do_update(
         set_={"synced_at": func.max(FeedClock.synced_at, bindparam("now")) + bindparam("count")}
     )
@@ -24,8 +23,8 @@ ADVANCE_CLOCK = (
 
 # `key` is the index in the list. SQLite needs a WHERE between a SELECT and its ON CONFLICT.
 RECORD_IDS = expand_parameter("record_ids")
-NEW_ENTRIES: Select[UUID, str, str, int] = select(
-    bindparam("user_id", type_=UuidText),
+NEW_ENTRIES: Select[str, str, str, int] = select(
+    bindparam("user_id"),
     bindparam("record_type"),
     RECORD_IDS.c.value,
     RECORD_IDS.c.key + bindparam("first_timestamp"),
@@ -46,13 +45,14 @@ SELECT_ENTRIES = (
     .where(IS_UNSEEN)
     .order_by(FeedEntry.synced_at)
     .limit(bindparam("limit"))
+    .offset(literal_column("0"))
 )
 
 
 def allocate_timestamps(session: Session, *, count: int) -> int:
     """Returns the first of `count` consecutive microseconds, later than any allocated before."""
     parameters = {"now": time_ns() // 1000, "count": count}
-    last_timestamp: int = execute_statement(session, ADVANCE_CLOCK, parameters).scalar_one()
+    last_timestamp: int = execute_statement(session, ADVANCE_CLOCK, parameters)[0][0]
     return last_timestamp - count + 1
 
 
@@ -66,11 +66,17 @@ def upsert_feed_entries(
     timestamp = allocate_timestamps(session, count=entry_count)
     parameter_sets = []
     for user_id, record_ids in record_ids_by_user.items():
-        target = {"user_id": user_id, "record_type": record_type, "record_ids": record_ids}
-        parameter_sets.append(target | {"first_timestamp": timestamp})
+        parameter_sets.append(
+            {
+                "user_id": str(user_id),
+                "record_type": record_type,
+                "record_ids": encode_json(record_ids),
+                "first_timestamp": timestamp,
+            }
+        )
         timestamp += len(record_ids)
 
-    execute_statement(session, UPSERT_ENTRIES, parameter_sets)
+    execute_many(session, UPSERT_ENTRIES, parameter_sets)
     mark_feeds_changed(session, record_ids_by_user)
 
 
@@ -84,11 +90,13 @@ def add_feed_entries(
 
 
 def has_feed_entries(database: Database, *, user_id: UUID, since: int) -> bool:
-    return bool(database.look_up_value(SELECT_HAS_ENTRIES, {"user_id": user_id, "since": since}))
+    parameters = {"user_id": str(user_id), "since": since}
+    return bool(database.look_up_value(SELECT_HAS_ENTRIES, parameters))
 
 
 def list_feed_entries(
     session: Session, *, user_id: UUID, since: int, limit: int
-) -> Sequence[Row[str, UUID, int]]:
-    parameters = {"user_id": user_id, "since": since, "limit": limit}
-    return session.connection().execute(SELECT_ENTRIES, parameters).all()
+) -> list[tuple[str, str, int]]:
+    """Returns the `record_type`, `record_id` and `synced_at` of each entry."""
+    parameters = {"user_id": str(user_id), "since": since, "limit": limit}
+    return execute_statement(session, SELECT_ENTRIES, parameters)

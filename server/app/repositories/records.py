@@ -1,74 +1,75 @@
 """Bulk reads and writes that work on the table of any record type.
 
-Rows hold ids, instants and dates as wire text, which is how they are stored: Pydantic converts
-them several times faster than the column types do.
+Rows hold ids, instants and dates as wire text, which is how they are stored.
 """
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Callable, Collection, Iterable
 from datetime import datetime
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    Date,
-    Executable,
-    Select,
-    String,
-    TableClause,
-    bindparam,
-    column,
-    delete,
-    insert,
-    select,
-    table,
-    update,
-)
+from pydantic_core import from_json
+from sqlalchemy import JSON, Boolean, ClauseElement, bindparam, delete, insert, select, update
 from sqlalchemy.orm import Session
 
-from app.instants import format_instant
+from app.compilation import STATEMENT_CACHE_SIZE
 from app.models.base import Base
-from app.models.column_types import InstantText, UuidText
-from app.repositories.statements import execute_statement, is_among_keys
+from app.models.column_types import JsonText
+from app.repositories.statements import encode_json, execute_many, execute_statement, is_among_keys
 
 RowValues = dict[str, Any]
+ColumnNames = tuple[str, ...]
+Converters = dict[type, Callable[[Any], Any]]
 
-WIRE_TEXT_TYPES = (UuidText, InstantText, Date)
-
-
-@cache
-def build_text_table(model: type[Base]) -> TableClause:
-    columns = [
-        column(source.name, String if isinstance(source.type, WIRE_TEXT_TYPES) else source.type)
-        for source in model.__table__.columns
-    ]
-    return table(model.__tablename__, *columns)
+# The column types whose stored value differs from the wire value.
+DECODERS: Converters = {Boolean: bool, JSON: from_json, JsonText: from_json}
+ENCODERS: Converters = {JSON: encode_json, JsonText: encode_json}
 
 
 @cache
-def build_select(model: type[Base], column_names: tuple[str, ...], key_name: str) -> Select[Any]:
-    columns = build_text_table(model).c
+def get_column_types(model: type[Base]) -> dict[str, type]:
+    return {column.name: type(column.type) for column in model.__table__.columns}
+
+
+def convert_rows(model: type[Base], rows: list[RowValues], converters: Converters) -> None:
+    """Converts in place. All of `rows` have the same columns."""
+    column_types = get_column_types(model)
+    for name in rows[0] if rows else ():
+        if convert := converters.get(column_types[name]):
+            for row in rows:
+                row[name] = None if row[name] is None else convert(row[name])
+
+
+@cache
+def build_select(model: type[Base], column_names: ColumnNames, key_name: str) -> ClauseElement:
+    columns = model.__table__.c
     return select(*(columns[name] for name in column_names)).where(is_among_keys(columns[key_name]))
 
 
-@cache
-def build_insert(model: type[Base]) -> Executable:
-    return insert(build_text_table(model))
+@lru_cache(maxsize=STATEMENT_CACHE_SIZE)
+def build_insert(model: type[Base], column_names: ColumnNames) -> ClauseElement:
+    return insert(model).values({name: bindparam(name) for name in column_names})
+
+
+@lru_cache(maxsize=STATEMENT_CACHE_SIZE)
+def build_update(model: type[Base], column_names: ColumnNames) -> ClauseElement:
+    values = {name: bindparam(name) for name in column_names if name != "id"}
+    return update(model).values(values).where(model.__table__.c.id == bindparam("id"))
 
 
 @cache
-def build_update(model: type[Base]) -> Executable:
-    text_table = build_text_table(model)
-    return update(text_table).where(text_table.c.id == bindparam("row_id"))
+def build_delete(model: type[Base]) -> ClauseElement:
+    return delete(model).where(is_among_keys(model.__table__.c.id))
 
 
 def select_rows(
     session: Session,
     model: type[Base],
     *,
-    column_names: tuple[str, ...],
-    keys: Collection[UUID],
+    column_names: ColumnNames,
+    keys: Collection[UUID | str],
     key_name: str = "id",
 ) -> list[RowValues]:
     """Returns `column_names` of each row whose column `key_name` is among `keys`."""
@@ -76,8 +77,10 @@ def select_rows(
         return []
 
     statement = build_select(model, column_names, key_name)
-    rows = execute_statement(session, statement, {"keys": list(keys)}).all()
-    return [dict(zip(column_names, row, strict=True)) for row in rows]
+    results = execute_statement(session, statement, {"keys": encode_json(list(keys))})
+    rows = [dict(zip(column_names, result, strict=True)) for result in results]
+    convert_rows(model, rows, DECODERS)
+    return rows
 
 
 def select_ids(
@@ -87,31 +90,39 @@ def select_ids(
     return [UUID(row["id"]) for row in rows]
 
 
-def insert_rows(session: Session, model: type[Base], rows: Sequence[RowValues]) -> None:
-    if rows:
-        execute_statement(session, build_insert(model), rows)
+def write_rows(
+    session: Session,
+    model: type[Base],
+    rows: Iterable[RowValues],
+    build_statement: Callable[[type[Base], ColumnNames], ClauseElement],
+) -> None:
+    rows_by_columns = defaultdict(list)
+    for row in rows:
+        rows_by_columns[tuple(row)].append(row.copy())
+
+    for column_names, similar_rows in rows_by_columns.items():
+        convert_rows(model, similar_rows, ENCODERS)
+        execute_many(session, build_statement(model, column_names), similar_rows)
+
+
+def insert_rows(session: Session, model: type[Base], rows: Iterable[RowValues]) -> None:
+    """A row may omit its nulls, which the driver binds slowly."""
+    write_rows(session, model, rows, build_insert)
 
 
 def update_rows(session: Session, model: type[Base], values_by_id: dict[UUID, RowValues]) -> None:
-    rows_by_columns = defaultdict(list)
-    for row_id, values in values_by_id.items():
-        rows_by_columns[frozenset(values)].append(values | {"row_id": str(row_id)})
-
-    for rows in rows_by_columns.values():
-        execute_statement(session, build_update(model), rows)
+    rows = (values | {"id": str(row_id)} for row_id, values in values_by_id.items())
+    write_rows(session, model, rows, build_update)
 
 
 def delete_rows(session: Session, model: type[Base], *, ids: Collection[UUID]) -> None:
-    text_table = build_text_table(model)
-    statement = delete(text_table).where(is_among_keys(text_table.c.id))
-    execute_statement(session, statement, {"keys": list(ids)})
+    execute_statement(session, build_delete(model), {"keys": encode_json(list(ids))})
 
 
 def list_expired_ids(
     session: Session, model: type[Base], *, cutoff: datetime, limit: int
 ) -> list[UUID]:
     """Returns the ids of deleted records that nobody has written since `cutoff`."""
-    columns = build_text_table(model).c
-    is_expired = columns.deleted_at.is_not(None) & (columns.updated_at < format_instant(cutoff))
-    row_ids = session.scalars(select(columns.id).where(is_expired).limit(limit))
-    return [UUID(row_id) for row_id in row_ids]
+    columns = model.__table__.c
+    is_expired = columns.deleted_at.is_not(None) & (columns.updated_at < cutoff)
+    return list(session.scalars(select(columns.id).where(is_expired).limit(limit)))

@@ -63,7 +63,7 @@ def decode_session_id(*, settings: Settings, kind: TokenKind, token: str) -> UUI
 def authenticate_token(database: Database, *, settings: Settings, access_token: str) -> Identity:
     """Raises `InvalidTokenError` unless `access_token` is valid and its session still exists."""
     session_id = decode_session_id(settings=settings, kind="access", token=access_token)
-    user_id = database.look_up_value(SELECT_SESSION_USER, {"session_id": session_id})
+    user_id = database.look_up_value(SELECT_SESSION_USER, {"session_id": str(session_id)})
     if user_id is None:
         raise InvalidTokenError
-    return Identity(user_id=user_id, session_id=session_id)
+    return Identity(user_id=UUID(user_id), session_id=session_id)

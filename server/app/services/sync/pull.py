@@ -33,7 +33,7 @@ def load_visible_data(
 def pull_records(session: Session, *, user_id: UUID, since: int) -> PullResponse:
     entries = list_feed_entries(session, user_id=user_id, since=since, limit=PAGE_SIZE + 1)
     page = entries[:PAGE_SIZE]
-    keys = [(RECORD_TYPES_BY_NAME[type_name], record_id) for type_name, record_id, _ in page]
+    keys = [(RECORD_TYPES_BY_NAME[type_name], UUID(record_id)) for type_name, record_id, _ in page]
 
     reader = RecordReader(session)
     data = {
@@ -46,7 +46,7 @@ def pull_records(session: Session, *, user_id: UUID, since: int) -> PullResponse
     ]
     return PullResponse(
         records=records,
-        next_cursor=page[-1].synced_at if page else since,
+        next_cursor=page[-1][2] if page else since,
         has_more=len(entries) > PAGE_SIZE,
         server_time=get_current_instant(),
     )

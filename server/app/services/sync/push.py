@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from sqlite3 import IntegrityError
 from uuid import UUID
 
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from app.database import Database

@@ -30,7 +30,7 @@ class PendingWrite:
 def dump_changed_values(record: Record, *, stored: Record | None) -> RowValues:
     """Assigning an unchanged value would still rewrite its indexes and check its references."""
     if stored is None:
-        return record.model_dump(mode="json", by_alias=False)
+        return record.model_dump(mode="json", by_alias=False, exclude_none=True)
 
     names = {name for name, value in vars(stored).items() if getattr(record, name) != value}
     return record.model_dump(mode="json", by_alias=False, include=names)
