@@ -55,7 +55,7 @@ def build_insert(model: type[Base], column_names: ColumnNames) -> ClauseElement:
 
 @lru_cache(maxsize=STATEMENT_CACHE_SIZE)
 def build_update(model: type[Base], column_names: ColumnNames) -> ClauseElement:
-    values = {name: bindparam(name) for name in column_names if name != "id"}
+    values: RowValues = {name: bindparam(name) for name in column_names if name != "id"}
     return update(model).values(values).where(model.__table__.c.id == bindparam("id"))
 
 

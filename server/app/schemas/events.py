@@ -3,17 +3,16 @@ from uuid import UUID, uuid5
 
 from pydantic import StrictBool, model_validator
 
-from app.instants import format_instant
 from app.models.events import EventSource
-from app.schemas.base import Instant, Timezone
+from app.schemas.base import Timezone, WireInstant
 from app.schemas.records import Notes, Record, ReminderMinutes, Title, WritableFields
 from app.schemas.recurrence import RecurrenceRule
 
 
 class EventContentFields(WritableFields):
     title: Title
-    start: Instant
-    end: Instant
+    start: WireInstant
+    end: WireInstant
     all_day: StrictBool = False
     reminder_min: ReminderMinutes | None = None
     notes: Notes | None = None
@@ -39,13 +38,13 @@ class EventRecord(EventFields, EventContentRecord):
 
 class EventExceptionFields(EventContentFields):
     event_id: UUID
-    original_start: Instant
+    original_start: WireInstant
     is_cancelled: StrictBool = False
 
 
 class EventExceptionRecord(EventExceptionFields, EventContentRecord):
     @model_validator(mode="after")
     def check_id(self) -> Self:
-        if self.id != uuid5(self.event_id, format_instant(self.original_start)):
+        if self.id != uuid5(self.event_id, self.original_start):
             raise ValueError("id must be the UUIDv5 of eventId and originalStart")
         return self

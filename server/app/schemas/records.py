@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import ConfigDict, Field, StringConstraints
 
-from app.schemas.base import MAX_INSTANT, MIN_INSTANT, ApiModel, Instant
+from app.schemas.base import MAX_INSTANT, MIN_INSTANT, ApiModel, WireInstant
 
 WITHOUT_NUL = r"^[^\x00]*$"
 
@@ -36,7 +36,7 @@ class WritableFields(ApiModel):
 
     model_config = ConfigDict(extra="forbid", json_schema_extra=make_properties_optional)
 
-    deleted_at: Instant | None = None
+    deleted_at: WireInstant | None = None
 
 
 class Record(ApiModel):
@@ -50,6 +50,6 @@ class Record(ApiModel):
     )
 
     id: UUID
-    created_at: Instant
-    updated_at: Instant
-    deleted_at: Instant | None = None
+    created_at: WireInstant
+    updated_at: WireInstant
+    deleted_at: WireInstant | None = None

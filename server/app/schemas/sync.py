@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, SerializeAsAny, SkipValidation, StrictBool
 
-from app.schemas.base import ApiModel, Instant
+from app.schemas.base import ApiModel, Instant, WireInstant
 from app.schemas.billing import SubscriptionRecord
 from app.schemas.chat import ChatMessageRecord
 from app.schemas.events import EventExceptionFields, EventExceptionRecord, EventFields, EventRecord
@@ -74,6 +74,7 @@ AnyRecord = (
 RecordData = SerializeAsAny[SkipValidation[AnyRecord | None]]
 
 ChangeId = Annotated[str, Field(pattern=r"^[!-~]{1,64}$")]
+Cursor = Annotated[int, Field(ge=0, lt=2**53, description="`nextCursor` of the previous page")]
 
 
 class Change(ApiModel):
@@ -82,7 +83,7 @@ class Change(ApiModel):
     id: UUID
     is_create: StrictBool = False
     fields: SkipValidation[AnyFields]
-    updated_at: Instant
+    updated_at: WireInstant
 
 
 class PushRequest(ApiModel):

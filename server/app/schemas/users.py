@@ -2,7 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from app.schemas.base import Instant, Timezone
+from app.schemas.base import Timezone, WireInstant
 from app.schemas.records import FocusMinutes, Integer, Record, TrimmedText, WritableFields
 
 DisplayName = Annotated[TrimmedText, Field(max_length=80)]
@@ -17,7 +17,7 @@ class UserFields(WritableFields):
     wake_hour: Hour
     sleep_hour: Hour
     timezone: Timezone
-    onboarded_at: Instant | None
+    onboarded_at: WireInstant | None
 
 
 class UserRecord(UserFields, Record):

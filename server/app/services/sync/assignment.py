@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from app.instants import get_current_instant
+from app.instants import format_instant, get_current_instant
 from app.schemas.tasks import TaskRecord
 from app.services.sync.reader import RecordReader
 from app.services.sync.record_types import TEAM_MEMBER
@@ -41,5 +41,5 @@ def resolve_assignment(
     if baseline and baseline.assignee_id == task.assignee_id:
         assigned_by_id, assigned_at = baseline.assigned_by_id, baseline.assigned_at
     else:
-        assigned_by_id, assigned_at = actor_id, get_current_instant()
+        assigned_by_id, assigned_at = actor_id, format_instant(get_current_instant())
     return task.model_copy(update={"assigned_by_id": assigned_by_id, "assigned_at": assigned_at})

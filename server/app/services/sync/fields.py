@@ -1,7 +1,9 @@
 """Validates the `fields` of a change."""
 
 import re
-from typing import Any
+from typing import Any, TypeVar
+
+from pydantic import BaseModel, ValidationError
 
 from app.errors import ForbiddenError, ValidationFailedError
 from app.schemas.records import Record
@@ -9,26 +11,32 @@ from app.services.sync.record_type import RecordType
 from app.services.sync.writes import AcceptedChange
 
 FieldValues = dict[str, Any]
+ModelT = TypeVar("ModelT", bound=BaseModel)
 
 # NUL and lone surrogates, which pasted text can hold.
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
 
 
-def repair_text(text: str) -> str:
-    return UNSTORABLE_CHARACTER.sub("\N{REPLACEMENT CHARACTER}", text)
+def repair_text(value: object) -> object:
+    if isinstance(value, str):
+        return UNSTORABLE_CHARACTER.sub("\N{REPLACEMENT CHARACTER}", value)
+    return value
 
 
-def repair_text_values(fields: FieldValues) -> FieldValues:
-    """Replaces unstorable characters, because a rejection would lose the whole edit."""
-    repaired_fields = fields.copy()
-    for alias, value in fields.items():
-        if isinstance(value, str) and not value.isprintable():
-            repaired_fields[alias] = repair_text(value)
-        elif isinstance(value, list):
-            repaired_fields[alias] = [
-                repair_text(item) if isinstance(item, str) else item for item in value
-            ]
-    return repaired_fields
+def repair_text_values(values: FieldValues) -> FieldValues:
+    repaired_values = {}
+    for name, value in values.items():
+        is_list = isinstance(value, list)
+        repaired_values[name] = list(map(repair_text, value)) if is_list else repair_text(value)
+    return repaired_values
+
+
+def validate_values(schema: type[ModelT], values: FieldValues) -> ModelT:
+    """Replaces the characters that no schema accepts, because a rejection would lose the edit."""
+    try:
+        return schema.model_validate(values)
+    except ValidationError:
+        return schema.model_validate(repair_text_values(values))
 
 
 def read_writable_fields(change: AcceptedChange) -> FieldValues:
@@ -40,18 +48,18 @@ def read_writable_fields(change: AcceptedChange) -> FieldValues:
     aliases = record_type.writable_names_by_alias.keys()
     if not isinstance(fields, dict) or not fields.keys() <= aliases:
         raise ValidationFailedError(f"fields must hold only writable {record_type.name} fields")
-    return repair_text_values(fields)
+    return fields
 
 
 def build_new_record(change: AcceptedChange) -> Record:
     record_type = change.record_type
-    values = read_writable_fields(change)
+    values = read_writable_fields(change).copy()
     values.update(change.server_fields, id=change.record_id)
     values.update(created_at=change.updated_at, updated_at=change.updated_at)
     if record_type.owner_field:
         values[record_type.owner_field] = change.actor_id
 
-    record: Record = record_type.schema.model_validate(values)
+    record: Record = validate_values(record_type.schema, values)
     return record
 
 
@@ -61,12 +69,12 @@ def validate_fields(change: AcceptedChange, stored: Record) -> FieldValues:
     schema = change.record_type.fields_schema
     assert schema
     if change.is_create:
-        return vars(schema.model_validate(fields))
+        return vars(validate_values(schema, fields))
 
     # The stored values stand in for the required fields that an edit omits.
     names_by_alias = change.record_type.writable_names_by_alias
     stored_fields = {alias: getattr(stored, name) for alias, name in names_by_alias.items()}
-    validated = schema.model_validate(stored_fields | fields)
+    validated = validate_values(schema, stored_fields | fields)
     return {names_by_alias[alias]: getattr(validated, names_by_alias[alias]) for alias in fields}
 
 

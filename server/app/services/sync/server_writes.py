@@ -10,7 +10,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Session
 
-from app.instants import get_current_instant
+from app.instants import format_instant, get_current_instant
 from app.services.sync.merge import apply_change
 from app.services.sync.record_types import RECORD_TYPES_BY_NAME
 from app.services.sync.writer import RecordWriter
@@ -43,7 +43,7 @@ def create_record(
         record_id=record_id,
         is_create=True,
         fields=dict(fields),
-        updated_at=created_at or get_current_instant(),
+        updated_at=format_instant(created_at or get_current_instant()),
         server_fields=server_fields or {},
     )
     apply_change(writer, change)

@@ -5,19 +5,15 @@ record's `FieldVersions` holds the version of its latest create, and of each fie
 """
 
 from collections.abc import Set
-from datetime import datetime, timedelta
-
-from app.instants import format_instant
 
 FieldVersions = dict[str, str]
 
 CREATE_KEY = "create"
 DELETION_FIELD = "deleted_at"
-INSTANT_RESOLUTION = timedelta(milliseconds=1)
 
 
-def format_version(updated_at: datetime, change_id: str) -> str:
-    return f"{format_instant(updated_at)} {change_id}"
+def format_version(updated_at: str, change_id: str) -> str:
+    return f"{updated_at} {change_id}"
 
 
 def list_edited_names(versions: FieldVersions) -> Set[str]:

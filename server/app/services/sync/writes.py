@@ -2,7 +2,6 @@
 
 from collections.abc import Mapping, Set
 from dataclasses import dataclass, field
-from datetime import datetime
 from typing import Any, Generic
 from uuid import UUID
 
@@ -20,7 +19,7 @@ class AcceptedChange:
     record_id: UUID
     is_create: bool
     fields: object
-    updated_at: datetime
+    updated_at: str
     # Server-owned values for a new record, by attribute name.
     server_fields: Mapping[str, Any] = field(default_factory=dict)
 
