@@ -7,7 +7,12 @@ from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.orm import Session
 
 from app.models.sync import ProcessedChange
-from app.repositories.statements import encode_json, execute_statement, expand_parameter, is_among_keys
+from app.repositories.statements import (
+    encode_json,
+    execute_statement,
+    expand_parameter,
+    is_among_keys,
+)
 
 # The rejection code of each change by `changeId`; None if it was applied.
 Outcomes = dict[str, str | None]

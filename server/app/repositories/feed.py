@@ -4,13 +4,18 @@ from collections.abc import Iterable, Mapping
 from time import time_ns
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, exists, func, literal_column, select, true
+from sqlalchemy import Select, bindparam, func, literal_column, select, true
 from sqlalchemy.dialects.sqlite import insert
 from sqlalchemy.orm import Session
 
 from app.database import Database, mark_feeds_changed
 from app.models.sync import FeedClock, FeedEntry
-from app.repositories.statements import encode_json, execute_many, execute_statement, expand_parameter
+from app.repositories.statements import (
+    encode_json,
+    execute_many,
+    execute_statement,
+    expand_parameter,
+)
 
 ADVANCE_CLOCK = (
     insert(FeedClock)
@@ -38,8 +43,6 @@ UPSERT_ENTRIES = (
 
 IS_UNSEEN = (FeedEntry.user_id == bindparam("user_id")) & (FeedEntry.synced_at > bindparam("since"))
 
-SELECT_HAS_ENTRIES = select(exists().where(IS_UNSEEN))
-
 SELECT_ENTRIES = (
     select(FeedEntry.record_type, FeedEntry.record_id, FeedEntry.synced_at)
     .where(IS_UNSEEN)
@@ -47,6 +50,8 @@ SELECT_ENTRIES = (
     .limit(bindparam("limit"))
     .offset(literal_column("0"))
 )
+
+COUNT_ENTRIES = select(func.count()).select_from(SELECT_ENTRIES.subquery())
 
 
 def allocate_timestamps(session: Session, *, count: int) -> int:
@@ -89,9 +94,10 @@ def add_feed_entries(
     upsert_feed_entries(session, record_type=record_type, record_ids_by_user=record_ids_by_user)
 
 
-def has_feed_entries(database: Database, *, user_id: UUID, since: int) -> bool:
-    parameters = {"user_id": str(user_id), "since": since}
-    return bool(database.look_up_value(SELECT_HAS_ENTRIES, parameters))
+def count_feed_entries(database: Database, *, user_id: UUID, since: int, limit: int) -> int:
+    """Stops counting at `limit`, so that it is short enough for the event loop."""
+    parameters = {"user_id": str(user_id), "since": since, "limit": limit}
+    return int(database.look_up_value(COUNT_ENTRIES, parameters))
 
 
 def list_feed_entries(

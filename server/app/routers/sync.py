@@ -1,37 +1,37 @@
-"""The most frequent routes, which avoid FastAPI's fixed costs.
+"""The most frequent routes. They are `async`, so that a short request needs no thread.
 
-A `def` route would switch threads again to serialize its result, and each declared dependency
-costs about a tenth of an empty poll.
+`sync_dispatch` calls these functions itself, so a dependency added here must be added there too.
 """
 
 from functools import partial
-from typing import Annotated
 
-from fastapi import APIRouter, Query, Request
+from fastapi import APIRouter, Request
 from fastapi.concurrency import run_in_threadpool
 
 from app.dependencies import CurrentUserId, get_database
-from app.schemas.sync import PullResponse, PushRequest, PushResponse
+from app.repositories.feed import count_feed_entries
+from app.schemas.sync import Cursor, PullResponse, PushRequest, PushResponse
 from app.services.sync import pull, push
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
-# A tap's changes commit in a few milliseconds, to which two thread switches would add a fifth.
+# Such requests take a few milliseconds. In threads they would also compete for the GIL, which the
+# driver releases for every row.
 MAX_EVENT_LOOP_CHANGE_COUNT = 5
-
-Cursor = Annotated[int, Query(ge=0, lt=2**53, description="`nextCursor` of the previous page")]
+MAX_EVENT_LOOP_ENTRY_COUNT = 50
 
 
 @router.get("")
 async def pull_records(request: Request, user_id: CurrentUserId, since: Cursor = 0) -> PullResponse:
     database = await get_database(request)
+    entry_count = count_feed_entries(
+        database, user_id=user_id, since=since, limit=MAX_EVENT_LOOP_ENTRY_COUNT + 1
+    )
+    if entry_count == 0:
+        return pull.build_empty_page(since=since)
 
-    def read_page() -> PullResponse:
-        with database.begin_read() as session:
-            return pull.pull_records(session, user_id=user_id, since=since)
-
-    empty_page = pull.find_empty_page(database, user_id=user_id, since=since)
-    return empty_page or await run_in_threadpool(read_page)
+    read = partial(pull.read_page, database, user_id=user_id, since=since)
+    return read() if entry_count <= MAX_EVENT_LOOP_ENTRY_COUNT else await run_in_threadpool(read)
 
 
 @router.post("")

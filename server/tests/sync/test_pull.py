@@ -2,6 +2,7 @@ import json
 
 import pytest
 
+from tests.sample_records import CREATES
 from tests.sync_client import (
     apply_change,
     build_create,
@@ -61,3 +62,11 @@ def test_unparsed_row_is_pulled_as_its_schema_serializes_it(client, record_type,
     pulled = pull_records(client)[expected["id"]]
 
     assert json.dumps(pulled, sort_keys=True) == json.dumps(expected, sort_keys=True)
+
+
+def test_every_type_is_pulled_with_the_json_types_of_its_schema(client):
+    expected = [result["data"] for result in push_changes(client, *CREATES)]
+
+    records = pull_records(client)
+
+    assert json.dumps([records[create["id"]] for create in CREATES]) == json.dumps(expected)

@@ -4,25 +4,26 @@ from collections.abc import Iterable, Iterator, Sequence
 from typing import Any
 from uuid import UUID
 
-from pydantic import BaseModel
-
 from app.database import Database
 from app.instants import format_instant, get_current_instant
 from app.repositories.export import list_ai_usage, list_fed_ids
+from app.repositories.statements import encode_json
 from app.schemas.export import AiUsageRecord
 from app.services.sync.reader import RecordReader
 from app.services.sync.record_type import RecordType
 from app.services.sync.record_types import RECORD_TYPES
+from app.services.sync.wire_data import load_visible_data
 
 PAGE_SIZE = 1000
 
-Page = Sequence[BaseModel]
+# Models or wire dicts.
+Page = Sequence[object]
 
 
 def read_record_pages(
     database: Database, *, user_id: UUID, record_type: RecordType[Any]
 ) -> Iterator[Page]:
-    after_id = None
+    after_id = ""
     while True:
         # One transaction a page, so that a slow download holds no snapshot open.
         with database.begin_read() as session:
@@ -33,11 +34,9 @@ def read_record_pages(
                 after_id=after_id,
                 limit=PAGE_SIZE,
             )
-            reader = RecordReader(session)
-            reader.preload_records(record_type, ids)
-            records = [reader.find_visible_record(record_type, id_, user_id=user_id) for id_ in ids]
+            data = load_visible_data(RecordReader(session), record_type, ids, user_id=user_id)
 
-        yield [record for record in records if record]
+        yield [data[record_id] for record_id in ids if record_id in data]
         if len(ids) < PAGE_SIZE:
             return
         after_id = ids[-1]
@@ -54,7 +53,7 @@ def encode_array(name: str, pages: Iterable[Page]) -> Iterator[str]:
     yield f'\n"{name}": ['
     for index, page in enumerate(filter(None, pages)):
         separator = ",\n  " if index else "\n  "
-        yield separator + ",\n  ".join(record.model_dump_json() for record in page)
+        yield separator + ",\n  ".join(encode_json(record) for record in page)
     yield "\n]"
 
 

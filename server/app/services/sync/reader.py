@@ -1,8 +1,8 @@
 """Reads records in batches, and decides who may see them."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Sequence, Set
-from typing import Any
+from collections.abc import Collection, Iterable, Mapping, Sequence, Set
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -14,8 +14,11 @@ from app.services.sync.record_type import RecordT, RecordType
 
 RecordKey = tuple[RecordType[Any], UUID]
 
+TypeT = TypeVar("TypeT")
+IdT = TypeVar("IdT")
 
-def group_ids_by_type(keys: Iterable[RecordKey]) -> dict[RecordType[Any], list[UUID]]:
+
+def group_ids_by_type(keys: Iterable[tuple[TypeT, IdT]]) -> dict[TypeT, list[IdT]]:
     ids_by_type = defaultdict(list)
     for record_type, record_id in keys:
         ids_by_type[record_type].append(record_id)
@@ -84,11 +87,17 @@ class RecordReader:
 
     def get_audience(self, record_type: RecordType[RecordT], record: RecordT) -> Set[UUID]:
         """Returns the ids of the users who may see `record`."""
+        return self.get_scope_audience(record_type, vars(record))
+
+    def get_scope_audience(
+        self, record_type: RecordType[Any], values: Mapping[str, Any]
+    ) -> Set[UUID]:
+        """`values` holds at least the `scope_fields` of a record."""
         if reference := record_type.parent:
-            parent = self.find_record(reference.target, getattr(record, reference.field_name))
+            parent = self.find_record(reference.target, values[reference.field_name])
             return self.get_audience(reference.target, parent) if parent else set()
 
-        if record_type.team_field and (team_id := getattr(record, record_type.team_field)):
+        if record_type.team_field and (team_id := values[record_type.team_field]):
             return self.get_memberships(team_id).keys()
 
-        return {getattr(record, record_type.owner_field)} if record_type.owner_field else set()
+        return {values[record_type.owner_field]} if record_type.owner_field else set()

@@ -10,7 +10,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy.orm import Session
 
 from app.models.base import Base
-from app.repositories.records import RowValues, select_rows
+from app.repositories.records import select_rows
 from app.schemas.records import Record, WritableFields
 
 RecordT = TypeVar("RecordT", bound=Record)
@@ -42,7 +42,7 @@ class RecordType(Generic[RecordT]):
     # Becomes null when its target is absent or hidden.
     weak_reference: Reference | None = None
     create_only_fields: tuple[str, ...] = ()
-    # Its columns hold the wire values, so a pull sends a personal record without parsing it.
+    # Its columns hold the wire values, so a pull sends a row without parsing it.
     has_wire_columns: bool = False
     # For a schema with fields that are not columns of `model`.
     custom_loader: Callable[[Session, Collection[UUID]], Sequence[RecordT]] | None = None
@@ -50,6 +50,17 @@ class RecordType(Generic[RecordT]):
     @cached_property
     def field_names(self) -> tuple[str, ...]:
         return tuple(self.schema.model_fields)
+
+    @cached_property
+    def field_aliases(self) -> tuple[str, ...]:
+        return tuple(to_camel(name) for name in self.field_names)
+
+    @cached_property
+    def scope_fields(self) -> tuple[str, ...]:
+        """The fields that decide who sees a record."""
+        if self.parent:
+            return (self.parent.field_name,)
+        return tuple(name for name in (self.team_field, self.owner_field) if name)
 
     @cached_property
     def writable_names_by_alias(self) -> dict[str, str]:
@@ -70,18 +81,3 @@ class RecordType(Generic[RecordT]):
 
         rows = select_rows(session, self.model, column_names=self.field_names, keys=ids)
         return [self.schema.model_validate(row) for row in rows]
-
-    def load_personal_data(
-        self, session: Session, ids: Collection[UUID], *, user_id: UUID
-    ) -> list[RowValues]:
-        """Returns the wire form of the records that the user owns and that are in no team."""
-        if not (self.has_wire_columns and self.owner_field):
-            return []
-
-        owner_id, aliases = str(user_id), [to_camel(name) for name in self.field_names]
-        rows = select_rows(session, self.model, column_names=self.field_names, keys=ids)
-        return [
-            dict(zip(aliases, row.values(), strict=True))
-            for row in rows
-            if row[self.owner_field] == owner_id and not (self.team_field and row[self.team_field])
-        ]

@@ -46,6 +46,7 @@ SUBTASK = RecordType(
     tasks.SubtaskFields,
     parent=Reference("task_id", TASK),
     create_only_fields=("task_id",),
+    has_wire_columns=True,
 )
 TASK_COMMENT = RecordType(
     "taskComment",
@@ -55,6 +56,7 @@ TASK_COMMENT = RecordType(
     owner_field="author_id",
     parent=Reference("task_id", TASK),
     create_only_fields=("task_id",),
+    has_wire_columns=True,
 )
 
 EVENT = RecordType(
@@ -72,6 +74,7 @@ EVENT_EXCEPTION = RecordType(
     events.EventExceptionFields,
     parent=Reference("event_id", EVENT),
     create_only_fields=("event_id", "original_start"),
+    has_wire_columns=True,
 )
 
 WATER_LOG = RecordType(
@@ -89,6 +92,7 @@ FOCUS_SESSION = RecordType(
     tracking.FocusSessionFields,
     owner_field="user_id",
     weak_reference=Reference("task_id", TASK),
+    has_wire_columns=True,
 )
 
 CATEGORY = RecordType(
@@ -117,6 +121,7 @@ HABIT_CHECK = RecordType(
     goals.HabitCheckFields,
     parent=Reference("habit_id", HABIT),
     create_only_fields=("habit_id", "date"),
+    has_wire_columns=True,
 )
 
 # Rows are inserted in this order, so each type follows those that it refers to.
