@@ -12,9 +12,15 @@ class JsonBodyLimitMiddleware:
     """Applies Starlette's body limit and replaces its plain-text 413 with the JSON error."""
 
     def __init__(self, app: ASGIApp) -> None:
-        self.app = RequestBodyLimitMiddleware(app, MAX_BODY_BYTES)
+        self.app = app
+        self.limited_app = RequestBodyLimitMiddleware(app, MAX_BODY_BYTES)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        # No GET route reads a body.
+        if scope.get("method") == "GET":
+            await self.app(scope, receive, send)
+            return
+
         is_replaced = False
 
         async def send_or_replace(message: Message) -> None:
@@ -26,4 +32,4 @@ class JsonBodyLimitMiddleware:
             elif not is_replaced:
                 await send(message)
 
-        await self.app(scope, receive, send_or_replace)
+        await self.limited_app(scope, receive, send_or_replace)

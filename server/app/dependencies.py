@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPBearer
+from fastapi.security.utils import get_authorization_scheme_param
 
 from app.database import Database
 from app.errors import InvalidTokenError
@@ -53,18 +54,18 @@ class UserAuthentication(HTTPBearer):
     """Extends the security scheme rather than depending on it, which saves a dependency."""
 
     async def __call__(self, request: HTTPConnection) -> UUID:  # type: ignore[override]
-        credentials = await super().__call__(request)
-        if credentials is None:
+        scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
+        if scheme.lower() != "bearer":
             raise InvalidTokenError
 
-        state, token = request.app.state, credentials.credentials
+        state = request.app.state
         identity = authenticate_token(state.database, settings=state.settings, access_token=token)
         return identity.user_id
 
 
-CurrentUserId = Annotated[
-    UUID, Depends(UserAuthentication(scheme_name="HTTPBearer", auto_error=False))
-]
+authenticate_request = UserAuthentication(scheme_name="HTTPBearer")
+
+CurrentUserId = Annotated[UUID, Depends(authenticate_request)]
 
 
 async def count_client_request(

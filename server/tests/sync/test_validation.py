@@ -108,3 +108,30 @@ def test_batch_of_more_than_500_changes_is_refused(client):
 @pytest.mark.parametrize("method", ["GET", "POST"])
 def test_sync_needs_a_token(anonymous_client, method):
     assert anonymous_client.request(method, "/sync", json={"changes": []}).status_code == 401
+
+
+def test_token_under_another_scheme_is_refused(client):
+    headers = {"Authorization": f"Basic {client.access_token}"}
+
+    assert client.get("/sync?since=0", headers=headers).status_code == 401
+
+
+@pytest.mark.parametrize("since", ["-1", "soon", "1.5", str(2**53)])
+def test_invalid_cursor_is_refused_by_name(client, since):
+    response = client.get("/sync", params={"since": since})
+
+    assert response.status_code == 422
+    assert response.json()["message"].startswith("query.since")
+
+
+def test_pull_without_a_cursor_starts_at_the_beginning(client):
+    task_id = create_task(client)
+
+    assert [record["id"] for record in client.get("/sync").json()["records"]] == [task_id]
+
+
+@pytest.mark.parametrize("body", [b"", b"{", b"[]", b"\xff"])
+def test_malformed_body_is_refused(client, body):
+    response = client.post("/sync", content=body, headers={"Content-Type": "application/json"})
+
+    assert response.json()["code"] in {"validation_failed", "bad_request"}
