@@ -1,34 +1,42 @@
 from collections.abc import Collection, Sequence
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, bindparam, func, select
 from sqlalchemy.orm import Session, aliased
 
 from app.models.subscription import Subscription
-from app.models.teams import Team, TeamMember
+from app.models.teams import Team, TeamMember, TeamRole
 from app.models.user import User
+from app.repositories.records import select_rows
 from app.repositories.tasks import is_active_membership
+
+SIBLING_TEAM = aliased(Team)
+OLDEST_TEAM_ID = (
+    select(SIBLING_TEAM.id)
+    .where(SIBLING_TEAM.owner_id == Team.owner_id)
+    .order_by(SIBLING_TEAM.created_at, SIBLING_TEAM.id)
+    .limit(1)
+    .scalar_subquery()
+)
+SELECT_TEAMS_WITH_PLAN = (
+    select(Team, OLDEST_TEAM_ID, Subscription.premium_until)
+    .outerjoin(Subscription, Subscription.id == Team.owner_id)
+    .where(Team.id.in_(bindparam("team_ids")))
+)
+
+
+class Membership(NamedTuple):
+    member_id: UUID
+    role: TeamRole
 
 
 def list_teams_with_plan(
     session: Session, *, team_ids: Collection[UUID]
 ) -> Sequence[Row[Team, UUID, datetime | None]]:
     """Returns each team with the id of its owner's oldest team and the owner's `premium_until`."""
-    sibling = aliased(Team)
-    oldest_team_id = (
-        select(sibling.id)
-        .where(sibling.owner_id == Team.owner_id)
-        .order_by(sibling.created_at, sibling.id)
-        .limit(1)
-        .scalar_subquery()
-    )
-    statement = (
-        select(Team, oldest_team_id, Subscription.premium_until)
-        .outerjoin(Subscription, Subscription.id == Team.owner_id)
-        .where(Team.id.in_(team_ids))
-    )
-    return session.execute(statement).all()
+    return session.execute(SELECT_TEAMS_WITH_PLAN, {"team_ids": list(team_ids)}).all()
 
 
 def list_members_with_profile(
@@ -42,9 +50,15 @@ def list_members_with_profile(
     return session.execute(statement).all()
 
 
-def list_active_members(session: Session, *, team_id: UUID) -> Sequence[TeamMember]:
-    statement = select(TeamMember).filter_by(team_id=team_id, status="active")
-    return session.scalars(statement).all()
+def load_memberships(session: Session, *, team_id: UUID) -> dict[UUID, Membership]:
+    """Returns the active members by user id."""
+    names = ("id", "user_id", "role", "status")
+    rows = select_rows(session, TeamMember, column_names=names, key_name="team_id", keys=[team_id])
+    return {
+        UUID(row["user_id"]): Membership(UUID(row["id"]), row["role"])
+        for row in rows
+        if row["status"] == "active"
+    }
 
 
 def list_seat_emails(session: Session, *, team_id: UUID) -> Sequence[str]:

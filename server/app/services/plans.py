@@ -37,6 +37,9 @@ def get_premium_until(session: Session, *, user_id: UUID) -> datetime | None:
     return subscription.premium_until if subscription else None
 
 
-def get_plan(session: Session, *, user_id: UUID, now: datetime) -> Plan:
-    premium_until = get_premium_until(session, user_id=user_id)
+def select_plan(*, premium_until: datetime | None, now: datetime) -> Plan:
     return PREMIUM_PLAN if premium_until and now < premium_until else FREE_PLAN
+
+
+def get_plan(session: Session, *, user_id: UUID, now: datetime) -> Plan:
+    return select_plan(premium_until=get_premium_until(session, user_id=user_id), now=now)

@@ -66,7 +66,8 @@ def transfer_ownership(session: Session, *, team: Team, member: TeamMember) -> N
     check_plan_covers_team(session, team_id=team.id, user_id=new_owner_id)
 
     # The former owner is saved first, because a unique index allows one owner at a time.
-    former_owner = get_membership(RecordReader(session), team_id=team.id, user_id=former_owner_id)
+    membership = get_membership(RecordReader(session), team_id=team.id, user_id=former_owner_id)
+    former_owner = session.get_one(TeamMember, membership.member_id)
     former_owner.role = "editor"
     save_member(session, former_owner)
 

@@ -8,8 +8,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from app.errors import NotFoundError
-from app.models.teams import TeamMember
-from app.repositories import teams
+from app.repositories.teams import Membership, load_memberships
 from app.services.sync.record_type import RecordT, RecordType
 
 RecordKey = tuple[RecordType[Any], UUID]
@@ -31,7 +30,7 @@ class RecordReader:
     def __init__(self, session: Session) -> None:
         self.session = session
         self._records: dict[RecordType[Any], dict[UUID, Any]] = defaultdict(dict)
-        self._memberships: dict[UUID, dict[UUID, TeamMember]] = {}
+        self._memberships: dict[UUID, dict[UUID, Membership]] = {}
 
     def _load_records(
         self, record_type: RecordType[RecordT], ids: Collection[UUID]
@@ -76,13 +75,10 @@ class RecordReader:
             raise NotFoundError(f"No visible {record_type.name} has id={record_id}")
         return record
 
-    def get_memberships(self, team_id: UUID) -> dict[UUID, TeamMember]:
+    def get_memberships(self, team_id: UUID) -> dict[UUID, Membership]:
         """Returns the active members of the team by user id."""
         if team_id not in self._memberships:
-            members = teams.list_active_members(self.session, team_id=team_id)
-            self._memberships[team_id] = {
-                member.user_id: member for member in members if member.user_id
-            }
+            self._memberships[team_id] = load_memberships(self.session, team_id=team_id)
         return self._memberships[team_id]
 
     def get_audience(self, record_type: RecordType[RecordT], record: RecordT) -> Set[UUID]:

@@ -10,7 +10,7 @@ from app.instants import get_current_instant
 from app.models.teams import Team, TeamMember
 from app.repositories import teams
 from app.schemas.teams import TeamMemberRecord, TeamRecord
-from app.services.plans import get_plan
+from app.services.plans import select_plan
 
 
 def get_writable_until(
@@ -29,7 +29,7 @@ def get_column_values(row: Team | TeamMember) -> dict[str, object]:
 def load_team_records(session: Session, team_ids: Collection[UUID]) -> list[TeamRecord]:
     records = []
     for team, oldest_id, premium_until in teams.list_teams_with_plan(session, team_ids=team_ids):
-        plan = get_plan(session, user_id=team.owner_id, now=get_current_instant())
+        plan = select_plan(premium_until=premium_until, now=get_current_instant())
         derived_values = {
             "member_limit": plan.member_limit,
             "writable_until": get_writable_until(
