@@ -35,7 +35,7 @@ def config(settings, database, create_demo_client):
 
 
 def query_database(settings, sql):
-    with closing(sqlite3.connect(settings.database_path)) as connection:
+    with closing(sqlite3.connect(settings.database_path)) as connection, connection:
         return connection.execute(sql).fetchall()
 
 
@@ -66,6 +66,21 @@ def test_upgrade_keeps_every_row(config, settings, script):
     assert expected_counts["user"] == [(7,)]
     assert count_rows_by_table(settings).items() >= expected_counts.items()
     assert query_database(settings, "PRAGMA foreign_key_check") == []
+
+
+def test_upgrade_stores_the_names_of_removed_members_only(config, settings):
+    command.downgrade(config, "0004")
+    removal = """
+        UPDATE team_member SET status = 'removed' WHERE invite_email = 'jonas@example.com'
+        RETURNING (SELECT display_name FROM user WHERE email = invite_email)
+    """
+    expected_names = query_database(settings, removal)
+
+    command.upgrade(config, "0005")
+
+    names = "SELECT former_display_name FROM team_member WHERE former_display_name IS NOT NULL"
+    assert expected_names
+    assert query_database(settings, names) == expected_names
 
 
 def test_downgrade_to_base_drops_every_table(config, settings):

@@ -42,3 +42,6 @@ class TeamMember(PulledRecord, Base):
     invite_email: Mapped[str] = mapped_column(index=True)
     role: Mapped[TeamRole] = mapped_column(String)
     status: Mapped[MemberStatus] = mapped_column(String)
+
+    # The user's name when they were removed, which their comments keep showing.
+    former_display_name: Mapped[str | None]

@@ -42,9 +42,11 @@ def list_teams_with_plan(
 def list_members_with_profile(
     session: Session, *, member_ids: Collection[UUID]
 ) -> Sequence[Row[TeamMember, str, str | None]]:
+    """Only an active member shares their current name and avatar with the team."""
+    display_name = func.coalesce(User.display_name, TeamMember.former_display_name)
     statement = (
-        select(TeamMember, User.display_name, User.avatar_url)
-        .outerjoin(User, User.id == TeamMember.user_id)
+        select(TeamMember, display_name, User.avatar_url)
+        .outerjoin(User, (User.id == TeamMember.user_id) & (TeamMember.status == "active"))
         .where(TeamMember.id.in_(member_ids))
     )
     return session.execute(statement).all()
@@ -77,6 +79,10 @@ def list_member_ids_of_user(session: Session, *, user: User) -> list[UUID]:
     is_cancelled = (TeamMember.invite_email == user.email) & (TeamMember.status == "removed")
     statement = select(TeamMember.id).where((TeamMember.user_id == user.id) | is_cancelled)
     return list(session.scalars(statement))
+
+
+def list_active_member_ids(session: Session, *, user_id: UUID) -> Sequence[UUID]:
+    return session.scalars(select(TeamMember.id).where(is_active_membership(user_id))).all()
 
 
 def list_joined_team_ids(session: Session, *, user_id: UUID) -> Sequence[UUID]:

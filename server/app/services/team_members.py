@@ -115,6 +115,7 @@ def end_membership(session: Session, member: TeamMember) -> None:
     if member.role == "owner":
         raise OwnershipTransferRequiredError("The owner must transfer the team before leaving")
 
+    member.former_display_name = load_member_record(session, member_id=member.id).display_name
     member.status = "removed"
     save_member(session, member)
     unassign_tasks(session, member_ids=[member.id])

@@ -1,3 +1,4 @@
+from tests.accounts.requests import encode_image, upload_avatar
 from tests.sync_client import (
     apply_change,
     build_create,
@@ -10,7 +11,7 @@ from tests.sync_client import (
     pull_records,
     push_change,
 )
-from tests.team_client import delete_member
+from tests.team_client import delete_member, list_members
 
 
 def test_moving_a_task_in_feeds_it_with_its_children(owner, team_id, member):
@@ -78,6 +79,31 @@ def test_teammates_pull_a_new_name_but_not_the_user_record(owner, member):
     records = pull_records(owner, cursor)
     assert records.keys() == {member.member_id}
     assert records[member.member_id]["displayName"] == "Max"
+
+
+def change_profile(client):
+    apply_change(client, build_edit("user", str(client.user_id), {"displayName": "Later name"}))
+    upload_avatar(client, encode_image()).raise_for_status()
+
+
+def test_removed_member_keeps_the_former_name_and_shows_no_avatar(owner, team_id, add_member):
+    member = add_member("member", display_name="Max")
+    delete_member(owner, team_id, member.member_id)
+
+    change_profile(member)
+
+    record = pull_records(owner)[member.member_id]
+    assert (record["displayName"], record["avatarUrl"]) == ("Max", None)
+    assert record in list_members(owner, team_id)
+
+
+def test_profile_change_of_a_removed_member_is_not_fed_to_the_team(owner, team_id, member):
+    delete_member(owner, team_id, member.member_id)
+    cursor = get_cursor(owner)
+
+    change_profile(member)
+
+    assert pull_records(owner, cursor) == {}
 
 
 def test_comment_cannot_name_another_author(owner, team_id, member):

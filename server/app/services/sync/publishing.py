@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from app.repositories.feed import add_feed_entries, upsert_feed_entries
 from app.repositories.records import select_ids
+from app.repositories.teams import list_active_member_ids
 from app.services.sync.reader import RecordReader
 from app.services.sync.record_type import RecordType
 from app.services.sync.record_types import RECORD_TYPES, TASK, TEAM, TEAM_MEMBER
@@ -60,8 +61,7 @@ def publish_team_contents(session: Session, *, team_id: UUID, user_ids: Collecti
 
 def publish_member_profile(session: Session, *, user_id: UUID) -> None:
     """Call it after a change of the user's name or avatar, which teammates get as a member's."""
-    member_ids = select_ids(session, TEAM_MEMBER.model, key_name="user_id", keys=[user_id])
-    publish_records(session, TEAM_MEMBER, member_ids)
+    publish_records(session, TEAM_MEMBER, list_active_member_ids(session, user_id=user_id))
 
 
 def publish_owned_teams(session: Session, *, owner_id: UUID) -> None:
