@@ -79,7 +79,7 @@ def invite_member(
         if mail:
             # Counted inside the transaction, so that exceeding the limit rolls it back.
             rate_limit = settings.invitation_rate_limit
-            rate_limiter.count_request(rate_limit, scope="invitation", key=str(user_id))
+            team_invitations.count_invitation(rate_limiter, rate_limit=rate_limit, user_id=user_id)
             background_tasks.add_task(mailer.send, mail)
         return team_members.load_member_record(session, member_id=body.id)
 

@@ -21,6 +21,12 @@ class MemberLimitReachedError(ForbiddenError):
     code = "member_limit_reached"
 
 
+class InvitationLimitReachedError(ForbiddenError):
+    """Not a 429: a device would retry that, and hold every edit queued behind the invitation."""
+
+    code = "rate_limited"
+
+
 class AlreadyMemberError(DomainError):
     status_code = 409
     code = "already_member"

@@ -4,15 +4,20 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from app.errors import NotFoundError
+from app.errors import NotFoundError, RateLimitedError
 from app.models.teams import TeamMember
 from app.models.user import User
 from app.repositories.teams import list_invitations, list_seat_emails
 from app.repositories.users import find_user_by_email
 from app.schemas.teams import InvitationRequest, TeamRecord
 from app.services.mailer import Mail
+from app.services.rate_limiter import RateLimiter
 from app.services.sync.publishing import publish_team_contents
-from app.services.team_errors import AlreadyMemberError, MemberLimitReachedError
+from app.services.team_errors import (
+    AlreadyMemberError,
+    InvitationLimitReachedError,
+    MemberLimitReachedError,
+)
 from app.services.team_members import save_member
 from app.services.teams import get_managed_team
 
@@ -37,6 +42,14 @@ def check_seat_available(session: Session, *, team: TeamRecord, email: str) -> N
         raise AlreadyMemberError(f"The address is already in team_id={team.id}")
     if len(seat_emails) >= team.member_limit:
         raise MemberLimitReachedError(f"team_id={team.id} has {team.member_limit} seats")
+
+
+def count_invitation(rate_limiter: RateLimiter, *, rate_limit: str, user_id: UUID) -> None:
+    try:
+        rate_limiter.count_request(rate_limit, scope="invitation", key=str(user_id))
+    except RateLimitedError as error:
+        message = f"user_id={user_id} has exceeded INVITATION_RATE_LIMIT={rate_limit}"
+        raise InvitationLimitReachedError(message) from error
 
 
 def accept_invitations(session: Session, *, user: User) -> None:

@@ -87,5 +87,5 @@ def test_invitation_beyond_the_rate_limit_is_neither_stored_nor_mailed(owner, te
 
     response = post_invitation(owner, team_id, "second@example.com")
 
-    assert response.status_code == 429
+    assert (response.status_code, response.json()["code"]) == (403, "rate_limited")
     assert (len(list_members(owner, team_id)), len(mailer.sent_mail)) == (2, 1)
