@@ -4,9 +4,9 @@ const {
   createPerson,
   createWebsiteTeam,
 } = require('./teamSceneData');
-const { getButton } = require('../support/controls');
+const { fillField, getButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
-const { findCard, liftCard, openBoard, openTeams } = require('../support/teams');
+const { createTeam, findCard, liftCard, openBoard, openTeams } = require('../support/teams');
 const { getDate } = require('../support/time');
 
 const LONG_TEAM_NAME = 'Neighbourhood garden and tool library committee';
@@ -159,6 +159,24 @@ test('read-only, then deleted', async ({ createAccount, openPhone, capture }) =>
   await account.request('DELETE', `/teams/${teamId}`);
   await expect(page.getByText('This task is gone')).toBeVisible();
   await capture(page, 'teams-task-gone');
+});
+
+test('access ends in the editor', async ({ account, openPhone, capture }) => {
+  const team = await createTeam(account);
+  await team.addTask({ title: 'Build pricing page' });
+  const page = await openPhone({ account });
+  await openBoard(page, team.name);
+  await findCard(page, 'Build pricing page').click();
+  await getButton(page, 'Edit task').click();
+  await fillField(page, 'Notes', 'Annual plan first.');
+
+  await account.request('DELETE', `/teams/${team.id}`);
+  await expect(getButton(page, 'Delete task')).toBeHidden();
+  await getButton(page, 'Save').click();
+  await capture(page, 'teams-task-lost-access');
+
+  await getButton(page, 'Save a personal copy').click();
+  await waitForText(page, 'Saved to your personal tasks');
 });
 
 test('full team', async ({ createAccount, openPhone, capture }) => {

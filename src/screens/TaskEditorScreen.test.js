@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getRecord, selectRecords, updateRecord } from '../repositories/records';
+import { storeServerRecords } from '../repositories/serverRecords';
 import { listSubtasks } from '../repositories/subtasks';
-import { getCurrentRoute, renderApp } from '../testing/renderApp';
+import { advanceTime, getCurrentRoute, renderApp } from '../testing/renderApp';
 import { insertTeam, insertTeamTask } from '../testing/teamFixtures';
-import { insertRecord } from '../testing/testDatabase';
+import { insertRecord, insertServerRecord } from '../testing/testDatabase';
 
 const TASK_ID = '22222222-2222-4222-8222-222222222222';
 
@@ -103,4 +104,57 @@ test('a task that no longer exists is explained', async () => {
   await renderEditor(async () => {});
 
   expect(await screen.findByText('This task is gone')).toBeOnTheScreen();
+});
+
+describe('when access to a team task ends while its editor is open', () => {
+  const renderEditorWithTypedNotes = async () => {
+    let membership;
+    const app = await renderEditor(async (database) => {
+      const teamRecords = await insertTeam(database, { role: 'editor' });
+      membership = teamRecords.membership;
+      await insertTeamTask(database, teamRecords.team, { id: TASK_ID });
+      await insertServerRecord(database, 'subtask', {
+        taskId: TASK_ID,
+        title: 'Outline',
+        isDone: false,
+        position: 1,
+      });
+    });
+    await app.user.paste(await screen.findByLabelText('Notes'), 'Annual plan first');
+
+    const pullRecord = async (record) => {
+      await act(() =>
+        app.database.write((transaction) => storeServerRecords(transaction, [record])),
+      );
+      await advanceTime(100);
+    };
+    return { ...app, membership, pullRecord };
+  };
+
+  test('Save gives the reason and keeps the typed text', async () => {
+    const { user, membership, pullRecord } = await renderEditorWithTypedNotes();
+    await pullRecord({
+      type: 'teamMember',
+      id: membership.id,
+      data: { ...membership, role: 'member' },
+    });
+
+    await pressButton(user, 'Save');
+
+    expect(await screen.findByText('You can’t edit this task any more')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Annual plan first', { hidden: true })).toBeOnTheScreen();
+  });
+
+  test('the typed text can be saved as a personal task', async () => {
+    const { user, database, pullRecord } = await renderEditorWithTypedNotes();
+    await pullRecord({ type: 'task', id: TASK_ID, data: null });
+
+    await pressButton(user, 'Save');
+    await pressButton(user, 'Save a personal copy');
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Today'));
+
+    const [copy] = await selectRecords(database, 'SELECT data FROM task');
+    expect(copy).toMatchObject({ notes: 'Annual plan first', teamId: null });
+    expect(await listSubtasks(database, copy.id)).toMatchObject([{ title: 'Outline' }]);
+  });
 });

@@ -4,6 +4,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import DetailsGroup from './DetailsGroup';
+import LostAccessSheet from './LostAccessSheet';
 import PriorityControl from './PriorityControl';
 import ScheduleGroup from './ScheduleGroup';
 import SubtaskList from './SubtaskList';
@@ -15,6 +16,7 @@ import {
   useEditTaskMutation,
 } from '../../hooks/taskMutations';
 import { useTeamDirectory } from '../../hooks/teamQueries';
+import { useHasLostAccess } from '../../hooks/useHasLostAccess';
 import { useLeaveEditor } from '../../hooks/useLeaveEditor';
 import { useTimezone } from '../../hooks/useUser';
 import EditorScreen from '../common/EditorScreen';
@@ -28,6 +30,8 @@ const TaskForm = ({ task, subtasks, initialValues = {} }) => {
   const createMutation = useCreateTaskMutation();
   const editMutation = useEditTaskMutation();
   const deleteTask = useDeleteTask();
+  const hasLostAccess = useHasLostAccess(task);
+  const [refusedValues, setRefusedValues] = useState(null);
 
   const [defaultValues] = useState(() => toFormValues(task ?? initialValues, subtasks));
   const form = useForm({ defaultValues, resolver: zodResolver(taskSchema) });
@@ -35,6 +39,7 @@ const TaskForm = ({ task, subtasks, initialValues = {} }) => {
 
   // A title typed in Quick add is unsaved from the start.
   const isDirty = form.formState.isDirty || Boolean(initialValues.title);
+  const canDelete = Boolean(task) && !hasLostAccess && getRights(task).canDelete;
   const leaveOnSuccess = { onSuccess: () => leaveEditor() };
 
   const handleSave = (values) => {
@@ -50,9 +55,9 @@ const TaskForm = ({ task, subtasks, initialValues = {} }) => {
         title={t(task ? 'tasks.editor.editTitle' : 'tasks.editor.newTitle')}
         isDirty={isDirty}
         isSaving={saveMutation.isPending || saveMutation.isSuccess}
-        onSave={form.handleSubmit(handleSave)}
+        onSave={form.handleSubmit(hasLostAccess ? setRefusedValues : handleSave)}
         deleteLabel={t('tasks.editor.delete')}
-        onDelete={task && getRights(task).canDelete && (() => deleteTask(task, leaveOnSuccess))}
+        onDelete={canDelete && (() => deleteTask(task, leaveOnSuccess))}
       >
         <TitleCard autoFocus={defaultValues.title === ''} />
         <PriorityControl />
@@ -60,6 +65,7 @@ const TaskForm = ({ task, subtasks, initialValues = {} }) => {
         <SubtaskList />
         <DetailsGroup task={task} />
       </EditorScreen>
+      <LostAccessSheet values={refusedValues} onClose={() => setRefusedValues(null)} />
     </FormProvider>
   );
 };
