@@ -1,5 +1,6 @@
 import { listEventOccurrences, listUpNextOccurrences } from './events';
 import { deleteRecord } from './records';
+import { pickOccurrenceFields } from '../domain/eventOccurrences';
 import { createTestDatabase, insertRecord } from '../testing/testDatabase';
 
 let database;
@@ -81,6 +82,52 @@ describe('listEventOccurrences', () => {
 
     expect(await listOccurrencesOn('2027-03-10')).toEqual([]);
   });
+});
+
+describe('a series that ends on 9 March', () => {
+  const insertSeries = (start, end, recurrenceTimezone = 'UTC') =>
+    insertEvent('Course', start, end, {
+      recurrenceRule: 'FREQ=WEEKLY;UNTIL=20270309T235959;BYDAY=TU',
+      recurrenceTimezone,
+    });
+
+  const insertException = (event, originalStart, fields) =>
+    insertRecord(database, 'eventException', {
+      ...pickOccurrenceFields(event),
+      eventId: event.id,
+      originalStart,
+      ...fields,
+    });
+
+  test('its last occurrence is listed where that is already the next day', async () => {
+    await insertSeries('2027-03-03T06:00', '2027-03-03T07:00', 'America/Los_Angeles');
+
+    expect(await listOccurrencesOn('2027-03-10')).toHaveLength(1);
+  });
+
+  test('a last occurrence of five days is listed on its fifth day', async () => {
+    await insertSeries('2027-03-02T09:00', '2027-03-06T17:00');
+
+    expect(await listOccurrencesOn('2027-03-13')).toHaveLength(1);
+  });
+
+  test('a cancelled occurrence of five days is not listed on its fifth day', async () => {
+    const event = await insertSeries('2027-03-02T09:00', '2027-03-06T17:00');
+    await insertException(event, '2027-03-09T09:00:00.000Z', { isCancelled: true });
+
+    expect(await listOccurrencesOn('2027-03-13')).toEqual([]);
+  });
+
+  test.each(['2027-02-01', '2027-04-01'])(
+    'an occurrence that was moved outside it, to %s, is listed',
+    async (date) => {
+      const event = await insertSeries('2027-03-02T09:00', '2027-03-02T10:00');
+      const times = { start: `${date}T09:00:00.000Z`, end: `${date}T10:00:00.000Z` };
+      await insertException(event, event.start, times);
+
+      expect(await listOccurrencesOn(date)).toMatchObject([times]);
+    },
+  );
 });
 
 describe('listUpNextOccurrences', () => {
