@@ -16,6 +16,12 @@ export const getGroupKey = (task, today) => {
   return task.dueDate < today ? OVERDUE_GROUP : task.dueDate;
 };
 
+/** Returns the number of `tasks` in each group, by group key. */
+export const countGroupTasks = (tasks, today) => {
+  const groups = groupItems(tasks, (task) => getGroupKey(task, today));
+  return Object.fromEntries([...groups].map(([key, groupTasks]) => [key, groupTasks.length]));
+};
+
 const buildGroupItems = (groupKey, tasks) => [
   { type: 'header', key: groupKey, groupKey },
   ...tasks.map((task, index) => ({

@@ -4,6 +4,7 @@ import { useToday } from './useClock';
 import { useLocalInfiniteQuery, useLocalQuery } from './useLocalQuery';
 import { useTimezone } from './useUser';
 import { getDayRange } from '../domain/dates';
+import { countGroupTasks } from '../domain/taskGroups';
 import { getDayTasks } from '../repositories/priorities';
 import { getRecord } from '../repositories/records';
 import { listSubtasks } from '../repositories/subtasks';
@@ -19,11 +20,15 @@ const NO_TAGS = [];
 
 /** The first page brings the counts, so that the rows and their headers change in one render. */
 const readListPage = async (database, { criteria, cursor, today }) => {
+  const page = await listTaskPage(database, criteria, cursor);
   const isFirstPage = cursor.segmentIndex === 0 && cursor.offset === 0;
-  const [page, counts] = await Promise.all([
-    listTaskPage(database, criteria, cursor),
-    isFirstPage ? countTasksByGroup(database, criteria, today) : null,
-  ]);
+  if (!isFirstPage) return page;
+
+  // A search with few matches has scanned every task, which a count in SQL would repeat.
+  const counts =
+    page.nextCursor === null
+      ? countGroupTasks(page.tasks, today)
+      : await countTasksByGroup(database, criteria, today);
 
   return { ...page, counts };
 };

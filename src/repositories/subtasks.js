@@ -10,7 +10,7 @@ export const listSubtasks = (source, taskId) =>
 /** The columns of a query over `task` that `selectTasksWithProgress` parses. */
 export const TASK_WITH_PROGRESS_COLUMNS = `data, (
   SELECT json_object('doneCount', sum(is_done), 'totalCount', count(*)) FROM subtask
-  WHERE task_id = task.id AND subtask.deleted_at IS NULL GROUP BY task_id
+  WHERE task_id = task.id AND subtask.deleted_at IS NULL HAVING count(*) > 0
 ) AS progress`;
 
 /** Returns the tasks of `sql`. One with subtasks also has `progress: { doneCount, totalCount }`. */
