@@ -92,8 +92,21 @@ const createAmountFormatters = ({ t, decimalSeparator }) => {
   return { formatDuration, formatNumber };
 };
 
+/** Returns `t` with a cache for the keys that take no values, which rows look up repeatedly. */
+const cacheFixedTexts = (t) => {
+  const textsByKey = new Map();
+
+  return (key, values) => {
+    if (values) return t(key, values);
+    if (!textsByKey.has(key)) textsByKey.set(key, t(key));
+
+    return textsByKey.get(key);
+  };
+};
+
 /** `options` holds `t`, `timezone`, `today` and the phone's locale preferences. */
 export const createFormatters = (options) => ({
+  t: cacheFixedTexts(options.t),
   uses24HourClock: options.uses24HourClock,
   firstWeekday: options.firstWeekday,
   ...createTimeFormatters(options),

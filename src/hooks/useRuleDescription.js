@@ -1,19 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToday } from './useClock';
 import { useFormatters } from './useFormatters';
 import { parseRule } from '../domain/recurrencePattern';
 import { describePattern } from '../domain/recurrenceText';
 
-/** Returns the `context` argument of the functions in domain/recurrenceText. */
-export const useRecurrenceTextContext = () => {
-  const { t } = useTranslation();
-  return { t, ...useFormatters() };
-};
-
 /** Returns text such as "Every Tuesday", or "Never" for a null `rule`. `anchorDate` is optional. */
 export const useRuleDescription = (rule, anchorDate) => {
-  const context = useRecurrenceTextContext();
+  const context = useFormatters();
   const today = useToday();
 
   if (!rule) return context.t('recurrence.never');

@@ -5,7 +5,6 @@ import { getDayOfMonth, getWeekday } from '../../domain/dates';
 import { describeProposal } from '../../domain/proposalText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
-import { useRecurrenceTextContext } from '../../hooks/useRuleDescription';
 import { useTimezone } from '../../hooks/useUser';
 import AppText from '../common/AppText';
 import IconBox from '../common/IconBox';
@@ -30,7 +29,7 @@ const DateBox = ({ date, tone }) => {
 
 /** What an action writes: its title, its date in full and its other details. */
 const ProposalSummary = ({ action, style }) => {
-  const context = { ...useRecurrenceTextContext(), timezone: useTimezone() };
+  const context = { ...useFormatters(), timezone: useTimezone() };
   const { date, lines } = describeProposal(action, context);
   const tone = action.type === 'create_event' ? 'event' : 'primary';
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import ItemBar from './ItemBar';
@@ -26,7 +25,7 @@ const listTimeLines = (item, { t, formatMinuteOfDay }) => {
 };
 
 const AgendaRow = ({ item, date, hasDivider, onOpen, onToggle }) => {
-  const format = { ...useFormatters(), t: useTranslation().t };
+  const format = useFormatters();
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
   const fontScale = Math.min(useWindowMetrics().fontScale, MAX_TIME_FONT_SCALE);

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { getBlockHitSlop, getContentHeight, getLeadingWidth } from './blockFrame';
 import { isTaskDone } from '../../domain/tasks';
+import { useFormatters } from '../../hooks/useFormatters';
 import CheckMark from '../common/CheckMark';
 
 const MAX_MARK_SIZE = 18;
 
 /** Completes a task from its block. Its touch area stays off the block above it. */
 const BlockCheckbox = ({ block, frame, onToggle }) => {
-  const { t } = useTranslation();
+  const { t } = useFormatters();
   const isChecked = isTaskDone(block.task);
   const area = {
     top: frame.top,

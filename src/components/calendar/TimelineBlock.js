@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -13,6 +12,7 @@ import { MINUTES_PER_DAY } from '../../domain/dates';
 import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
+import DeferredContent from '../common/DeferredContent';
 
 const MIN_CHECKBOX_WIDTH = 52;
 
@@ -35,8 +35,7 @@ const getScreenReaderProps = ({ block, onDrop, t }) => ({
 /** An event or a task's time block. While `isLifted` it is hidden behind a `DraggedBlock`. */
 const TimelineBlock = ({ block, date, timelineWidth, isLifted, createGesture, ...handlers }) => {
   const { onOpen, onToggle, onDrop } = handlers;
-  const { t } = useTranslation();
-  const { formatMinuteRange, formatDate } = useFormatters();
+  const { t, formatMinuteRange, formatDate } = useFormatters();
   const tone = usePalette()[block.task ? 'primary' : 'event'];
   const frame = getBlockFrame(block, timelineWidth);
   const gesture = useMemo(
@@ -82,13 +81,15 @@ const TimelineBlock = ({ block, date, timelineWidth, isLifted, createGesture, ..
         </Pressable>
       </GestureDetector>
       {hasHandle && (
-        <ResizeHandle
-          block={block}
-          frame={frame}
-          color={isLifted ? 'transparent' : tone.fill}
-          createGesture={createGesture}
-          {...pressProps}
-        />
+        <DeferredContent>
+          <ResizeHandle
+            block={block}
+            frame={frame}
+            color={isLifted ? 'transparent' : tone.fill}
+            createGesture={createGesture}
+            {...pressProps}
+          />
+        </DeferredContent>
       )}
       {hasCheckbox && !isLifted && (
         <BlockCheckbox block={block} frame={frame} onToggle={onToggle} />

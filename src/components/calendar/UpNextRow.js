@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import ItemBar from './ItemBar';
@@ -29,7 +28,7 @@ const describeTime = ({ occurrence, today, timezone, isNarrow }, format) => {
 };
 
 const UpNextRow = ({ occurrence, isFirst, onOpen }) => {
-  const format = { ...useFormatters(), t: useTranslation().t };
+  const format = useFormatters();
   const palette = usePalette();
   const context = { today: useToday(), timezone: useTimezone(), isNarrow: useIsNarrowScreen() };
   const time = describeTime({ occurrence, ...context }, format);

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import DateCell from './DateCell';
@@ -10,8 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 /** Seven `dates` with their dots: a row of the month of `monthStart`, or else the week strip. */
 const WeekRow = ({ dates, monthStart, selectedDate, markedDates, onSelect }) => {
-  const { t } = useTranslation();
-  const { formatDate, formatWeekday } = useFormatters();
+  const { t, formatDate, formatWeekday } = useFormatters();
   const today = useToday();
   const prefetchDaySchedule = usePrefetchDaySchedule();
 

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { listMonthlyPatterns } from '../../domain/recurrenceChoices';
 import { buildRule, SHORTEST_MONTH_DAY_COUNT } from '../../domain/recurrencePattern';
 import { describeMonthPosition } from '../../domain/recurrenceText';
-import { useRecurrenceTextContext } from '../../hooks/useRuleDescription';
+import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 
 /** Chooses where in the month a monthly `pattern` falls, and passes the new pattern to `onChange`. */
 const MonthPositionPicker = ({ pattern, anchorDate, onChange }) => {
-  const textContext = useRecurrenceTextContext();
-  const { t } = textContext;
+  const formatters = useFormatters();
+  const { t } = formatters;
   const canExceedMonth = !pattern.weekdayOrdinal && pattern.monthDay > SHORTEST_MONTH_DAY_COUNT;
 
   return (
@@ -20,7 +20,7 @@ const MonthPositionPicker = ({ pattern, anchorDate, onChange }) => {
           <Chip
             key={buildRule(variant)}
             role="radio"
-            label={t('recurrence.on', { days: describeMonthPosition(variant, textContext) })}
+            label={t('recurrence.on', { days: describeMonthPosition(variant, formatters) })}
             isSelected={buildRule(variant) === buildRule(pattern)}
             onPress={() => onChange(variant)}
           />

@@ -6,7 +6,8 @@ import { listPresetPatterns } from '../../domain/recurrenceChoices';
 import { buildRule } from '../../domain/recurrencePattern';
 import { describePattern } from '../../domain/recurrenceText';
 import { useToday } from '../../hooks/useClock';
-import { useRecurrenceTextContext, useRuleDescription } from '../../hooks/useRuleDescription';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRuleDescription } from '../../hooks/useRuleDescription';
 import FormRow from '../common/FormRow';
 import OptionSheet from '../common/OptionSheet';
 import Sheet from '../common/Sheet';
@@ -16,7 +17,7 @@ const CUSTOM_VALUE = 'custom';
 /** A form row that edits `rule`, an RRULE value or null. A null `anchorDate` means today. */
 const RepeatRow = ({ rule, anchorDate, tone = 'primary', onChange }) => {
   const { t } = useTranslation();
-  const textContext = useRecurrenceTextContext();
+  const formatters = useFormatters();
   const today = useToday();
   const date = anchorDate ?? today;
   const description = useRuleDescription(rule, date);
@@ -24,7 +25,7 @@ const RepeatRow = ({ rule, anchorDate, tone = 'primary', onChange }) => {
 
   const presetOptions = listPresetPatterns(date).map((pattern) => ({
     value: buildRule(pattern),
-    label: describePattern(pattern, textContext),
+    label: describePattern(pattern, formatters),
   }));
   const isCustom = Boolean(rule) && !presetOptions.some((option) => option.value === rule);
   const options = [

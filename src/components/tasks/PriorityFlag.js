@@ -1,15 +1,15 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPriorityStyle } from './priorityStyles';
+import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
 /** A flag over the short word for `priority`. */
 const PriorityFlag = ({ priority }) => {
-  const { t } = useTranslation();
+  const { t } = useFormatters();
   const { tone, icon, iconColor } = getPriorityStyle(priority, usePalette());
 
   return (

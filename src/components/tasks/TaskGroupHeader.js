@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -13,8 +12,7 @@ const NAMED_GROUPS = [OVERDUE_GROUP, NO_DATE_GROUP, DONE_GROUP];
 
 /** Without `onMoveToToday`, the overdue group shows no action. */
 const TaskGroupHeader = ({ groupKey, count, onMoveToToday, onQuickAdd }) => {
-  const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatters();
+  const { t, formatRelativeDate } = useFormatters();
   const today = useToday();
 
   const isOverdue = groupKey === OVERDUE_GROUP;

@@ -1,5 +1,4 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { describeTask, listTaskDetails } from './describeTask';
@@ -44,9 +43,10 @@ const buildRowActions = ({ task, rights, handlers, t }) => {
 
 /** `handlers` is a stable object of `onOpen`, `onToggle`, `onPostpone` and `onDelete`. */
 const TaskRow = ({ task, isFirst, isLast, isPending, directory, handlers }) => {
-  const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const context = { ...useFormatters(), t, today: useToday(), timezone: useTimezone() };
+  const formatters = useFormatters();
+  const { t } = formatters;
+  const context = { ...formatters, today: useToday(), timezone: useTimezone() };
 
   const actions = useMemo(
     () => buildRowActions({ task, rights: directory.getRights(task), handlers, t }),
