@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES } from '../../constants/theme';
 import { listWeekdays, sortWeekdays } from '../../domain/habitSchedule';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
 import PressableScale from '../common/PressableScale';
@@ -17,6 +18,8 @@ const HIT_SLOP = { top: 6, bottom: 6, left: 2, right: 2 };
 const WeekdayPicker = ({ label, value, tone = 'primary', onChange }) => {
   const palette = usePalette();
   const { firstWeekday, formatWeekday } = useFormatters();
+  // Seven touch targets do not fit in one row of a narrow screen.
+  const isWrapped = useIsNarrowScreen() && Boolean(onChange);
   const selectedColors = getVariantColors(palette, onChange ? 'solid' : 'tinted', tone);
   const idleColors = { background: palette.surfaceMuted, foreground: palette.textSecondary };
 
@@ -35,25 +38,29 @@ const WeekdayPicker = ({ label, value, tone = 'primary', onChange }) => {
       role: 'checkbox',
       label: formatWeekday(weekday, 'long'),
       'aria-checked': isSelected,
-      hitSlop: HIT_SLOP,
+      hitSlop: isWrapped ? undefined : HIT_SLOP,
       onPress: () => toggleWeekday(weekday),
     };
 
     return (
       <Circle
         key={weekday}
-        style={[styles.weekday, { backgroundColor: background }]}
+        style={[
+          styles.weekday,
+          isWrapped ? styles.pill : styles.circle,
+          { backgroundColor: background },
+        ]}
         {...checkboxProps}
       >
         <AppText variant="label" color={foreground} maxFontSizeMultiplier={1.4}>
-          {formatWeekday(weekday, 'narrow')}
+          {formatWeekday(weekday, isWrapped ? 'short' : 'narrow')}
         </AppText>
       </Circle>
     );
   };
 
   return (
-    <View role="group" aria-label={label} style={styles.picker}>
+    <View role="group" aria-label={label} style={[styles.picker, isWrapped && styles.wrapped]}>
       {listWeekdays(firstWeekday).map(renderWeekday)}
     </View>
   );
@@ -61,14 +68,10 @@ const WeekdayPicker = ({ label, value, tone = 'primary', onChange }) => {
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', justifyContent: 'space-between', gap: 4 },
-  weekday: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    maxWidth: SIZES.touchTarget,
-    aspectRatio: 1,
-    borderRadius: RADII.round,
-  },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
+  weekday: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round },
+  circle: { flex: 1, maxWidth: SIZES.touchTarget, aspectRatio: 1 },
+  pill: { width: '23%', height: SIZES.touchTarget },
 });
 
 export default WeekdayPicker;
