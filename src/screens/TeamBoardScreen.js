@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import Board from '../components/board/Board';
 import BoardToolbar from '../components/board/BoardToolbar';
@@ -8,10 +7,11 @@ import EmptyState from '../components/common/EmptyState';
 import ErrorState from '../components/common/ErrorState';
 import IconButton from '../components/common/IconButton';
 import Screen from '../components/common/Screen';
+import ScreenScrollView from '../components/common/ScreenScrollView';
 import Skeleton from '../components/common/Skeleton';
 import StackHeader from '../components/common/StackHeader';
 import TeamPlaceholderScreen from '../components/teams/TeamPlaceholderScreen';
-import { RADII, SPACING } from '../constants/theme';
+import { RADII } from '../constants/theme';
 import { getTotalTaskCount } from '../domain/teamBoard';
 import { useBoardQuery, useTeamDirectory } from '../hooks/teamQueries';
 
@@ -36,11 +36,9 @@ const TeamBoardScreen = ({ navigation, route }) => {
 
   const handleLoadMore = (loadedCount) => setRowLimit(Math.max(rowLimit, loadedCount + PAGE_SIZE));
 
-  const renderBoard = () => {
-    if (totalCount > 0) return <Board board={board} onLoadMore={handleLoadMore} />;
+  const renderPlaceholder = () => {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (!board)
-      return <Skeleton count={3} height={110} radius={RADII.boardCard} style={styles.skeleton} />;
+    if (!board) return <Skeleton count={3} height={110} radius={RADII.boardCard} />;
 
     return (
       <EmptyState
@@ -67,13 +65,13 @@ const TeamBoardScreen = ({ navigation, route }) => {
         )}
       </StackHeader>
       <BoardToolbar team={team} />
-      {renderBoard()}
+      {totalCount > 0 ? (
+        <Board board={board} onLoadMore={handleLoadMore} />
+      ) : (
+        <ScreenScrollView>{renderPlaceholder()}</ScreenScrollView>
+      )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  skeleton: { paddingHorizontal: SPACING.screen },
-});
 
 export default TeamBoardScreen;

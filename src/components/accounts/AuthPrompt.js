@@ -6,7 +6,9 @@ import TextAction from '../common/TextAction';
 /** A centred question followed by the action that answers it. */
 const AuthPrompt = ({ question, ...actionProps }) => (
   <View style={styles.prompt}>
-    <AppText color="textSecondary">{question}</AppText>
+    <AppText color="textSecondary" align="center">
+      {question}
+    </AppText>
     <TextAction variant="headline" {...actionProps} />
   </View>
 );

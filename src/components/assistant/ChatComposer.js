@@ -4,22 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import DictationHint from './DictationHint';
 import { LIMITS } from '../../constants/limits';
-import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/syncQueries';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import BareInput from '../common/BareInput';
 import DiscardPrompt from '../common/DiscardPrompt';
 import FieldError from '../common/FieldError';
 import IconButton from '../common/IconButton';
+import { useComposerTextHeight } from '../common/useComposerTextHeight';
 
 const INPUT_PADDING = 11;
-const MAX_LINE_COUNT = 5;
 
 /** The message field. `ref.current.startDraft(text)` fills and focuses it. */
 const ChatComposer = ({ ref, canSend, onSend }) => {
   const { t } = useTranslation();
-  const { fontScale } = useWindowMetrics();
   const styles = useThemedStyles(createStyles);
   const isOnline = useIsOnline();
   const inputRef = useRef(null);
@@ -29,7 +27,7 @@ const ChatComposer = ({ ref, canSend, onSend }) => {
   const text = draft.trim();
   const isTooLong = text.length > LIMITS.chatTextLength;
   const canSubmit = canSend && text !== '' && !isTooLong;
-  const maxHeight = MAX_LINE_COUNT * TYPOGRAPHY.body.lineHeight * fontScale + 2 * INPUT_PADDING;
+  const maxHeight = useComposerTextHeight() + 2 * INPUT_PADDING;
 
   useImperativeHandle(ref, () => ({
     startDraft: (initialText) => {

@@ -11,6 +11,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTimezone } from '../../hooks/useUser';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import Icon from '../common/Icon';
 import TextAction from '../common/TextAction';
 
@@ -39,6 +40,7 @@ const ViewAction = ({ action }) => {
       label={t('assistant.proposal.view')}
       accessibilityHint={record.title}
       trailingIcon="chevron-forward"
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       onPress={handlePress}
     />
   );
@@ -53,7 +55,13 @@ const ConfirmedProposal = ({ action }) => {
       <ProposalSummary action={action} style={styles.summary} />
       <View style={styles.footer}>
         <Icon name="checkmark-circle" size={18} color="primary" />
-        <AppText variant="label" color="primary" aria-live="polite" style={styles.status}>
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          color="primary"
+          aria-live="polite"
+          style={styles.status}
+        >
           {t(`assistant.proposal.confirmed.${action.type}`)}
         </AppText>
         <ViewAction action={action} />

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { FADE_IN } from '../common/fadeIn';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import Notice from '../common/Notice';
 
 /** Points to the keyboard's dictation key, which no app can press for the user. */
@@ -17,7 +18,7 @@ const DictationHint = () => {
 
   return (
     <Animated.View entering={FADE_IN}>
-      <Notice icon="mic" tone="ai" message={message} />
+      <Notice icon="mic" tone="ai" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} message={message} />
     </Animated.View>
   );
 };

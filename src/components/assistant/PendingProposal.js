@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import ProposalSummary from './ProposalSummary';
 import { useConfirmActionMutation, useDiscardActionMutation } from '../../hooks/chatMutations';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import Badge from '../common/Badge';
 import Button from '../common/Button';
@@ -10,6 +11,7 @@ import Card from '../common/Card';
 
 const PendingProposal = ({ messageId, action }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useThemedStyles(createStyles);
   const confirmMutation = useConfirmActionMutation();
   const discardMutation = useDiscardActionMutation();
@@ -36,7 +38,7 @@ const PendingProposal = ({ messageId, action }) => {
           isCompact
           label={t('assistant.proposal.confirm')}
           accessibilityHint={action.payload.title}
-          icon="checkmark"
+          icon={isLargeText ? undefined : 'checkmark'}
           tone="ai"
           onPress={() => confirmMutation.mutate(actionKey)}
           style={styles.button}

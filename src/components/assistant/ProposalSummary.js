@@ -4,6 +4,7 @@ import { RADII } from '../../constants/theme';
 import { getDayOfMonth, getWeekday } from '../../domain/dates';
 import { describeProposal } from '../../domain/proposalText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import { useTimezone } from '../../hooks/useUser';
 import AppText from '../common/AppText';
@@ -30,11 +31,12 @@ const DateBox = ({ date, tone }) => {
 /** What an action writes: its title, its date in full and its other details. */
 const ProposalSummary = ({ action, style }) => {
   const context = { ...useFormatters(), timezone: useTimezone() };
+  const isLargeText = useIsLargeText();
   const { date, lines } = describeProposal(action, context);
   const tone = action.type === 'create_event' ? 'event' : 'primary';
 
   return (
-    <View accessible style={[styles.summary, style]}>
+    <View accessible style={[styles.summary, isLargeText && styles.stacked, style]}>
       {date ? <DateBox date={date} tone={tone} /> : <IconBox icon="checkbox" size={BOX_SIZE} />}
       <View style={styles.text}>
         <AppText variant="button">{action.payload.title}</AppText>
@@ -50,6 +52,7 @@ const ProposalSummary = ({ action, style }) => {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: 12 },
+  stacked: { flexDirection: 'column', gap: 6 },
   dateBox: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -58,7 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.timeBlock,
   },
   weekday: { textTransform: 'uppercase' },
-  text: { flex: 1, justifyContent: 'center' },
+  text: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
 });
 
 export default ProposalSummary;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import Chip from '../common/Chip';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import SyncIndicator from '../sync/SyncIndicator';
 import ReadOnlyNotice from '../teams/ReadOnlyNotice';
 import TeamAvatars from '../teams/TeamAvatars';
@@ -22,10 +23,11 @@ const BoardToolbar = ({ team }) => {
           label={t('teams.members.title')}
           onPress={() => navigation.navigate('TeamMembers', { teamId: team.id })}
           style={styles.button}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         />
       </View>
       <SyncIndicator />
-      <ReadOnlyNotice team={team} hasAction />
+      <ReadOnlyNotice team={team} hasAction maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} />
     </View>
   );
 };

@@ -5,6 +5,7 @@ import ItemBar from './ItemBar';
 import { describeEvent, describeTask } from './itemText';
 import { isTaskDone } from '../../domain/tasks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useWindowMetrics } from '../../hooks/useWindowMetrics';
@@ -15,7 +16,6 @@ import PendingIcon from '../common/PendingIcon';
 
 const ROW_PADDING = 14;
 const TIME_WIDTHS = { clock24: 50, clock12: 66 };
-const MAX_TIME_FONT_SCALE = 1.4;
 
 const listTimeLines = (item, { t, formatMinuteOfDay }) => {
   if (item.allDay) return [t('calendar.allDay')];
@@ -24,13 +24,29 @@ const listTimeLines = (item, { t, formatMinuteOfDay }) => {
   return [formatMinuteOfDay(item.startMinute), formatMinuteOfDay(item.endMinute)];
 };
 
+const TimeColumn = ({ lines, width }) => (
+  <View style={{ width }}>
+    {lines.map((line, index) => (
+      <AppText
+        key={index}
+        variant={index === 0 ? 'label' : 'caption'}
+        color={index === 0 ? 'text' : 'textSecondary'}
+      >
+        {line}
+      </AppText>
+    ))}
+  </View>
+);
+
 const AgendaRow = ({ item, date, hasDivider, onOpen, onToggle }) => {
   const format = useFormatters();
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
-  const fontScale = Math.min(useWindowMetrics().fontScale, MAX_TIME_FONT_SCALE);
+  const { fontScale } = useWindowMetrics();
+  const isLargeText = useIsLargeText();
 
   const timeWidth = TIME_WIDTHS[format.uses24HourClock ? 'clock24' : 'clock12'] * fontScale;
+  const dividerLeft = ROW_PADDING + (isLargeText ? 0 : timeWidth + 6);
   const timeLines = listTimeLines(item, format);
   const details = (item.task ? describeTask : describeEvent)(item, date, format);
   const isDone = Boolean(item.task) && isTaskDone(item.task);
@@ -38,7 +54,7 @@ const AgendaRow = ({ item, date, hasDivider, onOpen, onToggle }) => {
 
   return (
     <View style={styles.row}>
-      {hasDivider && <View style={[styles.divider, { left: ROW_PADDING + timeWidth + 6 }]} />}
+      {hasDivider && <View style={[styles.divider, { left: dividerLeft }]} />}
       <Pressable
         role="button"
         aria-label={[item.title, timeLines.join('–'), details, syncLabel]
@@ -47,29 +63,19 @@ const AgendaRow = ({ item, date, hasDivider, onOpen, onToggle }) => {
         onPress={() => onOpen(item)}
         style={({ pressed }) => [styles.content, pressed && styles.pressed]}
       >
-        <View style={{ width: timeWidth }}>
-          {timeLines.map((line, index) => (
-            <AppText
-              key={index}
-              variant={index === 0 ? 'label' : 'caption'}
-              color={index === 0 ? 'text' : 'textSecondary'}
-              maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
-            >
-              {line}
-            </AppText>
-          ))}
-        </View>
+        {!isLargeText && <TimeColumn lines={timeLines} width={timeWidth} />}
         <ItemBar color={palette[item.task ? 'primary' : 'event'].fill} style={styles.bar} />
         <View style={styles.text}>
+          {isLargeText && <AppText variant="caption">{timeLines.join(' – ')}</AppText>}
           <AppText
             variant="item"
             color={isDone ? 'textSecondary' : 'text'}
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
             style={isDone && styles.done}
           >
             {item.title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
             {details}
           </AppText>
         </View>

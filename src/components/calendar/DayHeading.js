@@ -8,15 +8,25 @@ import AppText from '../common/AppText';
 const CHARACTER_WIDTH = 9.5;
 const RESERVED_WIDTH = 170;
 
+/** Keeps the short date on one line beside the button. */
+const MAX_FONT_SCALE = 1.3;
+
 const DayHeading = ({ date, style, children }) => {
   const { formatDate } = useFormatters();
   const { width, fontScale } = useWindowMetrics();
   const longDate = formatDate(date, 'long');
-  const hasRoom = longDate.length * CHARACTER_WIDTH * fontScale <= width - RESERVED_WIDTH;
+  const characterWidth = CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const hasRoom = longDate.length * characterWidth <= width - RESERVED_WIDTH;
 
   return (
     <View style={[styles.heading, style]}>
-      <AppText role="heading" aria-label={longDate} variant="title3" style={styles.title}>
+      <AppText
+        role="heading"
+        aria-label={longDate}
+        variant="title3"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {hasRoom ? longDate : formatDate(date, 'short')}
       </AppText>
       {children}

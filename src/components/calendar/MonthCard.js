@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import IconButton from '../common/IconButton';
 import TextAction from '../common/TextAction';
 
@@ -20,7 +21,13 @@ const WeekdayInitials = ({ dates }) => {
   return (
     <View aria-hidden style={styles.weekdays}>
       {dates.map(getWeekday).map((weekday) => (
-        <AppText key={weekday} variant="micro" color="textSecondary" style={styles.weekday}>
+        <AppText
+          key={weekday}
+          variant="micro"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          color="textSecondary"
+          style={styles.weekday}
+        >
           {formatWeekday(weekday, 'narrow')}
         </AppText>
       ))}
@@ -53,13 +60,20 @@ const MonthCard = ({ selectedDate, onSelect, onSelectToday }) => {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="title3" style={styles.title}>
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="title3"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.title}
+        >
           {formatDate(monthStart, 'monthYear')}
         </AppText>
         {!showsToday && (
           <TextAction
             label={t('calendar.today')}
             aria-label={t('calendar.backToToday')}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             onPress={handleToday}
           />
         )}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADII, SIZES } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import PressableScale from '../common/PressableScale';
 
 /** A button in an `ItemStrip`: `leading`, `title`, then `detail` in the colour of `tone`. */
@@ -16,11 +17,16 @@ const StripItem = ({ title, detail, tone, leading, style, ...pressableProps }) =
       {...pressableProps}
     >
       {leading}
-      <AppText variant="label" numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {Boolean(detail) && (
-        <AppText variant="caption" color={tone}>
+        <AppText variant="caption" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} color={tone}>
           {detail}
         </AppText>
       )}

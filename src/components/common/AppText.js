@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { getMaxFontScale } from './fontScaleLimits';
 import { resolveColor, TYPOGRAPHY } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
@@ -10,7 +11,7 @@ const AppText = ({ variant = 'body', color = 'text', align, style, ...textProps 
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[variantStyles[variant], colorStyles[color] ?? { color }, alignStyles[align], style]}
       {...textProps}
     />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
+import { BAR_MAX_FONT_SCALE } from './fontScaleLimits';
 import Icon from './Icon';
 import { getVariantColors } from './variantColors';
 import { RADII, SIZES } from '../../constants/theme';
@@ -14,7 +15,13 @@ const Badge = ({ label, icon, tone = 'primary', isSolid = false, style }) => {
   return (
     <View style={[styles.badge, { backgroundColor: background }, style]}>
       {icon && <Icon name={icon} size={12} color={foreground} />}
-      <AppText variant="micro" color={foreground} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="micro"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        color={foreground}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

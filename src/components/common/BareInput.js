@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput } from 'react-native';
 
+import { getMaxFontScale } from './fontScaleLimits';
 import { TYPOGRAPHY } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -15,7 +16,7 @@ const BareInput = ({ label, variant = 'body', style, ...inputProps }) => {
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={palette.textSecondary}
       selectionColor={palette.primary.fill}
       style={[

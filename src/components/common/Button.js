@@ -41,7 +41,7 @@ const Button = ({
           variant={isCompact ? 'buttonCompact' : 'button'}
           color={foreground}
           align="center"
-          maxFontSizeMultiplier={isCompact ? 1.4 : 2}
+          maxFontSizeMultiplier={isCompact ? 1.4 : 1.6}
           style={styles.label}
         >
           {label}

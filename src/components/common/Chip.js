@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
+import { BODY_MAX_FONT_SCALE } from './fontScaleLimits';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
 import { RADII, SIZES } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePalette } from '../../hooks/usePalette';
 
 const getChipColors = (palette, { tone, isSelected, isSolid }) => {
@@ -28,10 +30,12 @@ const Chip = ({
   tone = 'primary',
   isSelected,
   isSolid = false,
+  maxFontSizeMultiplier = BODY_MAX_FONT_SCALE,
   style,
   ...pressableProps
 }) => {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const { background, border, text } = getChipColors(palette, { tone, isSelected, isSolid });
 
   return (
@@ -45,7 +49,13 @@ const Chip = ({
     >
       {dotTone && <View style={[styles.dot, { backgroundColor: palette[dotTone].fill }]} />}
       {icon && <Icon name={icon} size={15} color={iconColor ?? text} />}
-      <AppText variant="label" color={text} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        color={text}
+        numberOfLines={isLargeText ? 2 : 1}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={15} color={text} />}

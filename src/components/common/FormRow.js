@@ -65,7 +65,11 @@ const FormRow = ({
           <View style={[styles.trailing, isLargeText && styles.wrapping]}>
             {children}
             {Boolean(value) && (
-              <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
+              <AppText
+                color="textSecondary"
+                numberOfLines={isLargeText ? 2 : 1}
+                style={styles.value}
+              >
                 {value}
               </AppText>
             )}

@@ -2,12 +2,22 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import Button from './Button';
+import { BODY_MAX_FONT_SCALE } from './fontScaleLimits';
 import Icon from './Icon';
 import { RADII } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 
 /** A tinted statement of a locked, read-only or denied state, with the action that resolves it. */
-const Notice = ({ icon, tone = 'warning', title, message, actionLabel, onAction, style }) => {
+const Notice = ({
+  icon,
+  tone = 'warning',
+  title,
+  message,
+  actionLabel,
+  onAction,
+  maxFontSizeMultiplier = BODY_MAX_FONT_SCALE,
+  style,
+}) => {
   const palette = usePalette();
 
   return (
@@ -15,9 +25,17 @@ const Notice = ({ icon, tone = 'warning', title, message, actionLabel, onAction,
       <View accessible style={styles.statement}>
         {icon && <Icon name={icon} size={22} color={tone} />}
         <View style={styles.text}>
-          {Boolean(title) && <AppText variant="buttonCompact">{title}</AppText>}
+          {Boolean(title) && (
+            <AppText variant="buttonCompact" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+              {title}
+            </AppText>
+          )}
           {Boolean(message) && (
-            <AppText variant="footnote" color={title ? 'textSecondary' : 'text'}>
+            <AppText
+              variant="footnote"
+              maxFontSizeMultiplier={maxFontSizeMultiplier}
+              color={title ? 'textSecondary' : 'text'}
+            >
               {message}
             </AppText>
           )}

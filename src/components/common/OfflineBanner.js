@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
+import { BAR_MAX_FONT_SCALE } from './fontScaleLimits';
 import Icon from './Icon';
 import { RADII } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/syncQueries';
@@ -19,10 +20,15 @@ const OfflineBanner = ({ message, style }) => {
     <View accessible role="alert" aria-live="polite" style={[styles.banner, style]}>
       <Icon name="cloud-offline-outline" size={24} color="onInverse" />
       <View style={styles.text}>
-        <AppText variant="headline" color="onInverse">
+        <AppText variant="headline" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} color="onInverse">
           {t('common.offline.title')}
         </AppText>
-        <AppText variant="caption" color="onInverse" style={styles.message}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          color="onInverse"
+          style={styles.message}
+        >
           {message ?? t('common.offline.message')}
         </AppText>
       </View>

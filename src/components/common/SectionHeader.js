@@ -11,10 +11,18 @@ const SectionHeader = ({ title, count, color, dotTone, style, children }) => {
 
   return (
     <View style={[styles.header, isLargeText && styles.wrapping, style]}>
-      {dotTone && <View style={[styles.dot, { backgroundColor: palette[dotTone].fill }]} />}
-      <AppText role="heading" variant="title3" color={color} numberOfLines={1} style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.heading}>
+        {dotTone && <View style={[styles.dot, { backgroundColor: palette[dotTone].fill }]} />}
+        <AppText
+          role="heading"
+          variant="title3"
+          color={color}
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      </View>
       <AppText variant="label" color="textSecondary" style={styles.count}>
         {count}
       </AppText>
@@ -32,6 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  heading: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   dot: { width: 12, height: 12, borderRadius: 4 },
   title: { flexShrink: 1 },
   count: { flexGrow: 1, flexShrink: 0, marginTop: 2 },

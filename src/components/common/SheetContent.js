@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
 import AppText from './AppText';
+import { BAR_MAX_FONT_SCALE } from './fontScaleLimits';
 import IconButton from './IconButton';
 import { SPACING } from '../../constants/theme';
 
@@ -23,11 +24,20 @@ const SheetContent = ({
       {Boolean(title) && (
         <View style={[styles.header, headerAction === null && styles.plainHeader]}>
           <View style={styles.titles}>
-            <AppText role="heading" variant="title2" numberOfLines={3}>
+            <AppText
+              role="heading"
+              variant="title2"
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              numberOfLines={3}
+            >
               {title}
             </AppText>
             {Boolean(subtitle) && (
-              <AppText variant="footnote" color="textSecondary">
+              <AppText
+                variant="footnote"
+                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+                color="textSecondary"
+              >
                 {subtitle}
               </AppText>
             )}

@@ -22,7 +22,7 @@ const StackHeader = ({ title, subtitle, backIcon = 'chevron-back', backLabel, ch
       </View>
       <View style={styles.titles}>
         {Boolean(title) && (
-          <AppText role="heading" variant="title3" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="title3" numberOfLines={1} maxFontSizeMultiplier={1.25}>
             {title}
           </AppText>
         )}
@@ -31,7 +31,7 @@ const StackHeader = ({ title, subtitle, backIcon = 'chevron-back', backLabel, ch
             variant="caption"
             color="textSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.25}
           >
             {subtitle}
           </AppText>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import AppText from './AppText';
+import { getMaxFontScale } from './fontScaleLimits';
 import Icon from './Icon';
 import PressableScale from './PressableScale';
 
@@ -13,6 +14,7 @@ const TextAction = ({
   trailingIcon,
   tone = 'primary',
   variant = 'label',
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...pressableProps
 }) => {
@@ -26,7 +28,12 @@ const TextAction = ({
       {...pressableProps}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
-      <AppText variant={variant} color={color} style={styles.label}>
+      <AppText
+        variant={variant}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        color={color}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import AppText from './AppText';
+import { BAR_MAX_FONT_SCALE } from './fontScaleLimits';
 import Icon from './Icon';
 import TextAction from './TextAction';
 import { MOTION, RADII, SIZES, SPACING } from '../../constants/theme';
@@ -39,13 +40,20 @@ const ToastMessage = ({ message, tone = 'primary', onUndo, onHide }) => {
   return (
     <View role="status" style={[styles.toast, { marginBottom }]}>
       <Icon size={22} {...(TONE_ICONS[tone] ?? NEUTRAL_ICON)} />
-      <AppText variant="item" color="onInverse" numberOfLines={4} style={styles.message}>
+      <AppText
+        variant="item"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        color="onInverse"
+        numberOfLines={4}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {onUndo && (
         <TextAction
           label={t('common.undo')}
           variant="headline"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           tone="inverseAccent"
           onPress={handleUndo}
         />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getGoalPace, getGoalPercent, isGoalCompleted } from '../../domain/goals';
 import { useToday } from '../../hooks/useClock';
 import { useGoalAmountFormatter } from '../../hooks/useGoalAmountFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Card from '../common/Card';
@@ -20,6 +21,7 @@ const describeDeadline = (t, dayCount) => {
 /** `isCompact` is the half-width card, whose percentage moves to the second line. */
 const GoalCard = ({ goal, tone, isCompact, isPending, onOpen }) => {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
   const formatAmount = useGoalAmountFormatter();
   const { remainingDayCount } = getGoalPace(goal, useToday());
 
@@ -58,12 +60,12 @@ const GoalCard = ({ goal, tone, isCompact, isPending, onOpen }) => {
         {!isCompact && statusElement}
       </View>
 
-      <View style={[styles.row, styles.amountRow, isCompact && styles.compactRow]}>
+      <View style={[!isStacked && styles.row, styles.amountRow, isCompact && styles.compactRow]}>
         <AppText
           variant="footnote"
           color="textSecondary"
           numberOfLines={isCompact ? 1 : 2}
-          style={styles.text}
+          style={!isStacked && styles.text}
         >
           <AppText variant="label">{current}</AppText>
           {target}

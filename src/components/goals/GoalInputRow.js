@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { RADII } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import BareInput from '../common/BareInput';
 import FormRow from '../common/FormRow';
@@ -11,6 +12,7 @@ const HIT_SLOP = { top: 5, bottom: 5 };
 /** A `FormRow` with a short input bound to the field `name`. Other props go to the input. */
 const GoalInputRow = ({ control, name, icon, label, ...inputProps }) => {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
 
@@ -25,7 +27,7 @@ const GoalInputRow = ({ control, name, icon, label, ...inputProps }) => {
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
-        style={[styles.input, fieldState.invalid && styles.invalid]}
+        style={[styles.input, isLargeText && styles.wide, fieldState.invalid && styles.invalid]}
         {...inputProps}
       />
     </FormRow>
@@ -44,6 +46,7 @@ const createStyles = (palette) =>
       backgroundColor: palette.surfaceMuted,
       textAlign: 'right',
     },
+    wide: { width: 200 },
     invalid: { borderColor: palette.danger.accent, backgroundColor: palette.danger.container },
   });
 

@@ -6,6 +6,7 @@ import { RADII } from '../../constants/theme';
 import { getGoalPace, getGoalPercent, isGoalCompleted } from '../../domain/goals';
 import { useToday } from '../../hooks/useClock';
 import { useGoalAmountFormatter } from '../../hooks/useGoalAmountFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -23,6 +24,7 @@ const buildDeadlineCell = (t, dayCount) => {
 /** What remains of `goal`, and the pace that meets its deadline. */
 const GoalPacePanel = ({ goal }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useThemedStyles(createStyles);
   const formatAmount = useGoalAmountFormatter();
   const { remainingAmount, remainingDayCount, pace } = getGoalPace(goal, useToday());
@@ -53,9 +55,13 @@ const GoalPacePanel = ({ goal }) => {
   ];
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, isLargeText && styles.stacked]}>
       {cells.filter(Boolean).map((cell, index) => (
-        <StatisticCell key={cell.caption} style={index > 0 && styles.divided} {...cell} />
+        <StatisticCell
+          key={cell.caption}
+          style={index > 0 && !isLargeText && styles.divided}
+          {...cell}
+        />
       ))}
     </View>
   );
@@ -76,6 +82,7 @@ const createStyles = (palette) =>
       gap: 8,
       backgroundColor: palette.primary.container,
     },
+    stacked: { flexDirection: 'column', gap: 12 },
     divided: { borderLeftWidth: 1, borderLeftColor: palette.track },
   });
 

@@ -8,6 +8,7 @@ import TodayCheckBar from './TodayCheckBar';
 import { SPACING } from '../../constants/theme';
 import { getHabitStatistics, summarizeHabit } from '../../domain/habitDays';
 import { useToday } from '../../hooks/useClock';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import Card from '../common/Card';
 import ScreenScrollView from '../common/ScreenScrollView';
 import StatisticCell from '../goals/StatisticCell';
@@ -15,6 +16,7 @@ import StatisticCell from '../goals/StatisticCell';
 /** The content of a habit's detail screen. */
 const HabitOverview = ({ habit, checkLog, onEdit }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const { currentStreak, bestStreak, todayStatus } = summarizeHabit(habit, checkLog, today);
   const { completionPercent: percent, checkInCount } = getHabitStatistics(habit, checkLog, today);
@@ -32,9 +34,9 @@ const HabitOverview = ({ habit, checkLog, onEdit }) => {
     <>
       <ScreenScrollView>
         <StreakCard currentStreak={currentStreak} bestStreak={bestStreak} />
-        <View style={styles.statistics}>
+        <View style={[styles.statistics, !isLargeText && styles.row]}>
           {statistics.map((statistic) => (
-            <Card key={statistic.caption} style={styles.statistic}>
+            <Card key={statistic.caption} style={[styles.statistic, !isLargeText && styles.column]}>
               <StatisticCell variant="title2" {...statistic} />
             </Card>
           ))}
@@ -51,8 +53,10 @@ const HabitOverview = ({ habit, checkLog, onEdit }) => {
 };
 
 const styles = StyleSheet.create({
-  statistics: { flexDirection: 'row', gap: SPACING.cardGap },
-  statistic: { flex: 1, flexDirection: 'row', paddingHorizontal: 0 },
+  statistics: { gap: SPACING.cardGap },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  statistic: { flexDirection: 'row', paddingHorizontal: 0 },
   footer: { paddingHorizontal: SPACING.screen, paddingVertical: 8 },
 });
 

@@ -6,6 +6,7 @@ import HabitTilePages from './HabitTilePages';
 import { RADII } from '../../constants/theme';
 import { countDoneToday, filterTodayHabits } from '../../domain/habitDays';
 import { useHabitEntriesQuery } from '../../hooks/habitQueries';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
@@ -16,6 +17,7 @@ import TileButton from '../common/TileButton';
 
 const Prompt = ({ icon, message, buttonIcon, ...buttonProps }) => {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -28,7 +30,7 @@ const Prompt = ({ icon, message, buttonIcon, ...buttonProps }) => {
           </View>
           <View style={styles.dashedRing} />
         </View>
-        <AppText variant="footnote" align="center" style={styles.message}>
+        <AppText variant="footnote" align="center" style={!isLargeText && styles.message}>
           {message}
         </AppText>
       </View>

@@ -8,6 +8,7 @@ import { useToday } from '../../hooks/useClock';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import Icon from '../common/Icon';
 import TextAction from '../common/TextAction';
 
@@ -47,11 +48,21 @@ const TodayCheckBar = ({ habitId, todayStatus }) => {
       ) : (
         <DayMark status={todayStatus} size={28} />
       )}
-      <AppText variant="button" color={isRestDay ? 'textSecondary' : 'streak'} style={styles.grow}>
+      <AppText
+        variant="button"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        color={isRestDay ? 'textSecondary' : 'streak'}
+        style={styles.grow}
+      >
         {t(`habits.detail.today.${todayStatus}`)}
       </AppText>
       {!isRestDay && (
-        <TextAction tone="streak" label={t('common.undo')} onPress={() => setCheck(null)} />
+        <TextAction
+          tone="streak"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          label={t('common.undo')}
+          onPress={() => setCheck(null)}
+        />
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import StepScreen from './StepScreen';
 import { SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useOnboardingStep } from '../../hooks/useOnboardingStep';
 import AppText from '../common/AppText';
@@ -19,9 +20,10 @@ const REMINDER_KINDS = [
 
 const ReminderKindCard = ({ kind: { key, icon, tone } }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Card accessible tone={tone} style={styles.card}>
+    <Card accessible tone={tone} style={[styles.card, isLargeText && styles.fullWidth]}>
       <IconBox icon={icon} tone={tone} variant="inset" size={44} style={styles.icon} />
       <AppText variant="tileTitle">{t(`onboarding.notifications.examples.${key}.title`)}</AppText>
       <AppText variant="footnote" color="textSecondary">
@@ -78,6 +80,7 @@ const RemindersStep = () => {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.cardGap },
   card: { flexGrow: 1, flexBasis: '40%', gap: 2, padding: SPACING.tile },
+  fullWidth: { flexBasis: '100%' },
   icon: { marginBottom: 18 },
 });
 

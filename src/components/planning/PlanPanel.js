@@ -8,6 +8,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import Icon from '../common/Icon';
 import IconBox from '../common/IconBox';
 import TextAction from '../common/TextAction';
@@ -37,7 +38,12 @@ const UnplacedTasks = ({ plan: { unplacedTasks, omittedCount } }) => {
   return (
     <ScrollView style={styles.unplaced} contentContainerStyle={styles.unplacedContent}>
       <Icon name="alert-circle" size={16} color="warning" style={styles.unplacedIcon} />
-      <AppText variant="label" color="warning" style={styles.flexible}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        color="warning"
+        style={styles.flexible}
+      >
         {t('planning.unplaced', { count, titles: titles.join(', ') })}
       </AppText>
     </ScrollView>
@@ -59,12 +65,16 @@ const PlanPanel = ({ plan, endMinute, isSaving, ...handlers }) => {
   return (
     <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.screen) }]}>
       <View style={styles.row}>
-        <IconBox icon="sparkles" tone="ai" variant="inset" size={40} />
+        {!isLargeText && <IconBox icon="sparkles" tone="ai" variant="inset" size={40} />}
         <View aria-live="polite" style={styles.flexible}>
-          <AppText role="heading" variant="tileTitle" maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="tileTitle" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {title}
           </AppText>
-          <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="footnote"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            color="textSecondary"
+          >
             {hint}
           </AppText>
         </View>
@@ -91,6 +101,7 @@ const PlanPanel = ({ plan, endMinute, isSaving, ...handlers }) => {
       )}
       <View style={styles.row}>
         <Button
+          isCompact={isLargeText}
           variant="inset"
           tone="ai"
           label={t(hasProposals ? 'planning.discard' : 'common.close')}
@@ -99,6 +110,7 @@ const PlanPanel = ({ plan, endMinute, isSaving, ...handlers }) => {
         />
         {hasProposals && (
           <Button
+            isCompact={isLargeText}
             icon={isLargeText ? undefined : 'checkmark'}
             tone="ai"
             label={t('planning.confirm')}

@@ -28,8 +28,9 @@ const PlanPreview = ({ schedule, onClose }) => {
     [plan, date, timezone],
   );
 
-  if (!plan && candidatesQuery.isError) return <ErrorState onRetry={candidatesQuery.refetch} />;
-  if (!plan) return <Skeleton count={4} style={styles.skeleton} />;
+  if (!plan && candidatesQuery.isError)
+    return <ErrorState isCompact onRetry={candidatesQuery.refetch} style={styles.placeholder} />;
+  if (!plan) return <Skeleton count={4} style={styles.placeholder} />;
 
   return (
     <>
@@ -55,7 +56,7 @@ const PlanPreview = ({ schedule, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  skeleton: { margin: SPACING.screen },
+  placeholder: { margin: SPACING.screen },
 });
 
 export default PlanPreview;

@@ -7,6 +7,10 @@ import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import BareInput from '../common/BareInput';
+import { getMaxFontScale } from '../common/fontScaleLimits';
+
+/** The text is as large as a title. The input and its copy must scale alike. */
+const MAX_FONT_SCALE = getMaxFontScale('title2');
 
 /**
  * A growing input that highlights `tokens`. The visible text is a styled copy behind the input,
@@ -23,7 +27,12 @@ const HighlightedInput = ({ value, tokens, ...inputProps }) => {
 
   return (
     <View style={styles.container}>
-      <AppText aria-hidden textBreakStrategy="simple" style={styles.text}>
+      <AppText
+        aria-hidden
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        textBreakStrategy="simple"
+        style={styles.text}
+      >
         {splitByTokens(value, tokens).map(({ start, text, token }) => (
           <Text key={start} style={token && [styles.highlight, getHighlight(token)]}>
             {text}
@@ -34,6 +43,7 @@ const HighlightedInput = ({ value, tokens, ...inputProps }) => {
         multiline
         value={value}
         scrollEnabled={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         textBreakStrategy="simple"
         style={[styles.text, styles.input, StyleSheet.absoluteFill]}
         {...inputProps}

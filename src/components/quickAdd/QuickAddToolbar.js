@@ -40,6 +40,7 @@ const QuickAddToolbar = ({ draft, onMoreDetails, onSubmit }) => {
         ))}
         <TextAction
           label={t('quickAdd.moreDetails')}
+          maxFontSizeMultiplier={1.1}
           onPress={onMoreDetails}
           style={styles.details}
         />

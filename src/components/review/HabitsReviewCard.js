@@ -6,6 +6,7 @@ import { describeChange } from './reviewPresentation';
 import WeekdayLabels from './WeekdayLabels';
 import { SPACING } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
@@ -14,6 +15,7 @@ import { describeHabitDays } from '../habits/habitPresentation';
 
 const HabitWeekRow = ({ title, days }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatWeekday } = useFormatters();
 
   return (
@@ -21,12 +23,12 @@ const HabitWeekRow = ({ title, days }) => {
       accessible
       role="img"
       aria-label={`${title}: ${describeHabitDays(days, { t, formatWeekday })}`}
-      style={styles.row}
+      style={isLargeText ? styles.stackedRow : styles.row}
     >
-      <AppText variant="label" numberOfLines={1} style={styles.title}>
+      <AppText variant="label" numberOfLines={1} style={!isLargeText && styles.title}>
         {title}
       </AppText>
-      <View style={[styles.grid, styles.marks]}>
+      <View style={[!isLargeText && styles.grid, styles.marks]}>
         {days.map((day) => (
           <DayMark key={day.date} status={day.status} />
         ))}
@@ -35,7 +37,7 @@ const HabitWeekRow = ({ title, days }) => {
   );
 };
 
-const Completion = ({ habits }) => {
+const Completion = ({ habits, style }) => {
   const { t } = useTranslation();
   const { doneCount, expectedCount, percent, previousPercent } = habits;
   const formatPoints = (count) => t('review.habits.points', { count });
@@ -48,7 +50,7 @@ const Completion = ({ habits }) => {
       accessible
       role="img"
       aria-label={t('review.habits.summary', values).trim()}
-      style={styles.completion}
+      style={[styles.completion, style]}
     >
       <AppText variant="label" color="streak">
         {t('review.habits.completion', values)}
@@ -60,15 +62,18 @@ const Completion = ({ habits }) => {
 
 const HabitsReviewCard = ({ review: { days, habits } }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card tone="streak" style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, isLargeText && styles.wrapping]}>
         <Icon name="flame" size={15} color="streak" />
         <AppText role="heading" variant="label">
           {t('habits.title')}
         </AppText>
-        {habits.percent !== null && <Completion habits={habits} />}
+        {habits.percent !== null && (
+          <Completion habits={habits} style={isLargeText && styles.stackedCompletion} />
+        )}
       </View>
 
       {habits.rows.map((row) => (
@@ -80,7 +85,7 @@ const HabitsReviewCard = ({ review: { days, habits } }) => {
           {t('review.habits.empty')}
         </AppText>
       ) : (
-        <View aria-hidden style={[styles.grid, styles.weekdays]}>
+        <View aria-hidden style={!isLargeText && [styles.grid, styles.weekdays]}>
           <WeekdayLabels days={days} />
         </View>
       )}
@@ -99,7 +104,10 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: 8,
   },
+  wrapping: { flexWrap: 'wrap' },
+  stackedCompletion: { minWidth: '100%', justifyContent: 'flex-start' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  stackedRow: { gap: 4 },
   title: { flex: 1 },
   grid: { width: '64%' },
   marks: { flexDirection: 'row', justifyContent: 'space-around' },

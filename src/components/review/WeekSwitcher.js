@@ -5,6 +5,7 @@ import { RADII } from '../../constants/theme';
 import { addDays, countDaysBetween, DAYS_PER_WEEK } from '../../domain/dates';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import PagingButtons from '../common/PagingButtons';
 
 const WeekSwitcher = ({ weekStart, currentWeekStart, isInProgress, onChange }) => {
@@ -22,10 +23,15 @@ const WeekSwitcher = ({ weekStart, currentWeekStart, isInProgress, onChange }) =
       onStep={(step) => onChange(addDays(weekStart, step * DAYS_PER_WEEK))}
     >
       <View accessible aria-live="polite" style={styles.titles}>
-        <AppText variant="buttonCompact" align="center">
+        <AppText variant="buttonCompact" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} align="center">
           {t('review.weeksAgo', { count: weekCount })}
         </AppText>
-        <AppText variant="caption" color="textSecondary" align="center">
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          color="textSecondary"
+          align="center"
+        >
           {t(isInProgress ? 'review.comparedWithSameDays' : 'review.comparedWithWeekBefore')}
         </AppText>
       </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useUser } from '../../hooks/useUser';
 import AppText from '../common/AppText';
@@ -11,6 +12,7 @@ import Icon from '../common/Icon';
 
 const ProfileCard = ({ onPress }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useThemedStyles(createStyles);
   const { displayName, email, avatarUrl } = useUser();
 
@@ -26,7 +28,7 @@ const ProfileCard = ({ onPress }) => {
         </View>
       </View>
       <View style={styles.text}>
-        <AppText variant="title3" numberOfLines={1}>
+        <AppText variant="title3" numberOfLines={isLargeText ? 2 : 1}>
           {name}
         </AppText>
         <AppText variant="footnote" color="textSecondary" numberOfLines={1}>

@@ -8,6 +8,7 @@ import { useSession } from '../../hooks/useSession';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useSyncStore } from '../../store/syncStore';
 import AppText from '../common/AppText';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import Icon from '../common/Icon';
 import PressableScale from '../common/PressableScale';
 
@@ -26,10 +27,15 @@ const SyncBar = ({ leading, title, detail, style }) => {
     >
       {leading}
       <View style={styles.text}>
-        <AppText variant="label" color="onInverse">
+        <AppText variant="label" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} color="onInverse">
           {title}
         </AppText>
-        <AppText variant="caption" color="onInverse" style={styles.detail}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          color="onInverse"
+          style={styles.detail}
+        >
           {detail}
         </AppText>
       </View>

@@ -4,32 +4,31 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIMITS } from '../../constants/limits';
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useAddCommentMutation } from '../../hooks/teamMutations';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import BareInput from '../common/BareInput';
 import DiscardPrompt from '../common/DiscardPrompt';
 import FieldError from '../common/FieldError';
 import IconButton from '../common/IconButton';
+import { useComposerTextHeight } from '../common/useComposerTextHeight';
 
 const BAR_PADDING = 10;
 const INPUT_PADDING = 11;
-const MAX_LINE_COUNT = 5;
 
 /** The field for a new comment. The draft is cleared only after the comment is stored. */
 const CommentComposer = ({ taskId, onSend }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowMetrics();
   const styles = useThemedStyles(createStyles);
   const addMutation = useAddCommentMutation();
   const [draft, setDraft] = useState('');
   const text = draft.trim();
   const isTooLong = text.length > LIMITS.commentLength;
   const canSend = text !== '' && !isTooLong && !addMutation.isPending;
-  const lineCount = draft === '' ? 1 : MAX_LINE_COUNT;
-  const maxHeight = lineCount * TYPOGRAPHY.body.lineHeight * fontScale + 2 * INPUT_PADDING;
+  const maxHeight = useComposerTextHeight({ isSingleLine: draft === '' }) + 2 * INPUT_PADDING;
 
   const handleSend = () => {
     onSend();
@@ -43,7 +42,7 @@ const CommentComposer = ({ taskId, onSend }) => {
         <BareInput
           multiline
           label={t('teams.comments.add')}
-          placeholder={t('teams.comments.add')}
+          placeholder={t(isLargeText ? 'teams.comments.shortPlaceholder' : 'teams.comments.add')}
           value={draft}
           onChangeText={setDraft}
           style={[styles.input, { maxHeight }]}

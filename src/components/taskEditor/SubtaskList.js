@@ -29,14 +29,16 @@ const AddSubtaskRow = ({ subtasks, onPress }) => {
       style={({ pressed }) => [styles.addRow, pressed && styles.pressed]}
     >
       <Icon name="add" size={24} color="primary" />
-      <AppText variant="headline" color="primary" style={styles.addLabel}>
-        {t('tasks.subtasks.add')}
-      </AppText>
-      {totalCount > 0 && (
-        <AppText variant="caption" color="textSecondary">
-          {t('tasks.subtasks.progress', { doneCount, totalCount })}
+      <View style={styles.addLabels}>
+        <AppText variant="headline" color="primary">
+          {t('tasks.subtasks.add')}
         </AppText>
-      )}
+        {totalCount > 0 && (
+          <AppText variant="caption" color="textSecondary">
+            {t('tasks.subtasks.progress', { doneCount, totalCount })}
+          </AppText>
+        )}
+      </View>
     </Pressable>
   );
 };
@@ -104,7 +106,15 @@ const createStyles = (palette) =>
       paddingRight: 14,
     },
     pressed: { backgroundColor: palette.track },
-    addLabel: { flex: 1 },
+    addLabels: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: 8,
+      paddingVertical: 6,
+    },
     error: { marginTop: 10, marginLeft: 56, marginRight: 14 },
   });
 

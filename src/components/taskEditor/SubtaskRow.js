@@ -65,6 +65,7 @@ const SubtaskRow = ({ subtask, drag, onChange, onSubmit, onDelete, ...orderProps
           blurOnSubmit
           scrollEnabled={false}
           variant="item"
+          maxFontSizeMultiplier={1.6}
           label={inputLabel}
           placeholder={t('tasks.subtasks.placeholder')}
           value={subtask.title}

@@ -5,6 +5,7 @@ import { getPriorityStyle } from './priorityStyles';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import AppText from '../common/AppText';
+import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import Icon from '../common/Icon';
 
 /** A flag over the short word for `priority`. */
@@ -15,7 +16,7 @@ const PriorityFlag = ({ priority }) => {
   return (
     <View style={styles.flag}>
       <Icon name={icon} size={15} color={iconColor} />
-      <AppText variant="micro" color={tone}>
+      <AppText variant="micro" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} color={tone}>
         {t(`tasks.shortPriorities.${priority}`)}
       </AppText>
     </View>

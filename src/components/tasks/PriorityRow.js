@@ -41,6 +41,7 @@ const PriorityStatus = ({ task, isRunning }) => {
 
 const PriorityRow = ({ task, isFirst, isRunning, isPending, canToggle, onToggle, onOpen }) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -57,11 +58,12 @@ const PriorityRow = ({ task, isFirst, isRunning, isPending, canToggle, onToggle,
         onPress={() => onOpen(task)}
         style={({ pressed }) => [
           styles.body,
+          isLargeText && styles.wrapping,
           !isFirst && styles.divided,
           pressed && styles.pressed,
         ]}
       >
-        <TaskTitle task={task} style={styles.title} />
+        <TaskTitle task={task} style={isLargeText ? styles.wideTitle : styles.title} />
         {isPending && <PendingIcon size={15} />}
         <PriorityStatus task={task} isRunning={isRunning} />
       </Pressable>
@@ -82,6 +84,8 @@ const createStyles = (palette) =>
     divided: { borderTopWidth: 1, borderTopColor: palette.divider },
     pressed: { opacity: 0.5 },
     title: { flex: 1 },
+    wrapping: { flexWrap: 'wrap', rowGap: 2, paddingVertical: 6 },
+    wideTitle: { width: '100%' },
   });
 
 export default memo(PriorityRow);

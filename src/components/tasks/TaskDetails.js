@@ -7,12 +7,12 @@ import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
-const Detail = memo(function Detail({ icon, text, color = 'textSecondary', minHeight }) {
+const Detail = memo(function Detail({ icon, text, color = 'textSecondary', minHeight, lineCount }) {
   return (
     <View style={[styles.detail, { minHeight }]}>
       {icon && <Icon name={icon} size={13} color={color} />}
       {text && (
-        <AppText variant="caption" color={color} numberOfLines={1} style={styles.text}>
+        <AppText variant="caption" color={color} numberOfLines={lineCount} style={styles.text}>
           {text}
         </AppText>
       )}
@@ -35,7 +35,14 @@ const TaskDetails = ({ details }) => {
     <View style={[styles.line, !isLargeText && { maxHeight: lineHeight }]}>
       {details.map(({ icon, text, color }, index) => (
         // Keyed by index, so that a recycled row updates its views in place.
-        <Detail key={index} icon={icon} text={text} color={color} minHeight={lineHeight} />
+        <Detail
+          key={index}
+          icon={icon}
+          text={text}
+          color={color}
+          minHeight={lineHeight}
+          lineCount={isLargeText ? 2 : 1}
+        />
       ))}
     </View>
   );

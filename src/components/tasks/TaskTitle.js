@@ -12,7 +12,7 @@ const TaskTitle = ({ task, style }) => {
     <AppText
       variant="item"
       color={isDone ? 'textSecondary' : 'text'}
-      numberOfLines={useIsLargeText() ? 2 : 1}
+      numberOfLines={useIsLargeText() ? 3 : 1}
       style={[isDone && styles.done, style]}
     >
       {task.title}

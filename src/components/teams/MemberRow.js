@@ -5,6 +5,7 @@ import MemberAvatar from './MemberAvatar';
 import RoleBadge from './RoleBadge';
 import { RADII } from '../../constants/theme';
 import { getMemberName } from '../../domain/teamDirectory';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
@@ -31,6 +32,7 @@ const MemberStatus = ({ member, isManageable }) => {
 const MemberRow = ({ member, isUser, isPending, onManage }) => {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const role = t(`teams.roles.${member.role}`);
   const name = isUser
     ? t('teams.nameAndYou', { name: getMemberName(member) })
@@ -43,6 +45,8 @@ const MemberRow = ({ member, isUser, isPending, onManage }) => {
     detail,
     isPending && t('teams.pending'),
   ];
+
+  const status = <MemberStatus member={member} isManageable={Boolean(onManage)} />;
 
   const Row = onManage ? Pressable : View;
   const buttonProps = onManage && {
@@ -62,15 +66,16 @@ const MemberRow = ({ member, isUser, isPending, onManage }) => {
       >
         <MemberAvatar member={member} size={38} />
         <View style={styles.labels}>
-          <AppText variant="item" numberOfLines={member.displayName ? 2 : 1}>
+          <AppText variant="item" numberOfLines={member.displayName || isLargeText ? 2 : 1}>
             {name}
           </AppText>
           <AppText variant="footnote" color="textSecondary" numberOfLines={isInvited ? 2 : 1}>
             {isPending ? t('teams.pending') : detail}
           </AppText>
+          {isLargeText && <View style={styles.stackedStatus}>{status}</View>}
         </View>
         {isPending && <PendingIcon />}
-        <MemberStatus member={member} isManageable={Boolean(onManage)} />
+        {!isLargeText && status}
       </Row>
     </View>
   );
@@ -89,6 +94,7 @@ const createStyles = (palette) =>
     },
     pressed: { backgroundColor: palette.track },
     labels: { flex: 1 },
+    stackedStatus: { alignItems: 'flex-start', marginTop: 4 },
     roleField: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -5,14 +5,19 @@ import { getFirstName } from '../../domain/teamDirectory';
 import Notice from '../common/Notice';
 
 /** States why `team` is read-only, if it is. With `hasAction`, its owner can renew from here. */
-const ReadOnlyNotice = ({ team, hasAction = false }) => {
+const ReadOnlyNotice = ({ team, hasAction = false, ...noticeProps }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!team.isReadOnly) return null;
 
   if (!team.rights.isOwner) {
     const [owner] = team.members;
-    return <Notice message={t('teams.readOnly.member', { name: getFirstName(owner) })} />;
+    return (
+      <Notice
+        message={t('teams.readOnly.member', { name: getFirstName(owner) })}
+        {...noticeProps}
+      />
+    );
   }
 
   return (
@@ -20,6 +25,7 @@ const ReadOnlyNotice = ({ team, hasAction = false }) => {
       message={t('teams.readOnly.owner')}
       actionLabel={t('teams.seePremium')}
       onAction={hasAction ? () => navigation.navigate('Paywall') : undefined}
+      {...noticeProps}
     />
   );
 };

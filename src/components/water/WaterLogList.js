@@ -35,10 +35,12 @@ const WaterLogList = ({ logs }) => {
         return (
           <View key={log.id} style={[styles.row, index > 0 && styles.divider]}>
             <IconBox icon="water" tone="water" />
-            <AppText variant="headline">{t('water.amount', values)}</AppText>
-            <AppText variant="footnote" color="textSecondary" style={styles.time}>
-              {values.time}
-            </AppText>
+            <View style={styles.entry}>
+              <AppText variant="headline">{t('water.amount', values)}</AppText>
+              <AppText variant="footnote" color="textSecondary">
+                {values.time}
+              </AppText>
+            </View>
             <Button
               isCompact
               label={t('water.sheet.undo')}
@@ -59,7 +61,7 @@ const createStyles = (palette) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 5 },
     divider: { borderTopWidth: 1, borderTopColor: palette.divider },
-    time: { flex: 1 },
+    entry: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   });
 
 export default WaterLogList;
