@@ -2,16 +2,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { renderScreens } from './renderScreens';
 import { EDITOR_ROUTES, FULL_SCREEN_ROUTES, ONBOARDING_ROUTES, PUSHED_ROUTES } from './routes';
+import StackLayout from './StackLayout';
 import TabNavigator from './TabNavigator';
 import { useUser } from '../hooks/useUser';
 
 const Stack = createNativeStackNavigator();
 
+const renderStackLayout = (props) => <StackLayout {...props} />;
+
 const PlannerNavigator = () => {
   const needsOnboarding = useUser().onboardedAt === null;
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderStackLayout} screenOptions={{ headerShown: false }}>
       {needsOnboarding ? (
         renderScreens(Stack, ONBOARDING_ROUTES)
       ) : (

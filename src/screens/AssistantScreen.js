@@ -59,7 +59,7 @@ const AssistantScreen = () => {
   };
 
   return (
-    <Screen tone="ai" presentation="fullScreenModal" hasBottomInset>
+    <Screen tone="ai" hasBottomInset>
       <StackHeader
         title={t('assistant.title')}
         subtitle={usage && t('assistant.remaining', { count: usage.remainingMessageCount })}

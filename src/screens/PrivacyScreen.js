@@ -18,12 +18,11 @@ const TOPICS = [
   { key: 'control', icon: 'download', tone: 'streak' },
 ];
 
-/** A modal that opens this screen passes `presentation`: iOS shows it as a page sheet there. */
-const PrivacyScreen = ({ route }) => {
+const PrivacyScreen = () => {
   const { t } = useTranslation();
 
   return (
-    <Screen presentation={route.params?.presentation}>
+    <Screen>
       <StackHeader title={t('settings.privacy.title')} />
       <ScreenScrollView>
         <View style={styles.summary}>

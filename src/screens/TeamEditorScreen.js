@@ -7,7 +7,7 @@ const TeamEditorScreen = ({ route }) => {
   const directory = useTeamDirectory();
   const team = directory.teamsById[teamId];
 
-  if (teamId && !team) return <TeamPlaceholderScreen query={directory} presentation="modal" />;
+  if (teamId && !team) return <TeamPlaceholderScreen query={directory} />;
   return <TeamForm team={team} />;
 };
 

@@ -48,7 +48,7 @@ const EditorScreen = ({
   };
 
   return (
-    <Screen presentation="modal">
+    <Screen>
       <StackHeader title={title} backIcon="close" backLabel={t('common.close')}>
         {onSave && (
           <Button isCompact label={t('common.save')} isBusy={isSaving} onPress={handleSave} />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastHost from './ToastHost';
 import { SIZES } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
+import { usePresentation } from '../../hooks/usePresentation';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 
 const PAGE_SHEET_TOP_PADDING = 8;
@@ -15,13 +16,13 @@ const HAS_BLACK_SHEET_BACKDROP = parseInt(Platform.Version, 10) < 26;
 
 /**
  * The root of a screen: the gradient canvas (from `tone`, if given), padded below the status bar.
- * `presentation` repeats the route's ('modal' or 'fullScreenModal'), so that toasts show above it.
  * `hasBottomInset` also pads above the home indicator, for a fixed footer.
  */
-const Screen = ({ tone, presentation, hasBottomInset = false, style, children }) => {
+const Screen = ({ tone, hasBottomInset = false, style, children }) => {
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const presentation = usePresentation();
 
   // An iOS page sheet starts below the status bar already.
   const isPageSheet = presentation === 'modal' && Platform.OS === 'ios';
@@ -38,7 +39,7 @@ const Screen = ({ tone, presentation, hasBottomInset = false, style, children })
       />
       <View style={[styles.content, insetStyle, style]}>{children}</View>
       {isPageSheet && HAS_BLACK_SHEET_BACKDROP && <StatusBar style="light" />}
-      {presentation && <ToastHost isInModal />}
+      {presentation !== 'card' && <ToastHost isInModal />}
     </View>
   );
 };

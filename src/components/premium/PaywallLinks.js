@@ -33,7 +33,7 @@ const PaywallLinks = () => {
       <TextAction
         label={t('premium.paywall.privacy')}
         tone="neutral"
-        onPress={() => navigation.navigate('Privacy', { presentation: 'modal' })}
+        onPress={() => navigation.navigate('Privacy')}
       />
     </View>
   );

@@ -10,7 +10,7 @@ import Skeleton from '../common/Skeleton';
 import StackHeader from '../common/StackHeader';
 
 /** Stands in for a screen whose `subject`, 'team' or 'task', is loading, failed to load or is gone. */
-const TeamPlaceholderScreen = ({ query, subject = 'team', presentation }) => {
+const TeamPlaceholderScreen = ({ query, subject = 'team' }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -31,7 +31,7 @@ const TeamPlaceholderScreen = ({ query, subject = 'team', presentation }) => {
   };
 
   return (
-    <Screen presentation={presentation}>
+    <Screen>
       <StackHeader title={t('teams.title')} />
       <ScreenScrollView>{renderState()}</ScreenScrollView>
     </Screen>
