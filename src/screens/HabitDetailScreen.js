@@ -23,7 +23,7 @@ const HabitDetailScreen = ({ navigation, route }) => {
 
   return (
     <Screen hasBottomInset>
-      <StackHeader title={habitLog?.habit.title} subtitle={category?.name}>
+      <StackHeader title={habitLog?.habit.title ?? t('habits.title')} subtitle={category?.name}>
         {habitLog && (
           <IconButton icon="create-outline" label={t('habits.editor.edit')} onPress={handleEdit} />
         )}

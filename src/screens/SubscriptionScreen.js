@@ -20,7 +20,7 @@ const SubscriptionScreen = () => {
       <ScreenScrollView>
         <OfflineBanner message={t('premium.subscription.offline')} />
         {isPending && <Skeleton count={2} height={180} radius={RADII.card} />}
-        {isError && <ErrorState isCompact onRetry={refetch} />}
+        {isError && <ErrorState isCompact={subscription !== undefined} onRetry={refetch} />}
         {subscription !== undefined && <SubscriptionDetails subscription={subscription} />}
       </ScreenScrollView>
     </Screen>

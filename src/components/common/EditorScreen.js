@@ -56,7 +56,11 @@ const EditorScreen = ({
       </StackHeader>
 
       <FormScrollView ref={scrollRef}>
-        <View ref={contentRef} collapsable={false} style={styles.fields}>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.fields, !onSave && styles.placeholder]}
+        >
           <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
         </View>
         {onDelete && (
@@ -78,6 +82,7 @@ const EditorScreen = ({
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.cardGap },
+  placeholder: { flexGrow: 1 },
 });
 
 export default EditorScreen;

@@ -12,6 +12,8 @@ const WeekSwitcher = ({ weekStart, currentWeekStart, isInProgress, onChange }) =
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const weekCount = countDaysBetween(weekStart, currentWeekStart) / DAYS_PER_WEEK;
+  // `isInProgress` is undefined until the review has loaded.
+  const comparesSameDays = isInProgress ?? weekCount === 0;
 
   return (
     <PagingButtons
@@ -32,7 +34,7 @@ const WeekSwitcher = ({ weekStart, currentWeekStart, isInProgress, onChange }) =
           color="textSecondary"
           align="center"
         >
-          {t(isInProgress ? 'review.comparedWithSameDays' : 'review.comparedWithWeekBefore')}
+          {t(comparesSameDays ? 'review.comparedWithSameDays' : 'review.comparedWithWeekBefore')}
         </AppText>
       </View>
     </PagingButtons>

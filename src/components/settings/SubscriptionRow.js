@@ -12,7 +12,7 @@ const SubscriptionRow = ({ onPress }) => {
   const { formatDate } = useFormatters();
   const timezone = useTimezone();
   const isPremium = useIsPremium();
-  const { data: subscription, isPending } = useSubscriptionQuery();
+  const { data: subscription } = useSubscriptionQuery();
   const state = getSubscriptionState(subscription ?? null, isPremium);
 
   const describeSubscription = () => {
@@ -30,7 +30,7 @@ const SubscriptionRow = ({ onPress }) => {
       icon="sparkles"
       tone={state === 'past_due' ? 'danger' : 'ai'}
       label={t('settings.subscription.label')}
-      value={isPending ? undefined : describeSubscription()}
+      value={subscription === undefined ? undefined : describeSubscription()}
       onPress={onPress}
     />
   );

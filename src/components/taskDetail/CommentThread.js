@@ -15,6 +15,7 @@ import { useCommentsQuery, useTeamDirectory } from '../../hooks/teamQueries';
 import AppText from '../common/AppText';
 import ErrorState from '../common/ErrorState';
 import SectionHeader from '../common/SectionHeader';
+import Skeleton from '../common/Skeleton';
 
 const getCommentKey = (comment) => comment.id;
 
@@ -23,7 +24,7 @@ const CommentThread = ({ taskId, team, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { membersById } = useTeamDirectory();
-  const { data: comments, isError, refetch } = useCommentsQuery(taskId);
+  const { data: comments, isPending, isError, refetch } = useCommentsQuery(taskId);
   const pendingIds = usePendingIds('taskComment');
   const [selectedCommentId, setSelectedCommentId] = useState(null);
   const listRef = useRef(null);
@@ -61,6 +62,7 @@ const CommentThread = ({ taskId, team, children }) => {
     <View style={styles.header}>
       {children}
       <SectionHeader title={t('teams.comments.title')} count={comments?.length || undefined} />
+      {isPending && <Skeleton count={2} />}
       {isError && <ErrorState isCompact onRetry={refetch} />}
     </View>
   );

@@ -16,7 +16,15 @@ const SubtaskChecklist = ({ taskId, isDisabled }) => {
   const { t } = useTranslation();
   const { data: subtasks = [], isError, refetch } = useSubtasksQuery(taskId);
   const { mutate: toggleSubtask } = useToggleSubtaskMutation();
-  if (isError) return <ErrorState isCompact onRetry={refetch} />;
+  if (isError) {
+    return (
+      <View style={styles.section}>
+        <SectionHeader title={t('teams.task.subtasks')} />
+        <ErrorState isCompact onRetry={refetch} />
+      </View>
+    );
+  }
+
   if (subtasks.length === 0) return null;
 
   const doneCount = subtasks.filter((subtask) => subtask.isDone).length;
