@@ -1,9 +1,7 @@
 const { getButton } = require('../support/controls');
 const { expect, test } = require('../support/fixtures');
-const { enableReadFaults, setReadFault } = require('../support/readFaults');
+const { enableReadFaults, READ_FAULTS, setReadFault } = require('../support/readFaults');
 const { getInstant } = require('../support/time');
-
-const READ_FAULTS = { loading: 'stall', 'load-error': 'fail' };
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
