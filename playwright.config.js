@@ -2,6 +2,13 @@ const { defineConfig } = require('@playwright/test');
 
 const { launchOptions } = require('./e2e/support/chromium');
 
+const SMALL_PHONE = {
+  viewport: { width: 320, height: 640 },
+  deviceScaleFactor: 2,
+  safeAreaInsets: { top: 24, bottom: 0 },
+  uses24HourClock: false,
+};
+
 module.exports = defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/buildPreview.js',
@@ -24,15 +31,11 @@ module.exports = defineConfig({
       testMatch: '*.scenes.js',
       use: { deviceScaleFactor: 2, safeAreaInsets: { top: 54, bottom: 34 } },
     },
+    { name: 'screenshots-320', testMatch: '*.scenes.js', use: SMALL_PHONE },
     {
-      name: 'screenshots-320',
+      name: 'screenshots-large',
       testMatch: '*.scenes.js',
-      use: {
-        viewport: { width: 320, height: 640 },
-        deviceScaleFactor: 2,
-        safeAreaInsets: { top: 24, bottom: 0 },
-        uses24HourClock: false,
-      },
+      use: { ...SMALL_PHONE, fontScale: 2, colorSchemes: ['light'] },
     },
   ],
 });

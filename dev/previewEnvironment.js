@@ -4,6 +4,7 @@ import { createFakeAppleAuth } from './fakeAppleAuth';
 import { fakeAvatarPicker } from './fakeAvatarPicker';
 import FakeDateTimePicker from './FakeDateTimePicker';
 import { fakeFileExport } from './fakeFileExport';
+import { emulateFontScale } from './fakeFontScale';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePush } from './fakePush';
 import { createFakeTokenStorage } from './fakeTokenStorage';
@@ -11,9 +12,10 @@ import { getServerUrl } from './serverUrl';
 import { openSqliteDatabase } from '../src/services/sqliteDatabase';
 
 const { hostname, search } = window.location;
+const searchParams = new URLSearchParams(search);
 
 /** `?api=` points the preview at another server; each browser test starts its own. */
-export const baseUrl = new URLSearchParams(search).get('api') ?? getServerUrl(hostname);
+export const baseUrl = searchParams.get('api') ?? getServerUrl(hostname);
 
 export const adapters = {
   appleAuth: createFakeAppleAuth(),
@@ -30,6 +32,8 @@ export const adapters = {
 // Inputs as on a phone: a multiline one grows with its text, and none has a focus outline.
 const INPUT_CSS = 'textarea { field-sizing: content; } input, textarea { outline: none; }';
 document.head.insertAdjacentHTML('beforeend', `<style>${INPUT_CSS}</style>`);
+
+if (searchParams.has('fontScale')) emulateFontScale(Number(searchParams.get('fontScale')));
 
 /** Browser tests and the console read what the fakes recorded from here. */
 window.daytileFakes = adapters;

@@ -2,6 +2,7 @@ const path = require('node:path');
 
 const { expect, test: baseTest } = require('@playwright/test');
 
+const { listUnlabelledControls } = require('./accessibility');
 const accounts = require('./accounts');
 const { SCREENSHOT_DIRECTORY } = require('./paths');
 const { openApp } = require('./phone');
@@ -15,6 +16,8 @@ const test = baseTest.extend({
   requiresEmailConfirmation: [false, { option: true, scope: 'worker' }],
   safeAreaInsets: [null, { option: true }],
   uses24HourClock: [true, { option: true }],
+  fontScale: [null, { option: true }],
+  colorSchemes: [['light', 'dark'], { option: true }],
 
   /** `getDate()` must name the same day from the start of a test to its end. */
   sameDayGuard: [
@@ -62,7 +65,8 @@ const test = baseTest.extend({
    * `openPhone({ account, now, ...contextOptions })` returns the page of a new phone with its own
    * storage. `now` starts its clock at that instant. An uncaught error in the app fails the test.
    */
-  openPhone: async ({ browser, appUrl, safeAreaInsets, uses24HourClock }, provide) => {
+  openPhone: async ({ browser, appUrl, safeAreaInsets, uses24HourClock, fontScale }, provide) => {
+    const phoneOptions = { appUrl, safeAreaInsets, uses24HourClock, fontScale };
     const contexts = [];
     const pageErrors = [];
 
@@ -70,24 +74,31 @@ const test = baseTest.extend({
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
-      return openApp(context, { appUrl, account, now, safeAreaInsets, uses24HourClock });
+      return openApp(context, { ...phoneOptions, account, now });
     });
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors).toEqual([]);
   },
 
-  /** `capture(page, name)` saves `screenshots/<name>-<size>-<light|dark>.png`. */
-  capture: ({ viewport }, provide) =>
+  /**
+   * `capture(page, name)` saves `screenshots/<name>-<390|320|large>-<light|dark>.png`, and fails the
+   * test if a visible control lacks a role or a label.
+   */
+  capture: ({ colorSchemes }, provide, { project }) =>
     provide(async (page, name) => {
-      for (const colorScheme of ['light', 'dark']) {
+      const variant = project.name.replace('screenshots-', '');
+
+      for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await page.screenshot({
-          path: path.join(SCREENSHOT_DIRECTORY, `${name}-${viewport.width}-${colorScheme}.png`),
+          path: path.join(SCREENSHOT_DIRECTORY, `${name}-${variant}-${colorScheme}.png`),
         });
       }
       await page.emulateMedia({ colorScheme: 'light' });
+
+      expect.soft(await listUnlabelledControls(page), `Unlabelled controls in ${name}`).toEqual([]);
     }),
 });
 

@@ -18,7 +18,7 @@ const reportUnitedStatesClock = () => {
 /** Loads the app in a new page of `context`, signed in as `account` if one is given. */
 const openApp = async (
   context,
-  { appUrl, account, now, safeAreaInsets, uses24HourClock = true },
+  { appUrl, account, now, safeAreaInsets, uses24HourClock = true, fontScale },
 ) => {
   const page = await context.newPage();
 
@@ -30,7 +30,7 @@ const openApp = async (
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
   }
 
-  await page.goto(appUrl);
+  await page.goto(fontScale ? `${appUrl}&fontScale=${fontScale}` : appUrl);
   return page;
 };
 
