@@ -40,7 +40,6 @@ def create_sqlite_engine(database_url: str, *, enforce_foreign_keys: bool = True
         connection.execute("PRAGMA journal_mode=WAL")
         connection.execute("PRAGMA synchronous=FULL")
         connection.execute("PRAGMA secure_delete=ON")
-        connection.execute("PRAGMA temp_store=MEMORY")
         connection.execute(f"PRAGMA foreign_keys={int(enforce_foreign_keys)}")
 
     return engine
@@ -57,8 +56,8 @@ def get_driver_connection(session: Session) -> sqlite3.Connection:
 
 @contextmanager
 def open_session(connection: Connection, begin_sql: str) -> Iterator[Session]:
-    """The session joins the connection's transaction, so it costs little until the ORM uses it."""
-    with connection.begin(), Session(connection) as session:
+    """Leaves the commit to the owner of `connection`, so the ORM costs little until it is used."""
+    with Session(connection) as session:
         session.info[DRIVER_CONNECTION_KEY] = connection.connection.driver_connection
         get_driver_connection(session).execute(begin_sql)
         yield session
@@ -80,7 +79,8 @@ class Database:
     def look_up_value(self, statement: ClauseElement, parameters: Mapping[str, object]) -> Any:
         """Returns the first value of an index lookup that is short enough for the event loop.
 
-        It keeps its connection, because a checkout costs as much as such a query.
+        It keeps its connection, because a checkout costs more than such a query. Parameters and the
+        result are in their stored form: see `app.compilation`.
         """
         with self._lookup_lock:
             self._lookup_connection = self._lookup_connection or self.engine.connect()
@@ -102,8 +102,8 @@ class Database:
         short write while `is_writing` is false.
         """
         with self._write_lock:
-            self._write_connection = self._write_connection or self._connect_writer()
-            with open_session(self._write_connection, "BEGIN IMMEDIATE") as session:
+            connection = self._write_connection = self._write_connection or self._connect_writer()
+            with connection.begin(), open_session(connection, "BEGIN IMMEDIATE") as session:
                 yield session
                 session.flush()
 

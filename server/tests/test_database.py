@@ -9,6 +9,7 @@ from app.database import mark_feeds_changed
 from app.instants import get_current_instant
 from app.models.auth_session import AuthSession
 from app.models.user import User
+from app.repositories.records import update_rows
 
 
 def add_to_water_goal(database, user_id):
@@ -31,6 +32,29 @@ def test_read_keeps_its_snapshot_during_a_write(database, client):
         session.refresh(user)
 
         assert user.water_goal_ml == 2000
+
+
+def test_read_commits_nothing(database, client):
+    with database.begin_read() as session:
+        update_rows(session, User, {client.user_id: {"water_goal_ml": 3000}})
+
+    with database.begin_read() as session:
+        assert session.get(User, client.user_id).water_goal_ml == 2000
+
+
+def test_failed_write_rolls_back_orm_and_bulk_changes(database, client):
+    def write_and_fail():
+        with database.begin_write() as session:
+            session.get(User, client.user_id).focus_min = 50
+            update_rows(session, User, {client.user_id: {"water_goal_ml": 3000}})
+            raise RuntimeError("failed")
+
+    with pytest.raises(RuntimeError, match="failed"):
+        write_and_fail()
+
+    with database.begin_write() as session:
+        user = session.get(User, client.user_id)
+        assert (user.focus_min, user.water_goal_ml) == (25, 2000)
 
 
 def test_listener_receives_the_marked_users_after_the_commit(database):
