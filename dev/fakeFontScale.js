@@ -4,7 +4,7 @@ import { Dimensions, Text, TextInput } from 'react-native';
 const TEXT_SELECTOR = '[dir], span';
 
 // The first rule gives texts the flex defaults of a phone, where the browser's would hide overflow.
-const SCALED_TEXT_CSS = `:where([data-scaled]) { flex-shrink: 0; min-width: 0; max-width: 100%; }
+const SCALED_TEXT_CSS = `:where([data-scaled]) { flex-shrink: 0; min-width: 0; max-width: var(--max-width); }
 [data-scaled] {
   font-size: calc(var(--font-size) * var(--font-scale)) !important;
   line-height: calc(var(--line-height) * var(--font-scale)) !important;
@@ -39,12 +39,13 @@ const scaleText = (element, fontScale) => {
   if (element.tagName === 'SPAN' && !props.maxFontSizeMultiplier) return;
 
   element.toggleAttribute('data-scaled', false);
-  const { fontSize, lineHeight } = getComputedStyle(element);
+  const { fontSize, lineHeight, position } = getComputedStyle(element);
   const scale = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
 
   element.style.setProperty('--font-size', fontSize);
   element.style.setProperty('--line-height', lineHeight);
   element.style.setProperty('--font-scale', scale);
+  element.style.setProperty('--max-width', position === 'absolute' ? 'none' : '100%');
   element.toggleAttribute('data-scaled', true);
 
   if (props.adjustsFontSizeToFit) requestAnimationFrame(() => shrinkToFit(element, scale));
@@ -55,12 +56,12 @@ const scaleMutatedTexts = (mutations, fontScale) => {
     .flatMap(({ addedNodes }) => [...addedNodes])
     .filter((node) => node instanceof HTMLElement);
   const elements = new Set([
-    ...mutations.map(({ target }) => target),
+    ...mutations.map(({ target }) => (target instanceof Element ? target : target.parentElement)),
     ...addedElements.flatMap((element) => [element, ...element.querySelectorAll(TEXT_SELECTOR)]),
   ]);
 
   for (const element of elements) {
-    if (element.isConnected && element.matches(TEXT_SELECTOR)) scaleText(element, fontScale);
+    if (element?.isConnected && element.matches(TEXT_SELECTOR)) scaleText(element, fontScale);
   }
 };
 
@@ -80,5 +81,10 @@ export const emulateFontScale = (fontScale) => {
   document.head.insertAdjacentHTML('beforeend', `<style>${SCALED_TEXT_CSS}</style>`);
 
   const observer = new MutationObserver((mutations) => scaleMutatedTexts(mutations, fontScale));
-  observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
+  observer.observe(document.body, {
+    subtree: true,
+    childList: true,
+    characterData: true,
+    attributeFilter: ['class'],
+  });
 };

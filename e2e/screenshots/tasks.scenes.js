@@ -66,6 +66,18 @@ const openPlannedPhone = async ({ account, openPhone }) => {
   return page;
 };
 
+/** The list renders only rows near the viewport, which holds few of them with large text. */
+const scrollToTaskRow = async (page, title) => {
+  const row = getTaskRow(page, title);
+  await getTaskRow(page, 'Return library books').hover();
+
+  await expect(async () => {
+    if (!(await row.isVisible())) await page.mouse.wheel(0, 300);
+    await expect(row).toBeVisible({ timeout: 500 });
+  }).toPass();
+  return row;
+};
+
 test('no tasks', async ({ account, openPhone, capture }) => {
   const page = await openPhone({ account, now: getInstant('09:41') });
   await openTasksTab(page);
@@ -101,7 +113,7 @@ test('filters and postponing', async ({ account, openPhone, capture }) => {
   const page = await openPlannedPhone({ account, openPhone });
   await openTasksTab(page);
 
-  await pressAndHold(getTaskRow(page, 'Prepare sprint demo'));
+  await pressAndHold(await scrollToTaskRow(page, 'Prepare sprint demo'));
   await capture(page, 'tasks-postpone');
   await getButton(page, 'Close').click();
 
@@ -120,7 +132,8 @@ test('task editor', async ({ account, openPhone, capture }) => {
   const page = await openPlannedPhone({ account, openPhone });
   await openTasksTab(page);
 
-  await getTaskRow(page, 'Prepare sprint demo').click();
+  const row = await scrollToTaskRow(page, 'Prepare sprint demo');
+  await row.click();
   await capture(page, 'task-editor');
 
   await setBlockTimes(page, '14:30', '14:33');

@@ -66,7 +66,11 @@ const AgendaRow = ({ item, date, hasDivider, onOpen, onToggle }) => {
         {!isLargeText && <TimeColumn lines={timeLines} width={timeWidth} />}
         <ItemBar color={palette[item.task ? 'primary' : 'event'].fill} style={styles.bar} />
         <View style={styles.text}>
-          {isLargeText && <AppText variant="caption">{timeLines.join(' – ')}</AppText>}
+          {isLargeText && (
+            <AppText variant="caption" maxFontSizeMultiplier={1.5}>
+              {timeLines.join(' – ')}
+            </AppText>
+          )}
           <AppText
             variant="item"
             color={isDone ? 'textSecondary' : 'text'}

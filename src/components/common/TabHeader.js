@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import { SIZES } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 /** The header of a tab: `label` over `title` (text or an element), then buttons. It has no margin. */
 const TabHeader = ({ label, title, titleVariant, style, children }) => {
   const defaultVariant = useIsNarrowScreen() ? 'greeting' : 'title1';
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={[styles.header, style]}>
@@ -16,6 +18,7 @@ const TabHeader = ({ label, title, titleVariant, style, children }) => {
           variant="label"
           color="textSecondary"
           numberOfLines={1}
+          adjustsFontSizeToFit={isLargeText}
           maxFontSizeMultiplier={1.4}
         >
           {label}

@@ -11,6 +11,7 @@ import { isTaskDone } from '../../domain/tasks';
 import { findAssignee, getMemberName } from '../../domain/teamDirectory';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { useTimezone } from '../../hooks/useUser';
 import Avatar from '../common/Avatar';
@@ -44,6 +45,7 @@ const buildRowActions = ({ task, rights, handlers, t }) => {
 /** `handlers` is a stable object of `onOpen`, `onToggle`, `onPostpone` and `onDelete`. */
 const TaskRow = ({ task, isFirst, isLast, isPending, directory, handlers }) => {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const formatters = useFormatters();
   const { t } = formatters;
   const context = { ...formatters, today: useToday(), timezone: useTimezone() };
@@ -76,8 +78,10 @@ const TaskRow = ({ task, isFirst, isLast, isPending, directory, handlers }) => {
           <TaskTitle task={task} />
           <TaskDetails details={details} />
         </View>
-        {assignee && <Avatar name={assigneeName} avatarUrl={assignee.avatarUrl} size={26} />}
-        <PriorityFlag priority={task.priority} />
+        <View style={isLargeText ? styles.stackedMarks : styles.marks}>
+          {assignee && <Avatar name={assigneeName} avatarUrl={assignee.avatarUrl} size={26} />}
+          <PriorityFlag priority={task.priority} />
+        </View>
       </Pressable>
       <Checkbox
         markKey={task.id}
@@ -124,6 +128,8 @@ const createStyles = (palette) =>
     },
     pressed: { backgroundColor: palette.track },
     text: { flex: 1, gap: 2 },
+    marks: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+    stackedMarks: { alignItems: 'center', gap: 10 },
     checkbox: {
       position: 'absolute',
       top: 0,
