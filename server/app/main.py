@@ -12,7 +12,6 @@ from app.error_handlers import ERROR_RESPONSES, register_error_handlers
 from app.jobs import run_scheduler
 from app.realtime import Realtime
 from app.routers import account, ai, auth, avatars, billing, email_codes, health, sync, teams
-from app.routers.sync_dispatch import SyncDispatchMiddleware
 from app.services.accounts.apple import AppleKeyProvider
 from app.services.accounts.registration import apply_confirmation_setting
 from app.services.assistant.model import AssistantModel
@@ -20,6 +19,7 @@ from app.services.mailer import Mailer
 from app.services.rate_limiter import RateLimiter
 from app.settings import Settings
 
+# Routes are matched in this order, so the most frequent come first.
 ROUTERS = [
     sync.router,
     health.router,
@@ -57,7 +57,6 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     register_error_handlers(app)
-    app.add_middleware(SyncDispatchMiddleware)
     app.add_middleware(JsonBodyLimitMiddleware)
 
     for router in ROUTERS:

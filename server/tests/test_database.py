@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from sqlite3 import ProgrammingError
 from uuid import uuid4
 
 import pytest
@@ -55,6 +56,13 @@ def test_failed_write_rolls_back_orm_and_bulk_changes(database, client):
     with database.begin_write() as session:
         user = session.get(User, client.user_id)
         assert (user.focus_min, user.water_goal_ml) == (25, 2000)
+
+
+def test_compiled_statement_with_an_unbound_literal_raises(database):
+    statement = select(User.id).where(User.email == "ada@example.com")
+
+    with pytest.raises(ProgrammingError, match="did not supply a value"):
+        database.look_up_value(statement, {})
 
 
 def test_listener_receives_the_marked_users_after_the_commit(database):

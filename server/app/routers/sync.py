@@ -1,19 +1,18 @@
-"""The most frequent routes. They are `async`, so that a short request needs no thread.
-
-`sync_dispatch` calls these functions itself, so a dependency added here must be added there too.
-"""
+"""The most frequent routes. They are `async`, so that a short request needs no thread."""
 
 from functools import partial
+from typing import Annotated
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Query, Request
 from fastapi.concurrency import run_in_threadpool
 
 from app.dependencies import CurrentUserId, get_database
 from app.repositories.feed import count_feed_entries
-from app.schemas.sync import Cursor, PullResponse, PushRequest, PushResponse
+from app.routers.sync_route import SyncRoute
+from app.schemas.sync import PullRequest, PullResponse, PushRequest, PushResponse
 from app.services.sync import pull, push
 
-router = APIRouter(prefix="/sync", tags=["sync"])
+router = APIRouter(prefix="/sync", tags=["sync"], route_class=SyncRoute)
 
 # Such requests take a few milliseconds. In threads they would also compete for the GIL, which the
 # driver releases for every row.
@@ -22,8 +21,10 @@ MAX_EVENT_LOOP_ENTRY_COUNT = 50
 
 
 @router.get("")
-async def pull_records(request: Request, user_id: CurrentUserId, since: Cursor = 0) -> PullResponse:
-    database = await get_database(request)
+async def pull_records(
+    request: Request, user_id: CurrentUserId, query: Annotated[PullRequest, Query()]
+) -> PullResponse:
+    database, since = await get_database(request), query.since
     entry_count = count_feed_entries(
         database, user_id=user_id, since=since, limit=MAX_EVENT_LOOP_ENTRY_COUNT + 1
     )
@@ -35,7 +36,7 @@ async def pull_records(request: Request, user_id: CurrentUserId, since: Cursor =
 
 
 @router.post("")
-async def push_changes(request: Request, body: PushRequest, user_id: CurrentUserId) -> PushResponse:
+async def push_changes(request: Request, user_id: CurrentUserId, body: PushRequest) -> PushResponse:
     database = await get_database(request)
     commit = partial(push.commit_changes, database, user_id=user_id, changes=body.changes)
 

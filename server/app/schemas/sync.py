@@ -74,7 +74,6 @@ AnyRecord = (
 RecordData = SerializeAsAny[SkipValidation[AnyRecord | None]]
 
 ChangeId = Annotated[str, Field(pattern=r"^[!-~]{1,64}$")]
-Cursor = Annotated[int, Field(ge=0, lt=2**53, description="`nextCursor` of the previous page")]
 
 
 class Change(ApiModel):
@@ -101,6 +100,10 @@ class ChangeResult(ApiModel):
 class PushResponse(ApiModel):
     results: list[ChangeResult] = Field(description="One for each change, in the same order")
     server_time: Instant
+
+
+class PullRequest(ApiModel):
+    since: int = Field(default=0, ge=0, lt=2**53, description="`nextCursor` of the previous page")
 
 
 class PulledRecord(ApiModel):
