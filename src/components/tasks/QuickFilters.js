@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -65,4 +66,4 @@ const styles = StyleSheet.create({
   row: { gap: 8, paddingHorizontal: SPACING.screen, paddingTop: 10, paddingBottom: 4 },
 });
 
-export default QuickFilters;
+export default memo(QuickFilters);
