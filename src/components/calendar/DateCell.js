@@ -91,7 +91,7 @@ const createStyles = (palette) =>
       paddingTop: 4,
       borderRadius: RADII.input,
     },
-    weekCell: { minHeight: 62, gap: 2, borderRadius: RADII.toast },
+    weekCell: { minHeight: 62, gap: 2, paddingBottom: 4, borderRadius: RADII.toast },
     pressed: { backgroundColor: palette.track },
     today: { backgroundColor: palette.primary.container },
     selected: { backgroundColor: palette.primary.accent },
