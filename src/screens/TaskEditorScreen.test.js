@@ -131,17 +131,26 @@ describe('when access to a team task ends while its editor is open', () => {
     return { ...app, membership, pullRecord };
   };
 
-  test('Save gives the reason and keeps the typed text', async () => {
+  const saveAfterDemotion = async () => {
     const { user, membership, pullRecord } = await renderEditorWithTypedNotes();
     await pullRecord({
       type: 'teamMember',
       id: membership.id,
       data: { ...membership, role: 'member' },
     });
-
     await pressButton(user, 'Save');
+  };
+
+  test('Save gives the reason', async () => {
+    await saveAfterDemotion();
 
     expect(await screen.findByText('You can’t edit this task any more')).toBeOnTheScreen();
+  });
+
+  test('Save keeps the typed text', async () => {
+    await saveAfterDemotion();
+    await screen.findByText('You can’t edit this task any more');
+
     expect(screen.getByDisplayValue('Annual plan first', { hidden: true })).toBeOnTheScreen();
   });
 
