@@ -58,10 +58,12 @@ export const useBoardQuery = ({ teamId, rowLimit }) =>
     placeholderData: keepPreviousData,
   });
 
+/** Reads nothing while `taskId` is null. */
 export const useTeamTaskQuery = (taskId) =>
   useLocalQuery({
     queryKey: ['task', 'teamTask', taskId],
     read: (database) => getRecord(database, 'task', taskId),
+    enabled: taskId !== null,
   });
 
 export const useSubtasksQuery = (taskId) =>

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { fromFormValues } from '../../domain/taskForm';
+import { changeTeam } from '../../domain/teamAssignment';
 import { useCreateTaskMutation } from '../../hooks/taskMutations';
 import { useLeaveEditor } from '../../hooks/useLeaveEditor';
 import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import { showToast } from '../../services/toast';
 import ConfirmationSheet from '../common/ConfirmationSheet';
 
-const NO_TEAM = { teamId: null, assigneeId: null, responsibilityRole: null };
-
 /** The subtasks drop their ids, which belong to the team's records. */
 const buildPersonalCopy = (values) => {
-  const { fields, subtasks } = fromFormValues({ ...values, ...NO_TEAM });
+  const { fields, subtasks } = fromFormValues({ ...values, ...changeTeam(values, null) });
 
   return { fields, subtasks: subtasks.map((subtask) => ({ ...subtask, id: undefined })) };
 };
