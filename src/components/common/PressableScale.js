@@ -1,28 +1,35 @@
+import { useState } from 'react';
 import { Pressable } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { MOTION } from '../../constants/theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** A `Pressable` that shrinks while pressed. `label` is its accessible name. */
+/**
+ * A `Pressable` that shrinks while pressed. `label` is its accessible name. Screens hold dozens,
+ * so it uses a CSS transition, which mounts no shared value and no worklet.
+ */
 const PressableScale = ({ label, role = 'button', isDisabled, style, ...pressableProps }) => {
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  const animateScale = (target) => scale.set(withTiming(target, { duration: MOTION.pressMs }));
+  const isMotionReduced = useReducedMotion();
+  const [isPressed, setIsPressed] = useState(false);
 
   return (
     <AnimatedPressable
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onPressIn={() => animateScale(MOTION.pressScale)}
-      onPressOut={() => animateScale(1)}
-      style={[style, scaleStyle]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[style, !isMotionReduced && styles.transition, isPressed && styles.pressed]}
       {...pressableProps}
     />
   );
 };
+
+const styles = css.create({
+  transition: { transitionProperty: 'transform', transitionDuration: MOTION.pressMs },
+  pressed: { transform: [{ scale: MOTION.pressScale }] },
+});
 
 export default PressableScale;
