@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -64,8 +64,10 @@ const EventForm = ({ fields, occurrence }) => {
     return mutateOccurrence(editMutation, { changes, isRuleChanged: 'recurrenceRule' in changes });
   };
 
-  const handleTimesChange = (times) =>
-    setValue('times', times, { shouldDirty: true, shouldValidate: true });
+  const handleTimesChange = useCallback(
+    (times) => setValue('times', times, { shouldDirty: true, shouldValidate: true }),
+    [setValue],
+  );
 
   return (
     <EditorScreen

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -37,4 +38,4 @@ const styles = StyleSheet.create({
   input: { minHeight: 66 },
 });
 
-export default EventNotesCard;
+export default memo(EventNotesCard);

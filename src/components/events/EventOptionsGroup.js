@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -38,4 +39,4 @@ const styles = StyleSheet.create({
   error: { paddingHorizontal: SPACING.card, paddingBottom: 10 },
 });
 
-export default EventOptionsGroup;
+export default memo(EventOptionsGroup);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -98,4 +99,4 @@ const styles = StyleSheet.create({
   chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 4 },
 });
 
-export default EventTimesGroup;
+export default memo(EventTimesGroup);

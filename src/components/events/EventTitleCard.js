@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
 });
 
-export default EventTitleCard;
+export default memo(EventTitleCard);

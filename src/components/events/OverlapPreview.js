@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -60,4 +61,4 @@ const styles = StyleSheet.create({
   summaryText: { flex: 1 },
 });
 
-export default OverlapPreview;
+export default memo(OverlapPreview);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -32,4 +33,4 @@ const DetailsGroup = ({ task }) => {
   );
 };
 
-export default DetailsGroup;
+export default memo(DetailsGroup);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,4 +27,4 @@ const PriorityControl = () => {
   );
 };
 
-export default PriorityControl;
+export default memo(PriorityControl);

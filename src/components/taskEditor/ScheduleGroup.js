@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import TimeBlockRow from './TimeBlockRow';
@@ -103,4 +104,4 @@ const ScheduleGroup = () => {
   );
 };
 
-export default ScheduleGroup;
+export default memo(ScheduleGroup);

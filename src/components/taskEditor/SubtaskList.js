@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
@@ -118,4 +119,4 @@ const createStyles = (palette) =>
     error: { marginTop: 10, marginLeft: 56, marginRight: 14 },
   });
 
-export default SubtaskList;
+export default memo(SubtaskList);

@@ -34,11 +34,12 @@ const TaskForm = ({ task, subtasks, initialValues = {} }) => {
   const [refusedValues, setRefusedValues] = useState(null);
 
   const [defaultValues] = useState(() => toFormValues(task ?? initialValues, subtasks));
-  const form = useForm({ defaultValues, resolver: zodResolver(taskSchema) });
+  // `formState` stays out of the context, where each change of it would render every field.
+  const { formState, ...form } = useForm({ defaultValues, resolver: zodResolver(taskSchema) });
   const saveMutation = task ? editMutation : createMutation;
 
   // A title typed in Quick add is unsaved from the start.
-  const isDirty = form.formState.isDirty || Boolean(initialValues.title);
+  const isDirty = formState.isDirty || Boolean(initialValues.title);
   const canDelete = Boolean(task) && !hasLostAccess && getRights(task).canDelete;
   const leaveOnSuccess = { onSuccess: () => leaveEditor() };
 

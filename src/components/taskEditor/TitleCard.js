@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -50,4 +51,4 @@ const createStyles = (palette) =>
     notes: { paddingTop: 2, paddingBottom: 8, color: palette.textSecondary },
   });
 
-export default TitleCard;
+export default memo(TitleCard);
