@@ -10,6 +10,16 @@ import { padTwoDigits } from './numbers';
 
 const RELATIVE_DAY_KEYS = { '-1': 'format.yesterday', 0: 'format.today', 1: 'format.tomorrow' };
 
+/** Returns `getCachedText(key, buildText)`. i18next is too slow to call for each row or date. */
+const createTextCache = () => {
+  const textsByKey = new Map();
+
+  return (key, buildText) => {
+    if (!textsByKey.has(key)) textsByKey.set(key, buildText());
+    return textsByKey.get(key);
+  };
+};
+
 const createTimeFormatters = ({ t, timezone, uses24HourClock }) => {
   const periods = { am: ` ${t('format.am')}`, pm: ` ${t('format.pm')}` };
 
@@ -47,12 +57,12 @@ const createTimeFormatters = ({ t, timezone, uses24HourClock }) => {
 const createDateFormatters = ({ t, today }) => {
   const weekdayNames = t('format.weekdays', { returnObjects: true });
   const monthNames = t('format.months', { returnObjects: true });
+  const getCachedText = createTextCache();
 
   /** `width` is 'long', 'short' or 'narrow'. */
   const formatWeekday = (weekday, width = 'short') => weekdayNames[width][weekday];
 
-  /** `style` is a key of `format.dates`. 'short' and 'long' add the year when it is not this one. */
-  const formatDate = (date, style = 'short') => {
+  const buildDateText = (date, style) => {
     const [year, month, day] = date.split('-').map(Number);
     const weekday = getWeekday(date);
 
@@ -66,6 +76,10 @@ const createDateFormatters = ({ t, today }) => {
       shortWeekday: weekdayNames.short[weekday],
     });
   };
+
+  /** `style` is a key of `format.dates`. 'short' and 'long' add the year when it is not this one. */
+  const formatDate = (date, style = 'short') =>
+    getCachedText(`${style} ${date}`, () => buildDateText(date, style));
 
   const formatRelativeDate = (date, style) => {
     const key = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
@@ -92,21 +106,18 @@ const createAmountFormatters = ({ t, decimalSeparator }) => {
   return { formatDuration, formatNumber };
 };
 
-/** Returns `t` with a cache for the keys that take no values, which rows look up repeatedly. */
+/** Returns `t` with a cache for the keys that take no values. */
 const cacheFixedTexts = (t) => {
-  const textsByKey = new Map();
+  const getCachedText = createTextCache();
 
-  return (key, values) => {
-    if (values) return t(key, values);
-    if (!textsByKey.has(key)) textsByKey.set(key, t(key));
-
-    return textsByKey.get(key);
-  };
+  return (key, values) => (values ? t(key, values) : getCachedText(key, () => t(key)));
 };
 
 /** `options` holds `t`, `timezone`, `today` and the phone's locale preferences. */
 export const createFormatters = (options) => ({
   t: cacheFixedTexts(options.t),
+  today: options.today,
+  timezone: options.timezone,
   uses24HourClock: options.uses24HourClock,
   firstWeekday: options.firstWeekday,
   ...createTimeFormatters(options),

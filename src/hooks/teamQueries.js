@@ -1,7 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useNow } from './useClock';
 import { useLocalQuery } from './useLocalQuery';
 import { buildTeamDirectory } from '../domain/teamDirectory';
 import { isTeamReadOnly } from '../domain/teamRights';
@@ -11,12 +10,19 @@ import { listComments } from '../repositories/taskComments';
 import { listTeamRecords } from '../repositories/teams';
 import { countTasksByTeam, getBoard } from '../repositories/teamTasks';
 import { listUnreadTasks } from '../repositories/unreadTeamTasks';
+import { useClockStore } from '../store/clockStore';
 
 const NO_RECORDS = { teams: [], members: [] };
 
+const findLastExpiry = (teams, now) =>
+  teams
+    .filter((team) => isTeamReadOnly(team, now))
+    .map((team) => team.writableUntil)
+    .sort()
+    .at(-1) ?? '';
+
 /** Returns buildTeamDirectory's result, which is empty while `isPending` or `isError`. */
 export const useTeamDirectory = () => {
-  const now = useNow();
   const {
     data: records = NO_RECORDS,
     isPending,
@@ -28,14 +34,8 @@ export const useTeamDirectory = () => {
     read: async (database) => ({ ...(await listTeamRecords(database)), userId: database.userId }),
   });
 
-  // Passing the latest expiry in place of `now` keeps the directory, and the rows that are
-  // memoised on it, from changing every minute.
-  const expiredTeams = records.teams.filter((team) => isTeamReadOnly(team, now));
-  const lastExpiry =
-    expiredTeams
-      .map((team) => team.writableUntil)
-      .sort()
-      .at(-1) ?? '';
+  // Passing the latest expiry in place of `now` keeps the callers from rendering every minute.
+  const lastExpiry = useClockStore(({ now }) => findLastExpiry(records.teams, now));
 
   return useMemo(
     () => ({ ...buildTeamDirectory({ ...records, now: lastExpiry }), isPending, isError, refetch }),

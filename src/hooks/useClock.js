@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useTimezone } from './useUser';
-import { MS_PER_MINUTE, toLocalDate } from '../domain/dates';
+import { useFormatters } from './useFormatters';
+import { MS_PER_MINUTE } from '../domain/dates';
 import { subscribeToForeground } from '../services/appState';
 import { useClockStore } from '../store/clockStore';
 
@@ -9,10 +9,7 @@ import { useClockStore } from '../store/clockStore';
 export const useNow = () => useClockStore((state) => state.now);
 
 /** Returns the user's date and renders again only at the user's midnight. */
-export const useToday = () => {
-  const timezone = useTimezone();
-  return useClockStore((state) => toLocalDate(state.now, timezone));
-};
+export const useToday = () => useFormatters().today;
 
 /** Advances the clock store. The app's root calls it once. */
 export const useClockUpdates = () => {

@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toLocalDate } from '../../domain/dates';
 import { createFormatters } from '../../domain/formatters';
-import { useToday } from '../../hooks/useClock';
 import { FormattersContext } from '../../hooks/useFormatters';
 import { useTimezone } from '../../hooks/useUser';
 import { subscribeToForeground } from '../../services/appState';
 import { getLocalePreferences } from '../../services/deviceLocale';
+import { useClockStore } from '../../store/clockStore';
 
 /** Reads the phone's locale again on each return from the system settings. */
 const useLocalePreferences = () => {
@@ -19,7 +20,7 @@ const useLocalePreferences = () => {
 const FormattersProvider = ({ children }) => {
   const { t } = useTranslation();
   const timezone = useTimezone();
-  const today = useToday();
+  const today = useClockStore((state) => toLocalDate(state.now, timezone));
   const { uses24HourClock, firstWeekday, decimalSeparator } = useLocalePreferences();
 
   const formatters = useMemo(
