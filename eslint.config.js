@@ -77,7 +77,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/{components,screens,hooks,navigation}/**'],
-    ignores: ['src/components/app/DisplayProvider.js'],
+    ignores: ['src/components/app/DisplayProvider.js', 'src/components/common/RecyclingList.js'],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -85,6 +85,10 @@ module.exports = defineConfig([
           name: 'react-native',
           importNames: ['useColorScheme', 'useWindowDimensions'],
           message: 'Use usePalette or useWindowMetrics, which add no listener.',
+        },
+        {
+          name: '@shopify/flash-list',
+          message: 'Use RecyclingList, which drops stale layout events.',
         },
       ],
     },

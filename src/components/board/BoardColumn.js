@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
+import RecyclingList from '../common/RecyclingList';
 import StatusDot from '../teams/StatusDot';
 
 /** From a column's outer edge to its cards, the border included. */
@@ -52,7 +52,7 @@ const BoardColumn = ({ status, tasks, totalCount, width, isTarget, renderCard, o
           {totalCount}
         </AppText>
       </View>
-      <FlashList
+      <RecyclingList
         data={tasks}
         keyExtractor={getTaskKey}
         renderItem={renderCard}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import { describeCategoryContent, getCategoryTone } from '../categories/categoryPresentation';
 import AppText from '../common/AppText';
+import RecyclingList from '../common/RecyclingList';
 import SectionHeader from '../common/SectionHeader';
 import HabitCard from '../habits/HabitCard';
 
@@ -75,7 +75,7 @@ const GoalSectionList = ({ sections, onOpenGoal, ...listProps }) => {
   };
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}

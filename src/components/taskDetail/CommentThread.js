@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { usePendingIds } from '../../hooks/syncQueries';
 import { useCommentsQuery, useTeamDirectory } from '../../hooks/teamQueries';
 import AppText from '../common/AppText';
 import ErrorState from '../common/ErrorState';
+import RecyclingList from '../common/RecyclingList';
 import SectionHeader from '../common/SectionHeader';
 import Skeleton from '../common/Skeleton';
 
@@ -78,7 +78,7 @@ const CommentThread = ({ taskId, team, children }) => {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.thread}
     >
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={comments}
         keyExtractor={getCommentKey}
