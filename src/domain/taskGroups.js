@@ -35,13 +35,12 @@ const buildGroupItems = (groupKey, tasks) => [
 
 /**
  * Returns the header and task items of the list for `tasks` in list order. With
- * `showsEmptyToday`, today's header is present without tasks too, followed by a prompt. A task
- * that has `listedTask`, its version before a toggle, stays in the group of that version.
+ * `showsEmptyToday`, today's header is present without tasks too, followed by a prompt.
  */
 export const buildListItems = ({ tasks, today, showsEmptyToday }) => {
   // A write between two page reads can repeat a task until the pages are read again.
   const distinctTasks = [...new Map(tasks.map((task) => [task.id, task])).values()];
-  const groups = groupItems(distinctTasks, (task) => getGroupKey(task.listedTask ?? task, today));
+  const groups = groupItems(distinctTasks, (task) => getGroupKey(task, today));
   const items = [...groups].flatMap(([key, groupTasks]) => buildGroupItems(key, groupTasks));
   if (!showsEmptyToday || groups.has(today) || items.length === 0) return items;
 

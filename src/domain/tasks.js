@@ -16,6 +16,8 @@ const SHORT_TITLE_LENGTH = 40;
 
 export const isTaskDone = (task) => task.status === 'done';
 
+export const getToggledStatus = (task) => (isTaskDone(task) ? 'todo' : 'done');
+
 /** Shortens a long title, so that a toast still shows what happened to the task. */
 export const getShortTitle = ({ title }) => {
   const characters = [...title];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from './useFormatters';
 import { useLocalAction, useLocalMutation } from './useLocalMutation';
-import { getShortTitle, isTaskDone } from '../domain/tasks';
+import { getShortTitle, getToggledStatus, isTaskDone } from '../domain/tasks';
 import { deleteRecord } from '../repositories/records';
 import {
   createTask,
@@ -23,7 +23,7 @@ const useUndoableWrite = (write, getMessage) => {
 };
 
 const toggleTask = async (transaction, task, context) => {
-  const changes = { status: isTaskDone(task) ? 'todo' : 'done' };
+  const changes = { status: getToggledStatus(task) };
   const editedTask = await editTask(transaction, { taskId: task.id, changes }, context);
 
   return { task: editedTask, nextTask: await findNextOccurrence(transaction, task.id) };

@@ -15,7 +15,7 @@ const describeCard = ({ t, formatRelativeDate }, { task, assignee, unread, isPen
   [
     task.title,
     unread?.isNewAssignment && t('teams.board.new'),
-    t('tasks.row.priority', { priority: t(`tasks.priorities.${task.priority}`) }),
+    t(`tasks.row.priorities.${task.priority}`),
     task.dueDate && t('teams.task.due', { date: formatRelativeDate(task.dueDate) }),
     assignee && t('tasks.row.assignee', { name: getMemberName(assignee) }),
     task.commentCount > 0 && t('teams.board.commentCount', { count: task.commentCount }),

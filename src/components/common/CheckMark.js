@@ -14,14 +14,23 @@ const GrowingView = ({ style, children }) => {
   return <Animated.View style={[style, scaleStyle]}>{children}</Animated.View>;
 };
 
-/** The ring and check of a `Checkbox`, for use inside a larger control. */
-const CheckMark = ({ isChecked, color = 'primary', ringColor = 'outline', size = 24 }) => {
+/**
+ * The ring and check of a `Checkbox`, for use inside a larger control. In a recycled row,
+ * `recordId` keeps a change of record from animating the check.
+ */
+const CheckMark = ({
+  isChecked,
+  color = 'primary',
+  ringColor = 'outline',
+  size = 24,
+  recordId = '',
+}) => {
   const palette = usePalette();
 
   // Lists show many of these, so only one that is checked while on screen gets an animated node.
-  const [hasBeenUnchecked, setHasBeenUnchecked] = useState(!isChecked);
-  if (!isChecked && !hasBeenUnchecked) setHasBeenUnchecked(true);
-  const FillView = hasBeenUnchecked ? GrowingView : View;
+  const [uncheckedId, setUncheckedId] = useState(isChecked ? null : recordId);
+  if (!isChecked && uncheckedId !== recordId) setUncheckedId(recordId);
+  const FillView = uncheckedId === recordId ? GrowingView : View;
 
   const sizeStyle = { width: size, height: size };
   const fill = resolveColor(palette, color);

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import PrioritiesFooter from './PrioritiesFooter';
 import PriorityRow from './PriorityRow';
@@ -10,13 +9,13 @@ import { SIZES } from '../../constants/theme';
 import { selectPriorities } from '../../domain/priorities';
 import { isBlockRunning } from '../../domain/tasks';
 import { usePendingIds } from '../../hooks/syncQueries';
-import { useToggleTask } from '../../hooks/taskMutations';
 import { useDayTasksQuery } from '../../hooks/taskQueries';
 import { useTeamDirectory } from '../../hooks/teamQueries';
 import { useNow, useToday } from '../../hooks/useClock';
-import { useDelayedReorder } from '../../hooks/useDelayedReorder';
+import { useFrozenValue } from '../../hooks/useFrozenValue';
 import { useOpenTask } from '../../hooks/useOpenTask';
 import { usePalette } from '../../hooks/usePalette';
+import { useTaskCheckboxes } from '../../hooks/useTaskCheckboxes';
 import AppText from '../common/AppText';
 import ErrorState from '../common/ErrorState';
 import IconButton from '../common/IconButton';
@@ -44,32 +43,23 @@ const Progress = ({ doneCount, totalCount }) => {
 };
 
 const Checklist = ({ tasks, now }) => {
-  const { shownTasks, holdOrder } = useDelayedReorder(tasks);
+  const { toggleTask, getStatus, isHolding } = useTaskCheckboxes();
+  const shownTasks = useFrozenValue(tasks, isHolding);
   const { getRights } = useTeamDirectory();
   const pendingIds = usePendingIds('task');
-  const toggleTask = useToggleTask();
   const openTask = useOpenTask();
 
-  const handleToggle = useCallback(
-    (task) => {
-      holdOrder(task.id);
-      toggleTask(task);
-    },
-    [holdOrder, toggleTask],
-  );
-
   return shownTasks.map((task, index) => (
-    <Animated.View key={task.id} layout={LinearTransition}>
-      <PriorityRow
-        task={task}
-        isFirst={index === 0}
-        isRunning={isBlockRunning(task, now)}
-        isPending={pendingIds.has(task.id)}
-        canToggle={getRights(task).canChangeStatus}
-        onToggle={handleToggle}
-        onOpen={openTask}
-      />
-    </Animated.View>
+    <PriorityRow
+      key={task.id}
+      task={{ ...task, status: getStatus(task) }}
+      isFirst={index === 0}
+      isRunning={isBlockRunning(task, now)}
+      isPending={pendingIds.has(task.id)}
+      canToggle={getRights(task).canChangeStatus}
+      onToggle={toggleTask}
+      onOpen={openTask}
+    />
   ));
 };
 

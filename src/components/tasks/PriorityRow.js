@@ -1,6 +1,5 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import TaskTitle from './TaskTitle';
 import { SIZES } from '../../constants/theme';
@@ -12,11 +11,11 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Checkbox from '../common/Checkbox';
+import { memoByValue } from '../common/memoByValue';
 import PendingIcon from '../common/PendingIcon';
 
 const PriorityStatus = ({ task, isRunning }) => {
-  const { t } = useTranslation();
-  const { formatTime, formatTimeRange } = useFormatters();
+  const { t, formatTime, formatTimeRange } = useFormatters();
   const isNarrow = useIsNarrowScreen();
   const isCompact = useIsLargeText() || isNarrow;
 
@@ -40,12 +39,12 @@ const PriorityStatus = ({ task, isRunning }) => {
 };
 
 const PriorityRow = ({ task, isFirst, isRunning, isPending, canToggle, onToggle, onOpen }) => {
-  const { t } = useTranslation();
+  const { t } = useFormatters();
   const isLargeText = useIsLargeText();
   const styles = useThemedStyles(createStyles);
 
   return (
-    <View style={styles.row}>
+    <Animated.View layout={LinearTransition} style={styles.row}>
       <Checkbox
         label={task.title}
         isChecked={isTaskDone(task)}
@@ -67,7 +66,7 @@ const PriorityRow = ({ task, isFirst, isRunning, isPending, canToggle, onToggle,
         {isPending && <PendingIcon size={15} />}
         <PriorityStatus task={task} isRunning={isRunning} />
       </Pressable>
-    </View>
+    </Animated.View>
   );
 };
 
@@ -88,4 +87,4 @@ const createStyles = (palette) =>
     wideTitle: { width: '100%' },
   });
 
-export default memo(PriorityRow);
+export default memoByValue(PriorityRow);

@@ -1,4 +1,3 @@
-import { memo, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { describeTask, listTaskDetails } from './describeTask';
@@ -9,13 +8,12 @@ import TaskTitle from './TaskTitle';
 import { MOTION, RADII, SPACING } from '../../constants/theme';
 import { isTaskDone } from '../../domain/tasks';
 import { findAssignee, getMemberName } from '../../domain/teamDirectory';
-import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
-import { useTimezone } from '../../hooks/useUser';
 import Avatar from '../common/Avatar';
 import Checkbox from '../common/Checkbox';
+import { memoByValue } from '../common/memoByValue';
 
 const CHECKBOX_COLUMN_WIDTH = 50;
 
@@ -42,27 +40,27 @@ const buildRowActions = ({ task, rights, handlers, t }) => {
   return actions;
 };
 
-/** `handlers` is a stable object of `onOpen`, `onToggle`, `onPostpone` and `onDelete`. */
-const TaskRow = ({ task, isFirst, isLast, isPending, directory, handlers }) => {
+/**
+ * `status` differs from that of `listedTask` after a toggle, until the row moves to its new group.
+ * `handlers` is a stable object of `onOpen`, `onToggle`, `onPostpone` and `onDelete`.
+ */
+const TaskRow = ({ task: listedTask, status, isFirst, isLast, isPending, directory, handlers }) => {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const formatters = useFormatters();
   const { t } = formatters;
-  const context = { ...formatters, today: useToday(), timezone: useTimezone() };
 
-  const actions = useMemo(
-    () => buildRowActions({ task, rights: directory.getRights(task), handlers, t }),
-    [task, directory, handlers, t],
-  );
+  const task = { ...listedTask, status };
+  const actions = buildRowActions({ task, rights: directory.getRights(task), handlers, t });
 
   const assignee = findAssignee(task, directory.membersById);
   const assigneeName = assignee && getMemberName(assignee);
   const teamName = directory.teamsById[task.teamId]?.name;
-  const details = listTaskDetails({ task, teamName, isPending }, context);
+  const details = listTaskDetails({ task: listedTask, teamName, isPending }, formatters);
 
   const renderContent = (isSwiping) => (
     <>
-      {!isFirst && <View style={styles.divider} />}
+      {!isFirst && !isSwiping && <View style={styles.divider} />}
       <Pressable
         role="button"
         aria-label={describeTask({ task, details, assigneeName }, t)}
@@ -84,7 +82,7 @@ const TaskRow = ({ task, isFirst, isLast, isPending, directory, handlers }) => {
         </View>
       </Pressable>
       <Checkbox
-        markKey={task.id}
+        recordId={task.id}
         label={task.title}
         isChecked={isTaskDone(task)}
         isDisabled={!actions.toggle || isSwiping}
@@ -140,4 +138,4 @@ const createStyles = (palette) =>
     },
   });
 
-export default memo(TaskRow);
+export default memoByValue(TaskRow);

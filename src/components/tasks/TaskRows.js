@@ -1,8 +1,5 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useRef } from 'react';
-import { LayoutAnimation, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { createContext, memo, useContext, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import EmptyTodayRow from './EmptyTodayRow';
 import TaskGroupHeader from './TaskGroupHeader';
@@ -10,11 +7,11 @@ import TaskRow from './TaskRow';
 import { SPACING } from '../../constants/theme';
 import { buildListItems, getGroupKey, OVERDUE_GROUP } from '../../domain/taskGroups';
 import { usePendingIds } from '../../hooks/syncQueries';
-import { useDeleteTask, useToggleTask } from '../../hooks/taskMutations';
+import { useDeleteTask } from '../../hooks/taskMutations';
 import { useTeamDirectory } from '../../hooks/teamQueries';
 import { useToday } from '../../hooks/useClock';
-import { useDelayedReorder } from '../../hooks/useDelayedReorder';
 import { useOpenTask } from '../../hooks/useOpenTask';
+import RecyclingList from '../common/RecyclingList';
 
 /** Each search keystroke renders the rows within twice this distance of the screen too. */
 const DRAW_DISTANCE = 150;
@@ -25,31 +22,23 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 const getItemKey = (item) => item.key;
 const getItemType = (item) => item.type;
 
-/** Returns a stable function that animates the next change of the rows of `listRef`. */
-const useRowAnimation = (listRef) => {
-  const isMotionReduced = useReducedMotion();
-
-  return useCallback(() => {
-    if (isMotionReduced) return;
-
-    listRef.current?.prepareForLayoutAnimationRender();
-    LayoutAnimation.configureNext(LayoutAnimation.create(220, 'easeInEaseOut', 'opacity'));
-  }, [listRef, isMotionReduced]);
-};
-
-const useRowHandlers = ({ holdOrder, onPostpone }) => {
+const useRowHandlers = ({ onToggle, onPostpone }) => {
   const openTask = useOpenTask();
-  const toggleTask = useToggleTask();
   const deleteTask = useDeleteTask();
 
-  return useMemo(() => {
-    const handleToggle = (task) => {
-      holdOrder(task.id);
-      toggleTask(task);
-    };
+  return useMemo(
+    () => ({ onOpen: openTask, onToggle, onDelete: deleteTask, onPostpone }),
+    [openTask, onToggle, deleteTask, onPostpone],
+  );
+};
 
-    return { onOpen: openTask, onToggle: handleToggle, onDelete: deleteTask, onPostpone };
-  }, [openTask, toggleTask, deleteTask, holdOrder, onPostpone]);
+/** Holds `getStatus` of `useTaskCheckboxes`. A prop would make each toggle render the list. */
+export const TaskStatusContext = createContext(null);
+
+const ToggledTaskRow = (rowProps) => {
+  const getStatus = useContext(TaskStatusContext);
+
+  return <TaskRow status={getStatus(rowProps.task)} {...rowProps} />;
 };
 
 /** `tasks` under their group headers, which show `counts`. Other props pass to `FlashList`. */
@@ -59,21 +48,18 @@ const TaskRows = ({
   showsEmptyToday,
   onMoveToToday,
   onQuickAdd,
+  onToggle,
   onPostpone,
   ...listProps
 }) => {
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
-
   const today = useToday();
-  const { shownTasks, holdOrder } = useDelayedReorder(tasks, useRowAnimation(listRef));
-  const handlers = useRowHandlers({ holdOrder, onPostpone });
+  const handlers = useRowHandlers({ onToggle, onPostpone });
   const directory = useTeamDirectory();
   const pendingIds = usePendingIds('task');
 
   const items = useMemo(
-    () => buildListItems({ tasks: shownTasks, today, showsEmptyToday }),
-    [shownTasks, today, showsEmptyToday],
+    () => buildListItems({ tasks, today, showsEmptyToday }),
+    [tasks, today, showsEmptyToday],
   );
   const canMoveOverdue = tasks.some(
     (task) => getGroupKey(task, today) === OVERDUE_GROUP && directory.getRights(task).canEdit,
@@ -94,7 +80,7 @@ const TaskRows = ({
     }
 
     return (
-      <TaskRow
+      <ToggledTaskRow
         task={item.task}
         isFirst={item.isFirst}
         isLast={item.isLast}
@@ -106,8 +92,7 @@ const TaskRows = ({
   };
 
   return (
-    <FlashList
-      ref={listRef}
+    <RecyclingList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

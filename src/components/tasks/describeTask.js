@@ -3,7 +3,7 @@ import { isTaskDone } from '../../domain/tasks';
 
 /** The group header names the due date, except for overdue and done tasks. */
 const describeDueDate = (task, { today, formatRelativeDate }) => {
-  const isDone = isTaskDone(task.listedTask ?? task);
+  const isDone = isTaskDone(task);
   if (!task.dueDate || (!isDone && task.dueDate >= today)) return null;
 
   const color = isDone ? undefined : 'danger';
@@ -15,7 +15,7 @@ const describeDueDate = (task, { today, formatRelativeDate }) => {
 };
 
 const describeBlock = (task, { today, timezone, formatRelativeDate, formatTimeRange }) => {
-  if (!task.blockStart || isTaskDone(task.listedTask ?? task)) return null;
+  if (!task.blockStart || isTaskDone(task)) return null;
 
   const blockDate = toLocalDate(task.blockStart, timezone);
   const range = formatTimeRange(task.blockStart, task.blockEnd);
@@ -57,7 +57,7 @@ export const listTaskDetails = ({ task, teamName, isPending }, context) => {
 export const describeTask = ({ task, details, assigneeName }, t) =>
   [
     task.title,
-    t('tasks.row.priority', { priority: t(`tasks.priorities.${task.priority}`) }),
+    t(`tasks.row.priorities.${task.priority}`),
     ...details.map(({ label, text }) => label ?? text),
     assigneeName && t('tasks.row.assignee', { name: assigneeName }),
   ]
