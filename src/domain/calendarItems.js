@@ -35,6 +35,10 @@ export const toProposalItem = ({ task, start, end }) => ({
   end,
 });
 
+/** Returns `item` with `getStatus(task)` as the status of its task, if it has one. */
+export const applyTaskStatus = (item, getStatus) =>
+  item.task ? { ...item, task: { ...item.task, status: getStatus(item.task) } } : item;
+
 /** An unfinished task counts as unscheduled once its block has passed. */
 export const isUnscheduled = (task, now) =>
   !isTaskDone(task) && (!task.blockEnd || task.blockEnd <= now);

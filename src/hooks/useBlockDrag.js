@@ -77,7 +77,7 @@ export const useBlockDrag = ({ blocks, scrollRef, viewport, onDrop }) => {
 
       const handleRelease = async (droppedRange) => {
         await dropBlock(block, droppedRange);
-        setLift((current) => (current?.block === block ? null : current));
+        setLift((current) => (current?.block.key === block.key ? null : current));
       };
 
       return Gesture.Pan()

@@ -1,7 +1,13 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 /**
- * Returns true at mount, then false in a background render that input can interrupt. A component
- * uses it to leave what is off screen out of its first frame.
+ * Returns true at mount and after each change of `key`, then false in a background render that
+ * input can interrupt. A component uses it to leave what is off screen out of its first frame.
  */
-export const useIsFirstRender = () => useDeferredValue(false, true);
+export const useIsFirstRender = (key = null) => {
+  const [renderedKey, setRenderedKey] = useState(undefined);
+
+  useEffect(() => startTransition(() => setRenderedKey(key)), [key]);
+
+  return renderedKey !== key;
+};

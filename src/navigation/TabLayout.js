@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
-import { TabSelectionContext } from '../hooks/useLocalQuery';
+import { ViewSelectionContext } from '../hooks/useLocalQuery';
 import { refetchOutdatedQueries } from '../session/queryClient';
 
 /** A visited tab stays mounted, so its queries pause until it is selected again. */
@@ -19,7 +19,7 @@ const TabLayout = ({ navigation, route, children }) => {
     [navigation, queryClient],
   );
 
-  return <TabSelectionContext value={isSelected}>{children}</TabSelectionContext>;
+  return <ViewSelectionContext value={isSelected}>{children}</ViewSelectionContext>;
 };
 
 export default TabLayout;

@@ -1,12 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useLayoutEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import CalendarHeader from '../components/calendar/CalendarHeader';
 import DayView from '../components/calendar/DayView';
 import MonthView from '../components/calendar/MonthView';
+import RetainedView from '../components/common/RetainedView';
 import Screen from '../components/common/Screen';
 import { useCalendarState } from '../hooks/useCalendarState';
+import { useFrozenValue } from '../hooks/useFrozenValue';
 
 /** Android's back button leaves the plan preview, then Day view, and only then the tab. */
 const useAndroidBack = ({ view, isPlanning, setView }) =>
@@ -25,6 +27,7 @@ const useAndroidBack = ({ view, isPlanning, setView }) =>
 const CalendarScreen = ({ navigation, route }) => {
   const calendar = useCalendarState(route.params);
   const { view, date, isPlanning } = calendar;
+  const monthViewDate = useFrozenValue(date, view !== 'month');
   useAndroidBack(calendar);
 
   useLayoutEffect(() => {
@@ -34,25 +37,33 @@ const CalendarScreen = ({ navigation, route }) => {
   return (
     <Screen>
       <CalendarHeader view={view} date={date} onChangeView={calendar.setView} />
-      {view === 'month' ? (
-        <MonthView
-          date={date}
-          onOpenDay={calendar.openDay}
-          onSelectToday={calendar.selectToday}
-          onPlan={calendar.openPlan}
-        />
-      ) : (
-        <DayView
-          date={date}
-          isPlanning={isPlanning}
-          onSelectDate={calendar.openDay}
-          onSelectToday={calendar.selectToday}
-          onPlan={calendar.openPlan}
-          onClosePlan={calendar.closePlan}
-        />
-      )}
+      <View style={styles.views}>
+        <RetainedView isShown={view === 'month'}>
+          <MonthView
+            date={monthViewDate}
+            onOpenDay={calendar.openDay}
+            onSelectToday={calendar.selectToday}
+            onPlan={calendar.openPlan}
+          />
+        </RetainedView>
+        <RetainedView isShown={view === 'day'}>
+          <DayView
+            isShown={view === 'day'}
+            date={date}
+            isPlanning={isPlanning}
+            onSelectDate={calendar.openDay}
+            onSelectToday={calendar.selectToday}
+            onPlan={calendar.openPlan}
+            onClosePlan={calendar.closePlan}
+          />
+        </RetainedView>
+      </View>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  views: { flex: 1, overflow: 'hidden' },
+});
 
 export default CalendarScreen;

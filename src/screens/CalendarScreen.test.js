@@ -1,5 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
+import { MOTION } from '../constants/theme';
 import { buildBlock, buildTimes, insertDueTask, insertEvent } from '../testing/calendarFixtures';
 import { advanceTime, renderApp, TEST_TODAY } from '../testing/renderApp';
 import { runAccessibilityAction } from '../testing/runAccessibilityAction';
@@ -22,6 +23,88 @@ test('a tapped date opens its day, and the agenda then shows that date', async (
 
   await user.press(screen.getByRole('radio', { name: 'Month' }));
   expect(await screen.findByLabelText('Review, 11:00–12:00, Event · 1 hour')).toBeOnTheScreen();
+});
+
+const openDay = async (user, label) => {
+  await user.press(await screen.findByRole('button', { name: label }));
+  await screen.findByTestId('timeline');
+};
+
+const openMonth = (user) => user.press(screen.getByRole('radio', { name: 'Month' }));
+
+test('a second day opens without the blocks of the first', async () => {
+  const { user } = await renderApp({ route: 'Calendar', seed: insertEvent });
+  await openDay(user, /^Tuesday, 12 January/);
+  await openMonth(user);
+
+  await openDay(user, 'Wednesday, 20 January');
+
+  expect(screen.queryByRole('button', { name: /^Review/ })).toBeNull();
+});
+
+test('Month view shows the changes that were made while Day view was open', async () => {
+  const { user, database } = await renderApp({ route: 'Calendar' });
+  await openDay(user, 'Wednesday, 20 January');
+  await act(() => insertEvent(database, buildTimes('11:00', '12:00', '2027-01-28')));
+
+  await openMonth(user);
+
+  expect(await screen.findByLabelText('Thursday, 28 January, has events')).toBeOnTheScreen();
+});
+
+test('Month view follows Day view into another month', async () => {
+  const { user } = await renderApp({ route: 'Calendar', now: '2027-03-10T09:00:00.000Z' });
+  await openDay(user, 'Wednesday, 31 March');
+  await openDay(user, 'Friday, 2 April');
+
+  await openMonth(user);
+
+  expect(screen.getByRole('heading', { name: 'April 2027' })).toBeOnTheScreen();
+});
+
+test('a month beyond the adjacent ones shows its own dates and dots', async () => {
+  const { user } = await renderApp({
+    route: 'Calendar',
+    seed: (database) => insertEvent(database, buildTimes('11:00', '12:00', '2026-09-15')),
+  });
+
+  for (let stepCount = 0; stepCount < 4; stepCount += 1) {
+    await user.press(await screen.findByRole('button', { name: 'Previous month' }));
+  }
+
+  expect(await screen.findByLabelText(/^Tuesday, 15 September.*has events$/)).toBeOnTheScreen();
+});
+
+test('the adjacent months are hidden from screen readers', async () => {
+  await renderApp({ route: 'Calendar' });
+  await screen.findByLabelText('Monday, 15 February', { includeHiddenElements: true });
+
+  expect(screen.queryByLabelText('Monday, 15 February')).toBeNull();
+});
+
+describe('a checkbox of the agenda', () => {
+  const pressCheckbox = async (write) => {
+    const { user, database } = await renderApp({ route: 'Calendar', seed: insertDueTask });
+    const checkbox = await screen.findByRole('checkbox', { name: 'Complete Report' });
+    jest.spyOn(database, 'write').mockImplementation(write);
+
+    await user.press(checkbox);
+    return checkbox;
+  };
+
+  test('is checked before its write ends', async () => {
+    const checkbox = await pressCheckbox(() => new Promise(() => {}));
+
+    expect(checkbox).toBeChecked();
+  });
+
+  test('is unchecked again after its write fails', async () => {
+    const checkbox = await pressCheckbox(() => Promise.reject(new Error('Disk full')));
+
+    await advanceTime(MOTION.rowCollapseDelayMs);
+
+    expect(checkbox).not.toBeChecked();
+  });
 });
 
 test('a day that was opened as today gives way to the next one at midnight', async () => {

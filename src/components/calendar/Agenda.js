@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import AgendaRow from './AgendaRow';
 import { RADII } from '../../constants/theme';
+import { applyTaskStatus } from '../../domain/calendarItems';
 import { useDayScheduleQuery } from '../../hooks/calendarQueries';
-import { useToggleTask } from '../../hooks/taskMutations';
 import { useAddItemState, useOpenItem } from '../../hooks/useCalendarItems';
 import { useEventNavigation } from '../../hooks/useEventNavigation';
+import { useTaskCheckboxes } from '../../hooks/useTaskCheckboxes';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
@@ -21,7 +22,7 @@ const AgendaList = ({ schedule }) => {
   const { openNewEvent } = useEventNavigation();
   const addItemState = useAddItemState();
   const openItem = useOpenItem();
-  const toggleTask = useToggleTask();
+  const { toggleTask, getStatus } = useTaskCheckboxes();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
 
   const items = useMemo(
@@ -51,7 +52,7 @@ const AgendaList = ({ schedule }) => {
         {items.slice(0, rowLimit).map((item, index) => (
           <AgendaRow
             key={item.key}
-            item={item}
+            item={applyTaskStatus(item, getStatus)}
             date={schedule.date}
             hasDivider={index > 0}
             onOpen={openItem}

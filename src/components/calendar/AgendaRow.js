@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import ItemBar from './ItemBar';
@@ -12,6 +11,7 @@ import { useWindowMetrics } from '../../hooks/useWindowMetrics';
 import AppText from '../common/AppText';
 import Checkbox from '../common/Checkbox';
 import Icon from '../common/Icon';
+import { memoByValue } from '../common/memoByValue';
 import PendingIcon from '../common/PendingIcon';
 
 const ROW_PADDING = 14;
@@ -127,4 +127,4 @@ const createStyles = (palette) =>
     checkbox: { position: 'absolute', right: ROW_PADDING },
   });
 
-export default memo(AgendaRow);
+export default memoByValue(AgendaRow);

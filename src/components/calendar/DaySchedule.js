@@ -13,9 +13,14 @@ import { useScopePrompt } from '../../hooks/useScopePrompt';
 import { useTimezone, useUser } from '../../hooks/useUser';
 import ScopeSheet from '../events/ScopeSheet';
 
-/** The editable day: its unscheduled tasks and its timeline. `onReload` refetches `schedule`. */
+const NO_SCHEDULE = { date: null, segments: [] };
+
+/**
+ * The editable day: its unscheduled tasks and its timeline, which is hidden until there is a
+ * `schedule`. `onReload` refetches that.
+ */
 const DaySchedule = ({ schedule, onReload }) => {
-  const { date, segments } = schedule;
+  const { date, segments } = schedule ?? NO_SCHEDULE;
   const user = useUser();
   const timezone = useTimezone();
   const insets = useSafeAreaInsets();
@@ -23,6 +28,7 @@ const DaySchedule = ({ schedule, onReload }) => {
   const { askScope, scopeSheetProps } = useScopePrompt();
   const setTimesMutation = useSetItemTimesMutation();
   const timelineRef = useRef(null);
+  const now = new Date().toISOString();
 
   const handleDrop = async (item, range) => {
     if (range.startMinute === item.startMinute && range.endMinute === item.endMinute) return;
@@ -45,18 +51,12 @@ const DaySchedule = ({ schedule, onReload }) => {
 
   return (
     <>
-      <UnscheduledStrip schedule={schedule} onScheduled={handleScheduled} />
+      {schedule && <UnscheduledStrip schedule={schedule} onScheduled={handleScheduled} />}
       <Timeline
-        key={date}
         ref={timelineRef}
         date={date}
         segments={segments}
-        initialMinute={getOpeningMinute({
-          schedule,
-          user,
-          now: new Date().toISOString(),
-          timezone,
-        })}
+        initialMinute={schedule ? getOpeningMinute({ schedule, user, now, timezone }) : 0}
         bottomInset={SIZES.tabBar + insets.bottom}
         onSlotPress={(minute) => openNewEventAt(date, minute)}
         onDrop={handleDrop}

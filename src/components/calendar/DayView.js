@@ -1,30 +1,49 @@
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AllDayStrip from './AllDayStrip';
+import DayContent from './DayContent';
 import DayHeading from './DayHeading';
-import DaySchedule from './DaySchedule';
 import WeekStrip from './WeekStrip';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
-import { BLOCK_LEFT, BLOCK_RIGHT } from '../../constants/timeline';
-import { useDayScheduleQuery } from '../../hooks/calendarQueries';
-import { useToday } from '../../hooks/useClock';
+import { BLOCK_RIGHT } from '../../constants/timeline';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import Badge from '../common/Badge';
 import Button from '../common/Button';
-import ErrorState from '../common/ErrorState';
-import Skeleton from '../common/Skeleton';
 import PlanMyDayButton from '../planning/PlanMyDayButton';
-import PlanPreview from '../planning/PlanPreview';
 import SyncIndicator from '../sync/SyncIndicator';
 
-const DayView = ({ date, isPlanning, onSelectDate, onSelectToday, onPlan, onClosePlan }) => {
-  const { t } = useTranslation();
+const TodayButton = memo(function TodayButton({ isTodayLater, onPress }) {
+  const { t } = useFormatters();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const today = useToday();
-  const { data: schedule, isPending, isError, refetch } = useDayScheduleQuery(date);
+
+  return (
+    <Button
+      isCompact
+      icon={isTodayLater ? 'arrow-forward' : 'arrow-back'}
+      label={t('calendar.today')}
+      aria-label={t('calendar.backToToday')}
+      onPress={onPress}
+      style={[styles.todayButton, { marginBottom: insets.bottom }]}
+    />
+  );
+});
+
+const DayView = ({
+  date,
+  isShown,
+  isPlanning,
+  onSelectDate,
+  onSelectToday,
+  onPlan,
+  onClosePlan,
+}) => {
+  const { t, today } = useFormatters();
+  const styles = useThemedStyles(createStyles);
+  // The date paints first, and its blocks follow in a background render.
+  const contentDate = useDeferredValue(isShown ? date : null);
 
   return (
     <>
@@ -38,23 +57,10 @@ const DayView = ({ date, isPlanning, onSelectDate, onSelectToday, onPlan, onClos
             <PlanMyDayButton date={date} onPress={onPlan} />
           )}
         </DayHeading>
-        {isPending && <Skeleton count={4} style={styles.skeleton} />}
-        {isError && <ErrorState isCompact onRetry={refetch} style={styles.notice} />}
-        {schedule && <AllDayStrip schedule={schedule} />}
-        {schedule && !isPlanning && <DaySchedule schedule={schedule} onReload={refetch} />}
-        {schedule && isPlanning && (
-          <PlanPreview key={schedule.date} schedule={schedule} onClose={onClosePlan} />
-        )}
+        <DayContent date={contentDate} isPlanning={isPlanning} onClosePlan={onClosePlan} />
       </View>
-      {date !== today && !isPlanning && (
-        <Button
-          isCompact
-          icon={date < today ? 'arrow-forward' : 'arrow-back'}
-          label={t('calendar.today')}
-          aria-label={t('calendar.backToToday')}
-          onPress={onSelectToday}
-          style={[styles.todayButton, { marginBottom: insets.bottom }]}
-        />
+      {contentDate !== null && contentDate !== today && !isPlanning && (
+        <TodayButton isTodayLater={contentDate < today} onPress={onSelectToday} />
       )}
     </>
   );
@@ -70,7 +76,6 @@ const createStyles = (palette) =>
     },
     heading: { marginTop: 10, marginBottom: 2, paddingLeft: 18, paddingRight: BLOCK_RIGHT },
     notice: { marginHorizontal: SPACING.screen, marginBottom: 8 },
-    skeleton: { marginTop: 10, marginLeft: BLOCK_LEFT, marginRight: BLOCK_RIGHT },
     todayButton: {
       position: 'absolute',
       right: BLOCK_RIGHT,

@@ -1,12 +1,11 @@
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import MonthPages from './MonthPages';
 import SwipePager from './SwipePager';
-import WeekRow from './WeekRow';
-import { addMonths, getMonthStart, getWeekday } from '../../domain/dates';
-import { listMonthWeeks } from '../../domain/monthGrid';
-import { useMarkedDatesQuery, usePrefetchAdjacentMonths } from '../../hooks/calendarQueries';
+import { addMonths, getMonthStart } from '../../domain/dates';
+import { listWeekdays } from '../../domain/habitSchedule';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import AppText from '../common/AppText';
@@ -15,12 +14,13 @@ import { BAR_MAX_FONT_SCALE } from '../common/fontScaleLimits';
 import IconButton from '../common/IconButton';
 import TextAction from '../common/TextAction';
 
-const WeekdayInitials = ({ dates }) => {
-  const { formatWeekday } = useFormatters();
+const WeekdayInitials = memo(function WeekdayInitials() {
+  const { formatWeekday, firstWeekday } = useFormatters();
+  const weekdays = listWeekdays(firstWeekday);
 
   return (
     <View aria-hidden style={styles.weekdays}>
-      {dates.map(getWeekday).map((weekday) => (
+      {weekdays.map((weekday) => (
         <AppText
           key={weekday}
           variant="micro"
@@ -33,27 +33,34 @@ const WeekdayInitials = ({ dates }) => {
       ))}
     </View>
   );
+});
+
+/** The state of the shown month, which follows each change of `selectedDate`. */
+const useMonthStart = (selectedDate) => {
+  const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate));
+  const [appliedDate, setAppliedDate] = useState(selectedDate);
+
+  if (selectedDate !== appliedDate) {
+    setAppliedDate(selectedDate);
+    setMonthStart(getMonthStart(selectedDate));
+  }
+  return [monthStart, setMonthStart];
 };
 
 const MonthCard = ({ selectedDate, onSelect, onSelectToday }) => {
   const { t } = useTranslation();
-  const { formatDate, firstWeekday } = useFormatters();
+  const { formatDate } = useFormatters();
   const today = useToday();
-  const [browsedMonthStart, setBrowsedMonthStart] = useState(null);
-
-  const monthStart = browsedMonthStart ?? getMonthStart(selectedDate);
-  const weeks = useMemo(() => listMonthWeeks(monthStart, firstWeekday), [monthStart, firstWeekday]);
-  const { data: markedDates } = useMarkedDatesQuery(weeks.flat());
-  usePrefetchAdjacentMonths(monthStart, firstWeekday);
+  const [monthStart, setMonthStart] = useMonthStart(selectedDate);
   const showsToday = selectedDate === today && monthStart === getMonthStart(today);
 
   const handleStep = useCallback(
-    (step) => setBrowsedMonthStart(addMonths(monthStart, step)),
-    [monthStart],
+    (step) => setMonthStart((current) => addMonths(current, step)),
+    [setMonthStart],
   );
 
   const handleToday = () => {
-    setBrowsedMonthStart(null);
+    setMonthStart(getMonthStart(today));
     onSelectToday();
   };
 
@@ -92,19 +99,10 @@ const MonthCard = ({ selectedDate, onSelect, onSelectToday }) => {
           onPress={() => handleStep(1)}
         />
       </View>
-      <WeekdayInitials dates={weeks[0]} />
+      <WeekdayInitials />
       <View style={styles.clip}>
         <SwipePager onStep={handleStep}>
-          {weeks.map((dates, index) => (
-            <WeekRow
-              key={index}
-              dates={dates}
-              monthStart={monthStart}
-              selectedDate={selectedDate}
-              markedDates={markedDates}
-              onSelect={onSelect}
-            />
-          ))}
+          <MonthPages monthStart={monthStart} selectedDate={selectedDate} onSelect={onSelect} />
         </SwipePager>
       </View>
     </Card>

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -13,6 +13,7 @@ import { joinDetails } from '../../domain/text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePalette } from '../../hooks/usePalette';
 import DeferredContent from '../common/DeferredContent';
+import { memoByValue } from '../common/memoByValue';
 
 const MIN_CHECKBOX_WIDTH = 52;
 
@@ -103,4 +104,4 @@ const styles = StyleSheet.create({
   hidden: { opacity: 0 },
 });
 
-export default memo(TimelineBlock);
+export default memoByValue(TimelineBlock);
