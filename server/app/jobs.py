@@ -7,6 +7,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from app.database import Database
 from app.instants import get_current_instant
+from app.services.accounts.apple_tokens import revoke_orphaned_tokens
 from app.services.accounts.auth_sessions import purge_expired_sessions
 from app.services.accounts.avatars import purge_orphaned_avatars
 from app.services.accounts.email_codes import purge_expired_codes
@@ -45,6 +46,7 @@ def run_scheduler(*, database: Database, settings: Settings) -> Iterator[Backgro
     scheduler.add_job(run_credential_purge, "interval", [database], hours=1)
     scheduler.add_job(run_record_erasure, "interval", [database], hours=1)
     scheduler.add_job(run_avatar_purge, "interval", [database, settings], hours=1)
+    scheduler.add_job(revoke_orphaned_tokens, "interval", [database, settings], hours=1)
 
     scheduler.start()
     try:

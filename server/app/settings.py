@@ -3,10 +3,11 @@
 from email.utils import parseaddr
 from ipaddress import ip_address
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
+import jwt
 from limits import parse_many
-from pydantic import AfterValidator, Field, HttpUrl, SecretStr, field_validator
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -23,7 +24,18 @@ def check_rate_limit(notation: str) -> str:
     return notation
 
 
+def check_transport(url: HttpUrl) -> HttpUrl:
+    if url.scheme != "https" and not is_loopback_host(url.host or ""):
+        raise ValueError("the URL must use https unless its host is loopback")
+    return url
+
+
+def load_apple_key(private_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(private_key.get_secret_value(), "ES256")
+
+
 RateLimit = Annotated[str, AfterValidator(check_rate_limit)]
+SecureUrl = Annotated[HttpUrl, AfterValidator(check_transport)]
 
 
 class StorageSettings(BaseSettings):
@@ -53,8 +65,13 @@ class Settings(StorageSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     require_email_confirmation: bool = True
     bcrypt_rounds: int = Field(default=12, ge=4, le=16)
-    apple_bundle_id: str = "app.daytile"
     allowed_origin_pattern: str | None = None
+
+    apple_bundle_id: str = "app.daytile"
+    apple_team_id: str = ""
+    apple_key_id: str = ""
+    apple_private_key: SecretStr = SecretStr("")
+    apple_api_url: SecureUrl = HttpUrl("https://appleid.apple.com")
 
     smtp_host: str = "localhost"
     smtp_port: int = 587
@@ -72,7 +89,7 @@ class Settings(StorageSettings):
     annual_price: float = Field(default=39.99, gt=0)
     price_currency: str = Field(default="USD", pattern="^[A-Z]{3}$")
 
-    assistant_model_url: HttpUrl | None = None
+    assistant_model_url: SecureUrl | None = None
     assistant_model_name: str = "default"
     assistant_model_api_key: SecretStr | None = None
     assistant_model_timeout_seconds: float = Field(default=20, gt=0)
@@ -84,9 +101,22 @@ class Settings(StorageSettings):
             raise ValueError("MAIL_FROM must have the form Name <address>")
         return mail_from
 
-    @field_validator("assistant_model_url")
-    @classmethod
-    def check_model_transport(cls, url: HttpUrl | None) -> HttpUrl | None:
-        if url and url.scheme != "https" and not is_loopback_host(url.host or ""):
-            raise ValueError("ASSISTANT_MODEL_URL must use https unless its host is loopback")
-        return url
+    @model_validator(mode="after")
+    def check_apple_key(self) -> Self:
+        values = [self.apple_team_id, self.apple_key_id, self.apple_private_key]
+        if not any(values):
+            return self
+        if not all(values):
+            raise ValueError(
+                "APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY must be set together"
+            )
+
+        try:
+            load_apple_key(self.apple_private_key)
+        except jwt.PyJWTError as error:
+            raise ValueError("APPLE_PRIVATE_KEY must be the text of a .p8 file") from error
+        return self
+
+    @property
+    def has_apple_key(self) -> bool:
+        return bool(self.apple_private_key)

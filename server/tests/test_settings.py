@@ -23,6 +23,7 @@ def test_model_url_may_be_https_or_loopback(url):
         {"jwt_secret": "short"},
         {"assistant_model_url": "http://models.example.com/v1"},
         {"assistant_model_url": "http://localhost.example.com/v1"},
+        {"apple_api_url": "http://apple.example.com"},
         {"database_url": "postgresql://localhost/daytile"},
         {"database_url": "sqlite:///:memory:"},
         {"mail_from": "Daytile"},
@@ -35,6 +36,16 @@ def test_invalid_setting_is_refused_by_name(overrides):
 
     with pytest.raises(ValidationError, match=name):
         build_settings(**overrides)
+
+
+def test_incomplete_apple_key_is_refused():
+    with pytest.raises(ValidationError, match="must be set together"):
+        build_settings(apple_team_id="TEAM")
+
+
+def test_malformed_apple_private_key_is_refused():
+    with pytest.raises(ValidationError, match="APPLE_PRIVATE_KEY must be the text"):
+        build_settings(apple_team_id="TEAM", apple_key_id="KEY", apple_private_key="AuthKey.p8")
 
 
 def test_email_confirmation_is_required_by_default():

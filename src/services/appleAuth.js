@@ -8,17 +8,17 @@ const { EMAIL, FULL_NAME } = AppleAuthentication.AppleAuthenticationScope;
 const getDisplayName = (fullName) =>
   [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ') || undefined;
 
-/** Resolves to `{ identityToken, nonce, displayName }`, or null if the user cancels. */
+/** Resolves to the Apple fields of `POST /auth/apple`, or null if the user cancels. */
 const requestCredential = async () => {
   const nonce = Crypto.randomUUID();
   const nonceHash = await Crypto.digestStringAsync(Crypto.CryptoDigestAlgorithm.SHA256, nonce);
 
   try {
-    const { identityToken, fullName } = await AppleAuthentication.signInAsync({
+    const { identityToken, authorizationCode, fullName } = await AppleAuthentication.signInAsync({
       requestedScopes: [FULL_NAME, EMAIL],
       nonce: nonceHash,
     });
-    return { identityToken, nonce, displayName: getDisplayName(fullName) };
+    return { identityToken, authorizationCode, nonce, displayName: getDisplayName(fullName) };
   } catch (error) {
     if (error.code === 'ERR_REQUEST_CANCELED') return null;
     throw error;

@@ -21,6 +21,12 @@ test('Apple receives the hash of the nonce, and the caller the nonce itself', as
   expect(credential).toEqual({ identityToken: 'token', nonce: 'random-nonce' });
 });
 
+test('the credential has the authorization code', async () => {
+  signInAsync.mockResolvedValue({ authorizationCode: 'code', fullName: null });
+
+  expect((await appleAuth.requestCredential()).authorizationCode).toBe('code');
+});
+
 test('the name of a first sign-in becomes the display name', async () => {
   signInAsync.mockResolvedValue({ fullName: { givenName: 'Ada', familyName: 'Lovelace' } });
 

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 from fastapi.responses import StreamingResponse
 
 from app.dependencies import (
@@ -9,6 +9,7 @@ from app.dependencies import (
 )
 from app.schemas.export import ExportDocument
 from app.services.accounts import deletion
+from app.services.accounts.apple_tokens import revoke_orphaned_tokens
 from app.services.accounts.export import stream_export
 
 router = APIRouter(tags=["account"])
@@ -32,7 +33,9 @@ def delete_account(
     settings: SettingsDependency,
     realtime: RealtimeDependency,
     user_id: CurrentUserId,
+    background_tasks: BackgroundTasks,
 ) -> None:
     """Also deletes the user's teams. Tasks that they created in other teams pass to the owner."""
     ended_session_ids = deletion.delete_account(database, settings=settings, user_id=user_id)
     realtime.disconnect_sessions(ended_session_ids)
+    background_tasks.add_task(revoke_orphaned_tokens, database, settings)

@@ -25,6 +25,7 @@ from app.schemas.auth import (
 from app.services.accounts import auth_sessions
 from app.services.accounts.apple import verify_identity_token
 from app.services.accounts.apple_accounts import resolve_apple_user
+from app.services.accounts.apple_tokens import store_apple_token
 from app.services.accounts.email_codes import issue_code
 from app.services.accounts.passwords import hash_password, verify_credentials
 from app.services.accounts.registration import register_user
@@ -76,6 +77,7 @@ def sign_in_with_apple(
     settings: SettingsDependency,
     key_provider: AppleKeyProviderDependency,
     realtime: RealtimeDependency,
+    background_tasks: BackgroundTasks,
 ) -> AuthResponse:
     identity = verify_identity_token(
         key_provider=key_provider,
@@ -91,6 +93,14 @@ def sign_in_with_apple(
         response = auth_sessions.start_session(session, settings=settings, user_id=user.id)
 
     realtime.disconnect_sessions(ended_session_ids)
+    if settings.has_apple_key and body.authorization_code:
+        background_tasks.add_task(
+            store_apple_token,
+            database,
+            settings=settings,
+            user_id=user.id,
+            authorization_code=body.authorization_code,
+        )
     return response
 
 

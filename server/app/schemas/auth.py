@@ -39,6 +39,7 @@ class SignInRequest(ApiModel):
 
 class AppleSignInRequest(ApiModel):
     identity_token: Token
+    authorization_code: Token | None = None
     nonce: Token
     timezone: Timezone
     display_name: AppleName | None = None

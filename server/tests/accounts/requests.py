@@ -8,6 +8,7 @@ from PIL import Image
 from tests.team_client import create_team, invite_member
 
 EMAIL = "ada@example.com"
+NONCE = "random nonce"
 PASSWORD = "correct horse"
 
 

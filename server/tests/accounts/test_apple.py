@@ -1,11 +1,9 @@
-from hashlib import sha256
-from time import time
-
 import jwt
 import pytest
 
 from tests.accounts.requests import (
     EMAIL,
+    NONCE,
     build_headers,
     is_signed_in,
     read_mailed_code,
@@ -13,29 +11,6 @@ from tests.accounts.requests import (
     sign_up,
 )
 from tests.fake_apple import FakeApple
-
-NONCE = "random nonce"
-
-
-@pytest.fixture
-def sign_in_with_apple(anonymous_client, apple, settings):
-    """Returns a function that signs in with the given claims; a claim of None is omitted."""
-
-    def post_identity_token(*, signer=apple, **claim_overrides):
-        claims = {
-            "iss": "https://appleid.apple.com",
-            "aud": settings.apple_bundle_id,
-            "exp": int(time()) + 600,
-            "sub": "001.ada",
-            "nonce": sha256(NONCE.encode()).hexdigest(),
-            "email": EMAIL,
-            "email_verified": "true",
-        } | claim_overrides
-        token = signer.sign_claims({name: claim for name, claim in claims.items() if claim})
-        body = {"identityToken": token, "nonce": NONCE, "timezone": "UTC", "displayName": " Ada "}
-        return anonymous_client.post("/auth/apple", json=body)
-
-    return post_identity_token
 
 
 def test_first_sign_in_creates_a_confirmed_account(sign_in_with_apple):

@@ -7,7 +7,14 @@ from tests.accounts.requests import create_team_with_invitee
 from tests.sync_client import create_task
 
 # Credentials and the bookkeeping of sync. Any other table must appear in the export.
-INTERNAL_TABLES = {"auth_session", "email_code", "sync_change", "sync_clock", "sync_feed"}
+INTERNAL_TABLES = {
+    "apple_token",
+    "auth_session",
+    "email_code",
+    "sync_change",
+    "sync_clock",
+    "sync_feed",
+}
 
 
 def export_records(client):

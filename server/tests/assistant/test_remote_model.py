@@ -1,5 +1,4 @@
 import json
-from threading import Thread
 from uuid import uuid4
 
 import pytest
@@ -20,9 +19,7 @@ DENTIST = {"title": "Dentist", "date": "2027-01-14", "start_time": "15:00", "dur
 @pytest.fixture
 def server():
     with FakeCompletionsServer() as server:
-        Thread(target=server.serve_forever, args=(0.01,)).start()
         yield server
-        server.shutdown()
 
 
 @pytest.fixture
