@@ -8,7 +8,20 @@ import { clampNumber } from '../../domain/numbers';
 import { useEasedValue } from '../../hooks/useEasedValue';
 import { usePalette } from '../../hooks/usePalette';
 
+const END_DOT_RATIO = 0.28;
+
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** A dot on the end of the arc. `fraction` is a shared value. */
+const EndDot = ({ fraction, centre, ringRadius, ...circleProps }) => {
+  const positionProps = useAnimatedProps(() => {
+    const angle = 2 * Math.PI * fraction.get();
+
+    return { cx: centre + ringRadius * Math.cos(angle), cy: centre + ringRadius * Math.sin(angle) };
+  });
+
+  return <AnimatedCircle animatedProps={positionProps} {...circleProps} />;
+};
 
 /** A ring filled clockwise to `fraction` (0 to 1), around centred children. */
 const ProgressRing = ({
@@ -16,6 +29,7 @@ const ProgressRing = ({
   label,
   tone = 'primary',
   trackColor,
+  endDotColor,
   size = 96,
   strokeWidth = 8,
   style,
@@ -53,6 +67,15 @@ const ProgressRing = ({
             animatedProps={arcProps}
             {...circleProps}
           />
+          {endDotColor && clampedFraction > 0 && (
+            <EndDot
+              fraction={easedFraction}
+              centre={size / 2}
+              ringRadius={radius}
+              r={strokeWidth * END_DOT_RATIO}
+              fill={resolveColor(palette, endDotColor)}
+            />
+          )}
         </Svg>
       </View>
       {children}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatCountdown, getPlannedSec } from '../../domain/focus';
+import { usePalette } from '../../hooks/usePalette';
 import { useRemainingSec } from '../../hooks/useRemainingSec';
 import { useUser } from '../../hooks/useUser';
 import AppText from '../common/AppText';
@@ -11,6 +12,7 @@ import ProgressRing from '../common/ProgressRing';
 /** The countdown ring: the only component that renders on each tick. `session` may be null. */
 const FocusDial = ({ session, task, caption, onPress }) => {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { focusMin } = useUser();
   const plannedSec = getPlannedSec(session ?? { plannedMin: focusMin });
   const remainingSec = useRemainingSec(session) ?? plannedSec;
@@ -23,7 +25,13 @@ const FocusDial = ({ session, task, caption, onPress }) => {
       onPress={onPress}
       style={styles.dial}
     >
-      <ProgressRing fraction={remainingSec / plannedSec} tone="focus" size={106} strokeWidth={7}>
+      <ProgressRing
+        fraction={remainingSec / plannedSec}
+        tone="focus"
+        endDotColor={palette.focusGradient[1]}
+        size={106}
+        strokeWidth={7}
+      >
         <AppText variant="greeting" color="white" maxFontSizeMultiplier={1} style={styles.time}>
           {time}
         </AppText>

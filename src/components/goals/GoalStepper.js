@@ -59,7 +59,13 @@ const GoalStepper = ({ goal, tone, text, value, error, onChangeText }) => {
         style={styles.stepper}
         onChange={(nextValue) => onChangeText(formatNumber(nextValue))}
       >
-        <ProgressRing fraction={value / goal.target} tone={tone} size={ringSize} strokeWidth={15}>
+        <ProgressRing
+          fraction={value / goal.target}
+          tone={tone}
+          endDotColor="surface"
+          size={ringSize}
+          strokeWidth={15}
+        >
           <BareInput
             ref={inputRef}
             label={t('goals.stepper.currentValue')}
