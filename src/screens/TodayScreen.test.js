@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 
 import { findButton } from '../testing/findButton';
 import { advanceTime, getCurrentRoute, renderApp, setOnline, TEST_NOW } from '../testing/renderApp';
 import { buildPage } from '../testing/stubSyncApi';
 import { buildServerRecord, insertRecord } from '../testing/testDatabase';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const MINUTE_MS = 60_000;
 
@@ -79,6 +82,25 @@ describe('focus', () => {
     await advanceTime(3000);
 
     expect(screen.getByText(/^49:5\d$/)).toBeOnTheScreen();
+  });
+
+  test('a running timer keeps the screen on', async () => {
+    useKeepAwake.mockClear();
+    const { user } = await renderApp();
+
+    await user.press(await findButton('Start'));
+    await findButton('Pause');
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test('an idle timer lets the screen turn off', async () => {
+    useKeepAwake.mockClear();
+
+    await renderApp();
+    await findButton('Start');
+
+    expect(useKeepAwake).not.toHaveBeenCalled();
   });
 
   test('choosing a task starts a session on it', async () => {
