@@ -16,21 +16,21 @@ const GrowingView = ({ style, children }) => {
 
 /**
  * The ring and check of a `Checkbox`, for use inside a larger control. In a recycled row,
- * `recordId` keeps a change of record from animating the check.
+ * pass `isAnimated` only after a press, or a change of record would animate the check.
  */
 const CheckMark = ({
   isChecked,
   color = 'primary',
   ringColor = 'outline',
   size = 24,
-  recordId = '',
+  isAnimated = true,
 }) => {
   const palette = usePalette();
 
   // Lists show many of these, so only one that is checked while on screen gets an animated node.
-  const [uncheckedId, setUncheckedId] = useState(isChecked ? null : recordId);
-  if (!isChecked && uncheckedId !== recordId) setUncheckedId(recordId);
-  const FillView = uncheckedId === recordId ? GrowingView : View;
+  const [hasBeenUnchecked, setHasBeenUnchecked] = useState(!isChecked);
+  if (!isChecked && !hasBeenUnchecked) setHasBeenUnchecked(true);
+  const FillView = hasBeenUnchecked && isAnimated ? GrowingView : View;
 
   const sizeStyle = { width: size, height: size };
   const fill = resolveColor(palette, color);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Icon from './Icon';
@@ -53,4 +54,4 @@ const createStyles = (palette) =>
     disabled: { opacity: 0.4 },
   });
 
-export default IconButton;
+export default memo(IconButton);

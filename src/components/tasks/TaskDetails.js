@@ -8,14 +8,17 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
 const Detail = memo(function Detail({ icon, text, color = 'textSecondary', minHeight, lineCount }) {
+  const label = text && (
+    <AppText variant="caption" color={color} numberOfLines={lineCount} style={styles.text}>
+      {text}
+    </AppText>
+  );
+  if (!icon) return label;
+
   return (
     <View style={[styles.detail, { minHeight }]}>
-      {icon && <Icon name={icon} size={13} color={color} />}
-      {text && (
-        <AppText variant="caption" color={color} numberOfLines={lineCount} style={styles.text}>
-          {text}
-        </AppText>
-      )}
+      <Icon name={icon} size={13} color={color} />
+      {label}
     </View>
   );
 });
@@ -51,7 +54,7 @@ const TaskDetails = ({ details }) => {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, overflow: 'hidden' },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });
 
 export default TaskDetails;

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +17,8 @@ const TaskSearchBar = () => {
   const isNarrow = useIsNarrowScreen();
   const searchText = useTaskFilterStore((state) => state.searchText);
   const setSearchText = useTaskFilterStore((state) => state.setSearchText);
+
+  const handleClear = useCallback(() => setSearchText(''), [setSearchText]);
 
   return (
     <View style={styles.bar}>
@@ -37,7 +40,7 @@ const TaskSearchBar = () => {
           label={t('tasks.search.clear')}
           variant="muted"
           size={28}
-          onPress={() => setSearchText('')}
+          onPress={handleClear}
         />
       )}
     </View>
