@@ -1,8 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
+import { useFormatters } from './useFormatters';
 import { useLocalPrefetch, useLocalQuery } from './useLocalQuery';
 import { useTimezone } from './useUser';
+import { listMonthWeeks } from '../domain/monthGrid';
 import { getDaySchedule, listMarkedDates } from '../repositories/calendarDays';
 import { listPlanCandidates } from '../repositories/taskScheduling';
 
@@ -33,9 +35,13 @@ export const usePrefetchDaySchedule = () => {
   );
 };
 
-/** `dates` must be consecutive. */
-export const useMarkedDatesQuery = (dates) => {
-  const timezone = useTimezone();
+/** Reads the dots of every week that touches the month of `monthStart`. */
+export const useMarkedDatesQuery = (monthStart) => {
+  const { firstWeekday, timezone } = useFormatters();
+  const dates = useMemo(
+    () => listMonthWeeks(monthStart, firstWeekday).flat(),
+    [monthStart, firstWeekday],
+  );
   const range = { firstDate: dates[0], lastDate: dates.at(-1), timezone };
 
   return useLocalQuery({

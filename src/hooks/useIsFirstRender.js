@@ -7,7 +7,10 @@ import { startTransition, useEffect, useState } from 'react';
 export const useIsFirstRender = (key = null) => {
   const [renderedKey, setRenderedKey] = useState(undefined);
 
-  useEffect(() => startTransition(() => setRenderedKey(key)), [key]);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => startTransition(() => setRenderedKey(key)));
+    return () => cancelAnimationFrame(frameId);
+  }, [key]);
 
   return renderedKey !== key;
 };

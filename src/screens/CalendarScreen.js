@@ -24,7 +24,7 @@ const useAndroidBack = ({ view, isPlanning, setView }) =>
     }, [view, isPlanning, setView]),
   );
 
-const CalendarScreen = ({ navigation, route }) => {
+const CalendarViews = ({ navigation, route }) => {
   const calendar = useCalendarState(route.params);
   const { view, date, isPlanning } = calendar;
   const monthViewDate = useFrozenValue(date, view !== 'month');
@@ -35,7 +35,7 @@ const CalendarScreen = ({ navigation, route }) => {
   }, [navigation, isPlanning]);
 
   return (
-    <Screen>
+    <>
       <CalendarHeader view={view} date={date} onChangeView={calendar.setView} />
       <View style={styles.views}>
         <RetainedView isShown={view === 'month'}>
@@ -58,9 +58,15 @@ const CalendarScreen = ({ navigation, route }) => {
           />
         </RetainedView>
       </View>
-    </Screen>
+    </>
   );
 };
+
+const CalendarScreen = (screenProps) => (
+  <Screen>
+    <CalendarViews {...screenProps} />
+  </Screen>
+);
 
 const styles = StyleSheet.create({
   views: { flex: 1, overflow: 'hidden' },

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -7,6 +6,7 @@ import { useToday } from '../../hooks/useClock';
 import { useEventNavigation } from '../../hooks/useEventNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import IconButton from '../common/IconButton';
 import SegmentedControl from '../common/SegmentedControl';
 import TabHeader from '../common/TabHeader';
@@ -14,11 +14,12 @@ import TabHeader from '../common/TabHeader';
 const VIEWS = ['month', 'day'];
 
 const CalendarHeader = ({ view, date, onChangeView }) => {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { t, formatDate } = useFormatters();
   const { openNewEvent } = useEventNavigation();
   const { data: eventCount } = useEventCountQuery(useToday());
   const isNarrow = useIsNarrowScreen();
+
+  const handleAdd = useStableCallback(() => openNewEvent(date));
 
   const showsCount = view === 'month' && eventCount !== undefined;
   const label = showsCount
@@ -39,12 +40,7 @@ const CalendarHeader = ({ view, date, onChangeView }) => {
         onChange={onChangeView}
         style={isNarrow ? styles.narrowViews : styles.views}
       />
-      <IconButton
-        icon="add"
-        variant="solid"
-        label={t('calendar.newEvent')}
-        onPress={() => openNewEvent(date)}
-      />
+      <IconButton icon="add" variant="solid" label={t('calendar.newEvent')} onPress={handleAdd} />
     </TabHeader>
   );
 };

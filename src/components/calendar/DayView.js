@@ -14,6 +14,21 @@ import Button from '../common/Button';
 import PlanMyDayButton from '../planning/PlanMyDayButton';
 import SyncIndicator from '../sync/SyncIndicator';
 
+const Heading = memo(function Heading({ date, isPlanning, onPlan }) {
+  const { t } = useFormatters();
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <DayHeading date={date} style={styles.heading}>
+      {isPlanning ? (
+        <Badge icon="sparkles" tone="ai" label={t('planning.preview')} />
+      ) : (
+        <PlanMyDayButton date={date} onPress={onPlan} />
+      )}
+    </DayHeading>
+  );
+});
+
 const TodayButton = memo(function TodayButton({ isTodayLater, onPress }) {
   const { t } = useFormatters();
   const styles = useThemedStyles(createStyles);
@@ -40,7 +55,7 @@ const DayView = ({
   onPlan,
   onClosePlan,
 }) => {
-  const { t, today } = useFormatters();
+  const { today } = useFormatters();
   const styles = useThemedStyles(createStyles);
   // The date paints first, and its blocks follow in a background render.
   const contentDate = useDeferredValue(isShown ? date : null);
@@ -50,13 +65,7 @@ const DayView = ({
       <WeekStrip date={date} onSelect={onSelectDate} />
       {!isPlanning && <SyncIndicator style={styles.notice} />}
       <View style={styles.surface}>
-        <DayHeading date={date} style={styles.heading}>
-          {isPlanning ? (
-            <Badge icon="sparkles" tone="ai" label={t('planning.preview')} />
-          ) : (
-            <PlanMyDayButton date={date} onPress={onPlan} />
-          )}
-        </DayHeading>
+        <Heading date={date} isPlanning={isPlanning} onPlan={onPlan} />
         <DayContent date={contentDate} isPlanning={isPlanning} onClosePlan={onClosePlan} />
       </View>
       {contentDate !== null && contentDate !== today && !isPlanning && (

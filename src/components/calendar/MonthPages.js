@@ -16,7 +16,7 @@ const getPageIndex = (monthStart) => Number(monthStart.slice(5, 7)) % MONTH_STEP
 const MonthWeeks = memo(function MonthWeeks({ monthStart, selectedDate, onSelect }) {
   const firstWeekday = useFirstWeekday();
   const weeks = useMemo(() => listMonthWeeks(monthStart, firstWeekday), [monthStart, firstWeekday]);
-  const { data: markedDates } = useMarkedDatesQuery(weeks.flat());
+  const { data: markedDates } = useMarkedDatesQuery(monthStart);
 
   return weeks.map((dates, index) => (
     <WeekRow

@@ -1,16 +1,16 @@
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import SwipePager from './SwipePager';
 import WeekRow from './WeekRow';
-import { addDays, DAYS_PER_WEEK, getWeekStart, listDates } from '../../domain/dates';
+import { addDays, DAYS_PER_WEEK, getMonthStart, getWeekStart, listDates } from '../../domain/dates';
 import { useMarkedDatesQuery } from '../../hooks/calendarQueries';
 import { useFirstWeekday } from '../../hooks/useFormatters';
 
 const WeekStrip = ({ date, onSelect }) => {
   const weekStart = getWeekStart(date, useFirstWeekday());
   const dates = useMemo(() => listDates(weekStart, DAYS_PER_WEEK), [weekStart]);
-  const { data: markedDates } = useMarkedDatesQuery(dates);
+  const { data: markedDates } = useMarkedDatesQuery(getMonthStart(date));
 
   const handleStep = useCallback(
     (step) => onSelect(addDays(date, step * DAYS_PER_WEEK)),
@@ -28,4 +28,4 @@ const styles = StyleSheet.create({
   strip: { paddingHorizontal: 10, paddingBottom: 8 },
 });
 
-export default WeekStrip;
+export default memo(WeekStrip);
