@@ -82,11 +82,14 @@ export const useDayTasksQuery = () => {
 };
 
 const readTaskSnapshot = async (database, taskId) => {
-  const task = await getRecord(database, 'task', taskId);
+  const [task, subtasks, getRights] = await Promise.all([
+    getRecord(database, 'task', taskId),
+    listSubtasks(database, taskId),
+    loadTaskRights(database, new Date().toISOString()),
+  ]);
   if (task === null || task.deletedAt) return null;
 
-  const getRights = await loadTaskRights(database, new Date().toISOString());
-  return { task, subtasks: await listSubtasks(database, taskId), canEdit: getRights(task).canEdit };
+  return { task, subtasks, canEdit: getRights(task).canEdit };
 };
 
 /**

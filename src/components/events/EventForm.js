@@ -24,6 +24,7 @@ import { useLeaveEditor } from '../../hooks/useLeaveEditor';
 import { useScopePrompt } from '../../hooks/useScopePrompt';
 import { useAfterSheetCloses } from '../../hooks/useSheetPresence';
 import { useTimezone } from '../../hooks/useUser';
+import DeferredContent from '../common/DeferredContent';
 import EditorScreen from '../common/EditorScreen';
 
 /** Edits `occurrence`, or creates an event without one. `fields` are read once, on mount. */
@@ -80,9 +81,11 @@ const EventForm = ({ fields, occurrence }) => {
     >
       <EventTitleCard control={control} isNew={!occurrence} />
       <EventTimesGroup control={control} onTimesChange={handleTimesChange} />
-      <OverlapPreview control={control} occurrenceKey={occurrence?.key} />
-      <EventOptionsGroup control={control} />
-      <EventNotesCard control={control} />
+      <DeferredContent>
+        <OverlapPreview control={control} occurrenceKey={occurrence?.key} />
+        <EventOptionsGroup control={control} />
+        <EventNotesCard control={control} />
+      </DeferredContent>
       <ScopeSheet {...scopeSheetProps} />
     </EditorScreen>
   );

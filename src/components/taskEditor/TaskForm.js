@@ -19,6 +19,7 @@ import { useTeamDirectory } from '../../hooks/teamQueries';
 import { useHasLostAccess } from '../../hooks/useHasLostAccess';
 import { useLeaveEditor } from '../../hooks/useLeaveEditor';
 import { useTimezone } from '../../hooks/useUser';
+import DeferredContent from '../common/DeferredContent';
 import EditorScreen from '../common/EditorScreen';
 
 /** Edits `task` and its `subtasks`, or without `task` creates one from `initialValues`. */
@@ -63,8 +64,10 @@ const TaskForm = ({ task, subtasks, initialValues = {} }) => {
         <TitleCard autoFocus={defaultValues.title === ''} />
         <PriorityControl />
         <ScheduleGroup />
-        <SubtaskList />
-        <DetailsGroup task={task} />
+        <DeferredContent>
+          <SubtaskList />
+          <DetailsGroup task={task} />
+        </DeferredContent>
       </EditorScreen>
       <LostAccessSheet values={refusedValues} onClose={() => setRefusedValues(null)} />
     </FormProvider>
