@@ -5,13 +5,15 @@ import FilterButton from './FilterButton';
 import QuickFilters from './QuickFilters';
 import TaskSearchBar from './TaskSearchBar';
 import { SPACING } from '../../constants/theme';
+import { useDaySummary } from '../../hooks/useDaySummary';
 import IconButton from '../common/IconButton';
 import TabHeader from '../common/TabHeader';
 import SyncIndicator from '../sync/SyncIndicator';
 import TeamsButton from '../teams/TeamsButton';
 
-const TaskListHeader = ({ summary, onAdd, onOpenFilters }) => {
+const TaskListHeader = ({ onAdd, onOpenFilters }) => {
   const { t } = useTranslation();
+  const summary = useDaySummary();
 
   return (
     <>
