@@ -58,7 +58,7 @@ const DaySchedule = ({ schedule, onReload }) => {
         segments={segments}
         initialMinute={schedule ? getOpeningMinute({ schedule, user, now, timezone }) : 0}
         bottomInset={SIZES.tabBar + insets.bottom}
-        onSlotPress={(minute) => openNewEventAt(date, minute)}
+        onSlotPress={schedule && ((minute) => openNewEventAt(date, minute))}
         onDrop={handleDrop}
       />
       <ScopeSheet {...scopeSheetProps} />

@@ -48,9 +48,9 @@ const SwipeAction = ({ action, direction, offset }) => {
 
 /**
  * Fills a clipping parent. Runs `leadingAction` when released 96 pt to the right and
- * `trailingAction` to the left.
- * An action is `{ label, icon, tone, run }`; without one the row does not move that way.
- * `children(isSwiping)` renders the content, which must not take a swipe's release for a press.
+ * `trailingAction` to the left. An action is `{ label, icon, tone, run }`; without one the row does
+ * not move that way. `children(isSwiping)` renders the content, which must not take a swipe's
+ * release for a press.
  */
 const SwipeableRow = ({ leadingAction, trailingAction, children }) => {
   const styles = useThemedStyles(createStyles);

@@ -8,11 +8,12 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { memoByValue } from '../common/memoByValue';
 
-/** Returns the actions that the user's rights allow, by name; each is `{ label, icon, tone, run }`. */
+/** Returns the actions that `rights` allow, by name; each is `{ label, icon, tone, run }`. */
 const useRowActions = ({ task, rights, handlers }) => {
   const { t } = useFormatters();
   const toggleTask = useStableCallback(() => handlers.onToggle(task));
   const deleteTask = useStableCallback(() => handlers.onDelete(task));
+
   const isDone = isTaskDone(task);
   const actions = {};
 
