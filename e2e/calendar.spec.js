@@ -92,6 +92,25 @@ test('a task gets the next free slot and is completed in place', async ({ accoun
   ]);
 });
 
+test('each day opens at its first block', async ({ account, openPhone }) => {
+  await account.createRecord(
+    'event',
+    buildEvent('Supper', '21:00', '22:00', { date: '2027-01-14' }),
+  );
+  await account.createRecord(
+    'event',
+    buildEvent('Flight', '03:00', '04:00', { date: '2027-01-15' }),
+  );
+  const page = await openPhone({ account, now: '2027-01-12T08:41:00.000Z' });
+  await openCalendar(page);
+
+  await page.getByRole('button', { name: 'Thursday, 14 January' }).click();
+  await expect(getBlock(page, 'Supper')).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Friday, 15 January' }).click();
+  await expect(getBlock(page, 'Flight')).toBeInViewport();
+});
+
 test('a swipe changes the month, and Today returns', async ({ account, openPhone }) => {
   const page = await openPhone({ account, now: '2027-01-12T08:41:00.000Z' });
   await openCalendar(page);

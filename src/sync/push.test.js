@@ -144,3 +144,13 @@ test('a refused request restores the previous data', async () => {
 
   expect(await getRecord(database, 'team', team.id)).toBeNull();
 });
+
+test('a request that is refused for its rate does not hold back later changes', async () => {
+  await queueTeamCreation();
+  await createTask('After');
+  api.teams.createTeam.mockRejectedValue(new ApiError({ status: 403, code: 'rate_limited' }));
+
+  await pushAll();
+
+  expect(await countPendingChanges(database)).toBe(0);
+});
