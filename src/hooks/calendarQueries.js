@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
 import { useFormatters } from './useFormatters';
 import { useLocalPrefetch, useLocalQuery } from './useLocalQuery';
@@ -35,19 +35,21 @@ export const usePrefetchDaySchedule = () => {
   );
 };
 
+const readMarkedDates = (database, { monthStart, firstWeekday, timezone }) => {
+  const dates = listMonthWeeks(monthStart, firstWeekday).flat();
+
+  return listMarkedDates(database, { firstDate: dates[0], lastDate: dates.at(-1), timezone });
+};
+
 /** Reads the dots of every week that touches the month of `monthStart`. */
 export const useMarkedDatesQuery = (monthStart) => {
   const { firstWeekday, timezone } = useFormatters();
-  const dates = useMemo(
-    () => listMonthWeeks(monthStart, firstWeekday).flat(),
-    [monthStart, firstWeekday],
-  );
-  const range = { firstDate: dates[0], lastDate: dates.at(-1), timezone };
+  const month = { monthStart, firstWeekday, timezone };
 
   return useLocalQuery({
-    queryKey: ['event', 'markedDates', range],
+    queryKey: ['event', 'markedDates', month],
     relatedTypes: CALENDAR_TYPES,
-    read: (database) => listMarkedDates(database, range),
+    read: (database) => readMarkedDates(database, month),
     placeholderData: keepPreviousData,
   });
 };

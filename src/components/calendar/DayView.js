@@ -7,6 +7,7 @@ import DayHeading from './DayHeading';
 import WeekStrip from './WeekStrip';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { BLOCK_RIGHT } from '../../constants/timeline';
+import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import Badge from '../common/Badge';
@@ -55,7 +56,7 @@ const DayView = ({
   onPlan,
   onClosePlan,
 }) => {
-  const { today } = useFormatters();
+  const today = useToday();
   const styles = useThemedStyles(createStyles);
   // The date paints first, and its blocks follow in a background render.
   const contentDate = useDeferredValue(isShown ? date : null);

@@ -14,17 +14,13 @@ const WeekRow = ({ dates, monthStart, selectedDate, markedDates, onSelect }) => 
   const prefetchDaySchedule = usePrefetchDaySchedule();
 
   const markLabels = useMemo(() => t('calendar.dayMarks', { returnObjects: true }), [t]);
-  const dateLabels = useMemo(
-    () => dates.map((date) => formatDate(date, 'long')),
-    [dates, formatDate],
-  );
 
   const renderCell = (date, index) => {
     const isToday = date === today;
     const hasEvents = markedDates?.eventDates.includes(date);
     const hasTasks = markedDates?.taskDates.includes(date);
     const labelParts = [
-      dateLabels[index],
+      formatDate(date, 'long'),
       isToday && markLabels.today,
       hasEvents && markLabels.events,
       hasTasks && markLabels.tasks,

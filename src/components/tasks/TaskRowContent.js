@@ -19,13 +19,13 @@ const CHECKBOX_COLUMN_WIDTH = 50;
 /** Carries a row's values past its `SwipeableRow`, so that a recycled row skips that render. */
 export const TaskRowContext = createContext(null);
 
-const AssigneeAndFlag = ({ assignee, priority }) => {
+const AssigneeAndFlag = ({ name, avatarUrl, priority }) => {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
 
   return (
     <View style={isLargeText ? styles.stackedMarks : styles.marks}>
-      <Avatar name={getMemberName(assignee)} avatarUrl={assignee.avatarUrl} size={26} />
+      <Avatar name={name} avatarUrl={avatarUrl} size={26} />
       <PriorityFlag priority={priority} />
     </View>
   );
@@ -61,7 +61,11 @@ const TaskRowContent = ({ isSwiping }) => {
           <TaskDetails details={details} />
         </View>
         {assignee ? (
-          <AssigneeAndFlag assignee={assignee} priority={task.priority} />
+          <AssigneeAndFlag
+            name={assigneeName}
+            avatarUrl={assignee.avatarUrl}
+            priority={task.priority}
+          />
         ) : (
           <PriorityFlag priority={task.priority} />
         )}
