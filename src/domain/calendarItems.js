@@ -35,9 +35,9 @@ export const toProposalItem = ({ task, start, end }) => ({
   end,
 });
 
-/** Returns `item` with `getStatus(task)` as the status of its task, if it has one. */
-export const applyTaskStatus = (item, getStatus) =>
-  item.task ? { ...item, task: { ...item.task, status: getStatus(item.task) } } : item;
+/** Returns `item` with `mapTask(task)` in place of its task, if it has one. */
+export const mapItemTask = (item, mapTask) =>
+  item.task ? { ...item, task: mapTask(item.task) } : item;
 
 /** An unfinished task counts as unscheduled once its block has passed. */
 export const isUnscheduled = (task, now) =>

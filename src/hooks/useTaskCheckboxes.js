@@ -5,9 +5,9 @@ import { MOTION } from '../constants/theme';
 import { getToggledStatus } from '../domain/tasks';
 
 /**
- * The state of a list's checkboxes. `toggleTask(task)` starts the write, and `getStatus(task)`
- * returns the new status at once. `isHolding` stays true for a moment after the last toggle, so
- * that a list can keep its order. The stable function `onRelease` runs when that moment ends.
+ * The state of a list's checkboxes. `toggleTask(task)` starts the write, and `applyToggle(task)`
+ * returns the task with its new status at once. `isHolding` stays true for a moment after the last
+ * toggle, so that a list can keep its order. The stable function `onRelease` runs when that ends.
  */
 export const useTaskCheckboxes = (onRelease) => {
   const saveToggle = useToggleTask();
@@ -31,7 +31,13 @@ export const useTaskCheckboxes = (onRelease) => {
     [saveToggle],
   );
 
-  const getStatus = useCallback((task) => statusesById?.[task.id] ?? task.status, [statusesById]);
+  const applyToggle = useCallback(
+    (task) => {
+      const status = statusesById?.[task.id];
+      return status ? { ...task, status } : task;
+    },
+    [statusesById],
+  );
 
-  return { toggleTask, getStatus, isHolding: statusesById !== null };
+  return { toggleTask, applyToggle, isHolding: statusesById !== null };
 };

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AgendaRow from './AgendaRow';
 import { RADII } from '../../constants/theme';
-import { applyTaskStatus } from '../../domain/calendarItems';
+import { mapItemTask } from '../../domain/calendarItems';
 import { useDayScheduleQuery } from '../../hooks/calendarQueries';
 import { useAddItemState, useOpenItem } from '../../hooks/useCalendarItems';
 import { useEventNavigation } from '../../hooks/useEventNavigation';
@@ -22,7 +22,7 @@ const AgendaList = ({ schedule }) => {
   const { openNewEvent } = useEventNavigation();
   const addItemState = useAddItemState();
   const openItem = useOpenItem();
-  const { toggleTask, getStatus } = useTaskCheckboxes();
+  const { toggleTask, applyToggle } = useTaskCheckboxes();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
 
   const items = useMemo(
@@ -52,7 +52,7 @@ const AgendaList = ({ schedule }) => {
         {items.slice(0, rowLimit).map((item, index) => (
           <AgendaRow
             key={item.key}
-            item={applyTaskStatus(item, getStatus)}
+            item={mapItemTask(item, applyToggle)}
             date={schedule.date}
             hasDivider={index > 0}
             onOpen={openItem}

@@ -14,7 +14,7 @@ import HourGrid from './HourGrid';
 import NowLine from './NowLine';
 import TimelineBlock from './TimelineBlock';
 import { getMinuteOffset } from '../../constants/timeline';
-import { applyTaskStatus } from '../../domain/calendarItems';
+import { mapItemTask } from '../../domain/calendarItems';
 import { MINUTES_PER_DAY } from '../../domain/dates';
 import { layOutBlocks } from '../../domain/timelineLayout';
 import { useBlockDrag } from '../../hooks/useBlockDrag';
@@ -51,7 +51,7 @@ const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...hand
   const isFirstRender = useIsFirstRender(date);
   const addItemState = useAddItemState();
   const openItem = useOpenItem();
-  const { toggleTask, getStatus } = useTaskCheckboxes();
+  const { toggleTask, applyToggle } = useTaskCheckboxes();
 
   const scrollRef = useAnimatedRef();
   const hasScrolledRef = useRef(false);
@@ -108,7 +108,7 @@ const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...hand
     ) : (
       <TimelineBlock
         key={block.key}
-        block={applyTaskStatus(block, getStatus)}
+        block={mapItemTask(block, applyToggle)}
         date={date}
         timelineWidth={width}
         isLifted={block.key === lifted?.block.key}

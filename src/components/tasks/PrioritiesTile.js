@@ -43,7 +43,7 @@ const Progress = ({ doneCount, totalCount }) => {
 };
 
 const Checklist = ({ tasks, now }) => {
-  const { toggleTask, getStatus, isHolding } = useTaskCheckboxes();
+  const { toggleTask, applyToggle, isHolding } = useTaskCheckboxes();
   const shownTasks = useFrozenValue(tasks, isHolding);
   const { getRights } = useTeamDirectory();
   const pendingIds = usePendingIds('task');
@@ -52,7 +52,7 @@ const Checklist = ({ tasks, now }) => {
   return shownTasks.map((task, index) => (
     <PriorityRow
       key={task.id}
-      task={{ ...task, status: getStatus(task) }}
+      task={applyToggle(task)}
       isFirst={index === 0}
       isRunning={isBlockRunning(task, now)}
       isPending={pendingIds.has(task.id)}

@@ -4,7 +4,7 @@ import { LayoutAnimation, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import TaskListPlaceholder from './TaskListPlaceholder';
-import TaskRows, { TaskStatusContext } from './TaskRows';
+import TaskRows, { TaskToggleContext } from './TaskRows';
 import { SPACING } from '../../constants/theme';
 import { useMoveOverdueTasks } from '../../hooks/taskMutations';
 import { useTaskListQuery } from '../../hooks/taskQueries';
@@ -41,7 +41,7 @@ const TaskList = ({ header, onScroll, onAdd, onQuickAdd, onPostpone }) => {
 
   const listRef = useRef(null);
   useScrollToTop(listRef);
-  const { toggleTask, getStatus, isHolding } = useTaskCheckboxes(useRowAnimation(listRef));
+  const { toggleTask, applyToggle, isHolding } = useTaskCheckboxes(useRowAnimation(listRef));
 
   const { isError, refetch } = query;
   const { tasks, counts } = useFrozenValue(query.data ?? NO_DATA, isHolding);
@@ -73,7 +73,7 @@ const TaskList = ({ header, onScroll, onAdd, onQuickAdd, onPostpone }) => {
   );
 
   return (
-    <TaskStatusContext value={getStatus}>
+    <TaskToggleContext value={applyToggle}>
       <TaskRows
         ref={listRef}
         tasks={tasks}
@@ -88,7 +88,7 @@ const TaskList = ({ header, onScroll, onAdd, onQuickAdd, onPostpone }) => {
         onToggle={toggleTask}
         onPostpone={onPostpone}
       />
-    </TaskStatusContext>
+    </TaskToggleContext>
   );
 };
 

@@ -42,11 +42,10 @@ const useRowActions = ({ task, rights, handlers }) => {
 const renderContent = (isSwiping) => <TaskRowContent isSwiping={isSwiping} />;
 
 /**
- * `status` differs from that of `listedTask` after a toggle, until the row moves to its new group.
+ * `task` differs from `listedTask` after a toggle, until the row moves to its new group.
  * `handlers` is a stable object of `onOpen`, `onToggle`, `onPostpone` and `onDelete`.
  */
-const TaskRow = ({ task: listedTask, status, isFirst, isLast, isPending, directory, handlers }) => {
-  const task = { ...listedTask, status };
+const TaskRow = ({ task, listedTask, isFirst, isLast, isPending, directory, handlers }) => {
   const actions = useRowActions({ task, rights: directory.getRights(task), handlers });
   const { onOpen } = handlers;
 

@@ -32,13 +32,13 @@ const useRowHandlers = ({ onToggle, onPostpone }) => {
   );
 };
 
-/** Holds `getStatus` of `useTaskCheckboxes`. A prop would make each toggle render the list. */
-export const TaskStatusContext = createContext(null);
+/** Holds `applyToggle` of `useTaskCheckboxes`. A prop would make each toggle render the list. */
+export const TaskToggleContext = createContext(null);
 
-const ToggledTaskRow = (rowProps) => {
-  const getStatus = useContext(TaskStatusContext);
+const ToggledTaskRow = ({ task, ...rowProps }) => {
+  const applyToggle = useContext(TaskToggleContext);
 
-  return <TaskRow status={getStatus(rowProps.task)} {...rowProps} />;
+  return <TaskRow task={applyToggle(task)} listedTask={task} {...rowProps} />;
 };
 
 /** `tasks` under their group headers, which show `counts`. Other props pass to `FlashList`. */
