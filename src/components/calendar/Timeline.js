@@ -12,6 +12,7 @@ import Animated, { useAnimatedRef, useSharedValue } from 'react-native-reanimate
 import DraggedBlock from './DraggedBlock';
 import HourGrid from './HourGrid';
 import NowLine from './NowLine';
+import SlotPicker from './SlotPicker';
 import TimelineBlock from './TimelineBlock';
 import { getMinuteOffset } from '../../constants/timeline';
 import { mapItemTask } from '../../domain/calendarItems';
@@ -131,7 +132,8 @@ const Timeline = ({ ref, date, segments, initialMinute, bottomInset = 0, ...hand
       onLayout={handleLayout}
       onContentSizeChange={handleContentSizeChange}
     >
-      <HourGrid onSlotPress={onSlotPress} />
+      <HourGrid />
+      {onSlotPress && <SlotPicker onSlotPress={onSlotPress} />}
       {shownBlocks.map(renderBlock)}
       <NowLine date={date} />
       {lifted && <DraggedBlock {...lifted} draggedRange={draggedRange} timelineWidth={width} />}
