@@ -42,6 +42,17 @@ test('a second day opens without the blocks of the first', async () => {
   expect(screen.queryByRole('button', { name: /^Review/ })).toBeNull();
 });
 
+test('a day offers no slot to press while it loads', async () => {
+  const { user, database } = await renderApp({ route: 'Calendar' });
+  const dateCell = await screen.findByRole('button', { name: 'Wednesday, 20 January' });
+  jest.spyOn(database, 'selectRows').mockReturnValue(new Promise(() => {}));
+
+  await user.press(dateCell);
+  await screen.findByTestId('timeline', { includeHiddenElements: true });
+
+  expect(screen.queryByTestId('timeline-grid', { includeHiddenElements: true })).toBeNull();
+});
+
 test('Month view shows the changes that were made while Day view was open', async () => {
   const { user, database } = await renderApp({ route: 'Calendar' });
   await openDay(user, 'Wednesday, 20 January');
